@@ -1,0 +1,41 @@
+from importlib.metadata import version
+
+import anyio
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import GZipMiddleware
+
+from tsuzuri.adapters import Adapters
+from tsuzuri.api.error_handlers import register_error_handlers
+from tsuzuri.api.errors import ErrorResponse
+from tsuzuri.back_office.site import mount_back_office
+from tsuzuri.context import create_context
+from tsuzuri.database.engine import MAX_REQUEST_SESSIONS
+from tsuzuri.routers import ROUTERS
+from tsuzuri.settings import Settings
+
+MAX_BODY_BYTES = 21 * 1024 * 1024
+
+
+def create_api() -> FastAPI:
+    """Return the routes alone, which is all that the OpenAPI file needs."""
+    app = FastAPI(
+        title="Tsuzuri API",
+        version=version("tsuzuri"),
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}},
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.context = create_context(settings, adapters)
+    app.state.session_slots = anyio.Semaphore(MAX_REQUEST_SESSIONS)
+    register_error_handlers(app)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    mount_back_office(app, app.state.context)
+    return app

@@ -1,0 +1,44 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import select
+
+from tsuzuri.api.dependencies import Context, DatabaseSession
+from tsuzuri.api.errors import UnauthorizedError
+from tsuzuri.auth.models import AuthSession
+from tsuzuri.auth.tokens import decode_auth_session_id
+from tsuzuri.sync.revisions import begin_revision
+from tsuzuri.users.models import User
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def get_auth_session_id(
+    context: Context,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> str:
+    if credentials is None:
+        raise UnauthorizedError("The Authorization header is missing")
+    return decode_auth_session_id(context.settings, credentials.credentials)
+
+
+AuthSessionId = Annotated[str, Depends(get_auth_session_id)]
+
+
+def get_current_user(auth_session_id: AuthSessionId, session: DatabaseSession) -> User:
+    user = session.scalar(select(User).join(AuthSession).where(AuthSession.id == auth_session_id))
+    if user is None:
+        raise UnauthorizedError("The session has been revoked")
+    return user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+def lock_current_user(user: CurrentUser, session: DatabaseSession) -> User:
+    return begin_revision(session, user_id=user.id)
+
+
+# For every route that changes what `GET /sync` returns.
+LockedUser = Annotated[User, Depends(lock_current_user)]

@@ -1,0 +1,3 @@
+from tsuzuri.job import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,27 @@
+import csv
+from importlib.resources import files
+
+from tsuzuri.categories.schemas import CategoryResponse
+
+UNCATEGORIZED = "uncategorized"
+INCOME_CATEGORY_IDS = {"salary", "other_income"}
+
+
+def load_built_in_categories() -> dict[str, CategoryResponse]:
+    """Read the built-in categories in display order. A subcategory's id is `parent.child`."""
+    text = files(__package__).joinpath("built_in.csv").read_text(encoding="utf-8")
+    categories = {}
+    for row in csv.DictReader(text.splitlines()):
+        top_level_id, _, child_key = row["id"].partition(".")
+        categories[row["id"]] = CategoryResponse(
+            id=row["id"],
+            name=row["name"],
+            name_en=row["name_en"],
+            parent_id=top_level_id if child_key else None,
+            is_income=top_level_id in INCOME_CATEGORY_IDS,
+            user_defined=False,
+        )
+    return categories
+
+
+BUILT_IN_CATEGORIES = load_built_in_categories()

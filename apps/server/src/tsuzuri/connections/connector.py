@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class InstitutionConnector(Protocol):
+    """Fetches accounts and transactions from an institution."""

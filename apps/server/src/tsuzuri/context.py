@@ -1,0 +1,23 @@
+from dataclasses import dataclass
+
+from sqlalchemy import Engine
+from sqlalchemy.orm import Session, sessionmaker
+
+from tsuzuri.adapters import Adapters
+from tsuzuri.database.engine import create_database_engine
+from tsuzuri.settings import Settings
+
+
+@dataclass(frozen=True)
+class AppContext:
+    """Process-wide dependencies of request handlers, jobs and commands."""
+
+    settings: Settings
+    adapters: Adapters
+    engine: Engine
+    session_factory: sessionmaker[Session]
+
+
+def create_context(settings: Settings, adapters: Adapters) -> AppContext:
+    engine = create_database_engine(settings.database_url.get_secret_value())
+    return AppContext(settings, adapters, engine, sessionmaker(engine, expire_on_commit=False))

@@ -1,0 +1,7 @@
+from tsuzuri.api.schema import ApiModel
+
+
+class GroupResponse(ApiModel):
+    id: str
+    name: str
+    is_locked: bool

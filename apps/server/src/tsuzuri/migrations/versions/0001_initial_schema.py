@@ -1,0 +1,480 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    # Tables inherit this default, and some MySQL builds default to utf8mb3.
+    op.execute("ALTER DATABASE CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_ai_ci")
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column(
+            "key_hash",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash"),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "email",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=254),
+            nullable=False,
+        ),
+        sa.Column("email_verified_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("password_hash", sa.String(length=255), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("premium_until", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("consent_version", sa.String(length=16), nullable=False),
+        sa.Column("bank_data_consent", sa.Boolean(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("ja", "en", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("household_size", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "age_band",
+            sa.Enum(
+                "under_30",
+                "30s",
+                "40s",
+                "50s",
+                "60s",
+                "70_plus",
+                name="ageband",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("month_start_day", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "month_start_shift",
+            sa.Enum(
+                "none", "previous", "next", name="businessdayshift", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("deleted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "account_groups",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("name", sa.String(length=30), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_account_groups_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "budgets",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "category_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("month", sa.String(length=7), nullable=False),
+        sa.Column("limit_jpy", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_budgets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "user_id", "category_id", "month", name=op.f("uq_budgets_user_id_category_id_month")
+        ),
+    )
+    op.create_table(
+        "connections",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "institution_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column("institution_name", sa.String(length=100), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "ok",
+                "syncing",
+                "login_error",
+                "maintenance",
+                "disabled",
+                name="connectionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_sync_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "credential_ref",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_connections_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "notification_preferences",
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("push_new_tx", sa.Boolean(), nullable=False),
+        sa.Column("alert_email_on", sa.Boolean(), nullable=False),
+        sa.Column("alert_threshold_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("reminder_time", sa.String(length=5), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_preferences_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("read_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "savings_goals",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("name", sa.String(length=30), nullable=False),
+        sa.Column("target_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("monthly_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_savings_goals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "subscriptions",
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("product_id", sa.String(length=100), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "grace",
+                "expired",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
+        "transaction_tombstones",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_transaction_tombstones_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_transaction_tombstones_user_id_revision"),
+        "transaction_tombstones",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "user_categories",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("name", sa.String(length=30), nullable=False),
+        sa.Column(
+            "parent_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column("is_income", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_categories_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "accounts",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "connection_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column(
+            "institution_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=64),
+            nullable=True,
+        ),
+        sa.Column("institution_name", sa.String(length=100), nullable=True),
+        sa.Column(
+            "external_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=128),
+            nullable=True,
+        ),
+        sa.Column("name", sa.String(length=100), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "deposit",
+                "card",
+                "emoney",
+                "points",
+                "cash",
+                "securities",
+                name="accounttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_wallet", sa.Boolean(), nullable=False),
+        sa.Column("dated_balance_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("balance_date", sa.Date(), nullable=False),
+        sa.Column("balance_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["connections.id"],
+            name=op.f("fk_accounts_connection_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_accounts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "account_group_members",
+        sa.Column(
+            "group_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "account_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_account_group_members_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["account_groups.id"],
+            name=op.f("fk_account_group_members_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("group_id", "account_id"),
+    )
+    op.create_table(
+        "transactions",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "account_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("payee", sa.String(length=200), nullable=False),
+        sa.Column(
+            "payee_key",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=200),
+            nullable=False,
+        ),
+        sa.Column("merchant_name", sa.String(length=200), nullable=True),
+        sa.Column(
+            "category_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("memo", sa.String(length=500), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "sync",
+                "manual",
+                "receipt",
+                "import",
+                name="transactionsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "expense",
+                "income",
+                "transfer",
+                "adjustment",
+                name="transactionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("excluded", sa.Boolean(), nullable=False),
+        sa.Column(
+            "external_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=128),
+            nullable=True,
+        ),
+        sa.Column(
+            "transfer_account_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column(
+            "transfer_peer_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column(
+            "merge_candidate_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column(
+            "import_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column("is_category_edited", sa.Boolean(), nullable=False),
+        sa.Column("is_kind_edited", sa.Boolean(), nullable=False),
+        sa.Column("edited_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_transactions_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_transactions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "account_id", "external_id", name=op.f("uq_transactions_account_id_external_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_transactions_user_id_date"), "transactions", ["user_id", "date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_transactions_user_id_revision_date"),
+        "transactions",
+        ["user_id", "revision", "date"],
+        unique=False,
+    )

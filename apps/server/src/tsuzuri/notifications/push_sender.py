@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class PushSender(Protocol):
+    """Delivers a push notification to a device."""

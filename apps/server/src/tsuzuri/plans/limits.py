@@ -1,0 +1,42 @@
+from datetime import date
+
+from dateutil.relativedelta import relativedelta
+
+from tsuzuri.api.errors import ApiError
+from tsuzuri.clock import get_today
+from tsuzuri.users.models import Plan, User
+
+FREE_CONNECTION_LIMIT = 10
+FREE_GROUP_LIMIT = 1
+FREE_HISTORY = relativedelta(years=1)
+
+
+class PlanLimitError(ApiError):
+    """A 403 that the app answers with the premium prompt. `details.limit` names the limit."""
+
+    status_code = 403
+    code = "plan_limit"
+
+
+def get_history_start_date(user: User) -> date | None:
+    """Return the first viewable date, or None if all history is viewable."""
+    return None if user.plan == Plan.PREMIUM else get_today() - FREE_HISTORY
+
+
+def enforce_connection_limit(user: User, *, active_connection_count: int) -> None:
+    """Refuse one more connection. The caller holds the user's row lock."""
+    if user.plan == Plan.FREE and active_connection_count >= FREE_CONNECTION_LIMIT:
+        raise PlanLimitError(
+            f"The free plan allows {FREE_CONNECTION_LIMIT} connections", limit="connections"
+        )
+
+
+def enforce_group_limit(user: User, *, group_count: int) -> None:
+    """Refuse one more group. The caller holds the user's row lock."""
+    if user.plan == Plan.FREE and group_count >= FREE_GROUP_LIMIT:
+        raise PlanLimitError(f"The free plan allows {FREE_GROUP_LIMIT} group", limit="groups")
+
+
+def require_premium(user: User, *, feature: str) -> None:
+    if user.plan == Plan.FREE:
+        raise PlanLimitError(f"{feature} requires the premium plan", limit=feature)

@@ -1,0 +1,40 @@
+from datetime import timedelta
+
+from apscheduler.schedulers.base import BaseScheduler
+
+from tsuzuri.balances import jobs as balance_jobs
+from tsuzuri.billing import jobs as billing_jobs
+from tsuzuri.budgets import jobs as budget_jobs
+from tsuzuri.clock import get_now
+from tsuzuri.connections import jobs as connection_jobs
+from tsuzuri.context import AppContext
+from tsuzuri.imports import jobs as import_jobs
+from tsuzuri.job import Job
+from tsuzuri.mail import jobs as mail_jobs
+from tsuzuri.notifications import jobs as notification_jobs
+from tsuzuri.rate_limits.service import delete_expired_counters
+from tsuzuri.users import jobs as user_jobs
+
+JOBS = [
+    *connection_jobs.JOBS,
+    *import_jobs.JOBS,
+    *mail_jobs.JOBS,
+    *notification_jobs.JOBS,
+    *balance_jobs.JOBS,
+    *budget_jobs.JOBS,
+    *billing_jobs.JOBS,
+    *user_jobs.JOBS,
+    Job(delete_expired_counters, interval=timedelta(hours=1)),
+]
+
+
+def schedule_jobs(scheduler: BaseScheduler, context: AppContext) -> None:
+    for job in JOBS:
+        scheduler.add_job(
+            job.run,
+            "interval",
+            args=[context],
+            seconds=job.interval.total_seconds(),
+            next_run_time=get_now(),
+            misfire_grace_time=None,
+        )

@@ -1,0 +1,67 @@
+import socket
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.app import create_dev_app
+from dev.database import create_temporary_database
+from dev.settings import create_dev_settings, get_database_url
+from tests.helpers.api_user import ApiUser
+from tsuzuri.database.migration import load_metadata
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database(get_database_url()) as url:
+        yield url
+
+
+@pytest.fixture
+def smtp_port():
+    """A free loopback port. Nothing listens on it until a test starts a sink."""
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        return server.getsockname()[1]
+
+
+@pytest.fixture
+def settings(database_url, smtp_port):
+    return create_dev_settings(database_url=database_url, smtp_port=smtp_port)
+
+
+@pytest.fixture
+def app(settings):
+    """The app with new stand-ins. Every table is emptied after the test."""
+    app = create_dev_app(settings)
+    yield app
+    engine = app.state.context.engine
+    with engine.begin() as connection:
+        for table in reversed(load_metadata().sorted_tables):
+            connection.execute(table.delete())
+    engine.dispose()
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+def client(app):
+    return TestClient(app)
+
+
+@pytest.fixture
+def user(app):
+    return ApiUser(app)
+
+
+@pytest.fixture
+def other_user(app):
+    return ApiUser(app)
+
+
+@pytest.fixture
+def premium_user(app):
+    user = ApiUser(app)
+    user.set_premium()
+    return user
