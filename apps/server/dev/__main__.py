@@ -16,7 +16,7 @@ from dev.app import create_dev_app
 from dev.database import create_temporary_database, prepare_database
 from dev.seed.users import seed_database
 from dev.settings import create_dev_settings, get_database_url
-from dev.smtp_sink import create_smtp_sink
+from dev.smtp_sink import SmtpSink
 from tsuzuri.worker import schedule_jobs
 
 
@@ -48,7 +48,7 @@ def run_dev_server(
         app = create_dev_app(create_dev_settings(database_url=database_url, smtp_port=smtp_port))
         seed_database(app.state.context)
 
-        app.state.smtp_sink = create_smtp_sink(port=smtp_port)
+        app.state.smtp_sink = SmtpSink(port=smtp_port)
         app.state.smtp_sink.start()
         exit_stack.callback(app.state.smtp_sink.stop)
 

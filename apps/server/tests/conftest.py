@@ -7,6 +7,7 @@ from dev.app import create_dev_app
 from dev.database import create_temporary_database
 from dev.settings import create_dev_settings, get_database_url
 from tests.helpers.api_user import ApiUser
+from tests.helpers.mail import Mailbox
 from tsuzuri.database.migration import load_metadata
 
 
@@ -43,6 +44,12 @@ def app(settings):
 @pytest.fixture
 def context(app):
     return app.state.context
+
+
+@pytest.fixture
+def mailbox(context):
+    with Mailbox(context) as mailbox:
+        yield mailbox
 
 
 @pytest.fixture

@@ -204,6 +204,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "queued_emails",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "deduplication_key",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=128),
+            nullable=True,
+        ),
+        sa.Column("recipient", sa.String(length=254), nullable=False),
+        sa.Column("subject", sa.String(length=255), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_queued_emails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "user_id", "deduplication_key", name=op.f("uq_queued_emails_user_id_deduplication_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_queued_emails_created_at"), "queued_emails", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_queued_emails_next_attempt_at"), "queued_emails", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
         "savings_goals",
         sa.Column(
             "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
