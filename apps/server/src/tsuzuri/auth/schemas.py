@@ -1,6 +1,6 @@
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, EmailStr, Field, SecretStr
+from pydantic import AfterValidator, EmailStr, Field, SecretStr, StringConstraints
 
 from tsuzuri.api.schema import ApiModel
 from tsuzuri.users.models import Language
@@ -8,6 +8,7 @@ from tsuzuri.users.models import Language
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 NewPassword = Annotated[SecretStr, Field(min_length=10, max_length=128)]
 Password = Annotated[SecretStr, Field(min_length=1, max_length=128)]
+Code = Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$")]
 
 
 class SignupRequest(ApiModel):
@@ -26,3 +27,27 @@ class LoginRequest(ApiModel):
 
 class TokenResponse(ApiModel):
     token: str
+
+
+class PasswordResetRequest(ApiModel):
+    email: Email
+
+
+class PasswordResetConfirmation(ApiModel):
+    email: Email
+    code: Code
+    new_password: NewPassword
+
+
+class PasswordChangeRequest(ApiModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class EmailChangeRequest(ApiModel):
+    new_email: Email
+    password: Password
+
+
+class EmailConfirmation(ApiModel):
+    code: Code

@@ -1,19 +1,15 @@
-from argon2 import PasswordHasher
-from argon2.exceptions import VerifyMismatchError
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.wallet import create_wallet
 from tsuzuri.api.errors import ApiError
-from tsuzuri.auth.models import AuthSession
-from tsuzuri.auth.tokens import TOKEN_LIFETIME
-from tsuzuri.clock import get_now
-from tsuzuri.users.models import Language, User
-
-CONSENT_VERSION = "2027-01"
-
-password_hasher = PasswordHasher()
+from tsuzuri.auth.limits import LOGIN_LIMIT
+from tsuzuri.auth.passwords import hash_password, is_password_correct
+from tsuzuri.context import AppContext
+from tsuzuri.rate_limits.service import enforce_rate_limit, reset_rate_limit
+from tsuzuri.users.consents import CONSENT_VERSION, record_consent
+from tsuzuri.users.models import ConsentKind, Language, User
 
 
 class EmailTakenError(ApiError):
@@ -26,48 +22,44 @@ class InvalidCredentialsError(ApiError):
     code = "invalid_credentials"
 
 
+def flush_unique_email(session: Session) -> None:
+    """Write a new or changed `User.email`. The unique index decides between concurrent claims."""
+    try:
+        session.flush()
+    except IntegrityError as error:
+        raise EmailTakenError("email is already registered") from error
+
+
+def lock_user_by_email(session: Session, *, email: str) -> User | None:
+    """The lock keeps a login with the old password from outliving a concurrent change."""
+    user_id = session.scalar(select(User.id).where(User.email == email, User.deleted_at.is_(None)))
+    # Locking by primary key takes the locks in the same order as `begin_revision`.
+    return session.get(User, user_id, with_for_update=True) if user_id else None
+
+
 def create_user(session: Session, *, email: str, password: str, language: Language) -> User:
     user = User(
         email=email,
-        password_hash=password_hasher.hash(password),
+        password_hash=hash_password(password),
         language=language,
         consent_version=CONSENT_VERSION,
         bank_data_consent=True,
     )
     session.add(user)
-    try:
-        session.flush()
-    except IntegrityError as error:
-        raise EmailTakenError("email is already registered") from error
+    flush_unique_email(session)
+    for kind in ConsentKind:
+        record_consent(session, user, kind=kind, is_granted=True)
     create_wallet(session, user)
     return user
 
 
-def authenticate_user(session: Session, *, email: str, password: str) -> User:
-    user = session.scalar(select(User).where(User.email == email))
+def authenticate_user(session: Session, context: AppContext, *, email: str, password: str) -> User:
+    enforce_rate_limit(context, LOGIN_LIMIT, subject=email)
+    user = lock_user_by_email(session, email=email)
     if user is None:
         # Hashing keeps the response time of an unknown address equal to that of a known one.
-        password_hasher.hash(password)
+        hash_password(password)
+    if user is None or not is_password_correct(user, password):
         raise InvalidCredentialsError("email or password is incorrect")
-    try:
-        password_hasher.verify(user.password_hash, password)
-    except VerifyMismatchError as error:
-        raise InvalidCredentialsError("email or password is incorrect") from error
+    reset_rate_limit(context, LOGIN_LIMIT, subject=email)
     return user
-
-
-def create_auth_session(session: Session, user: User) -> AuthSession:
-    auth_session = AuthSession(user_id=user.id, expires_at=get_now() + TOKEN_LIFETIME)
-    session.add(auth_session)
-    session.flush()
-    return auth_session
-
-
-def renew_auth_session(session: Session, *, auth_session_id: str) -> AuthSession:
-    auth_session = session.get_one(AuthSession, auth_session_id)
-    auth_session.expires_at = get_now() + TOKEN_LIFETIME
-    return auth_session
-
-
-def revoke_auth_session(session: Session, *, auth_session_id: str) -> None:
-    session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))

@@ -24,9 +24,14 @@ class RateLimit:
     window: timedelta
 
 
+def hash_key(limit: RateLimit, subject: str) -> str:
+    """Keep e-mail and IP addresses out of the table."""
+    return hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+
+
 def enforce_rate_limit(context: AppContext, limit: RateLimit, *, subject: str) -> None:
     """Count one attempt of `subject` in its own transaction, so a failed request counts too."""
-    key_hash = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+    key_hash = hash_key(limit, subject)
     now = get_now()
     window_end = literal(now + limit.window, UtcDateTime)
     is_expired = RateLimitCounter.expires_at <= now
@@ -48,6 +53,12 @@ def enforce_rate_limit(context: AppContext, limit: RateLimit, *, subject: str) -
         ).scalar_one()
     if attempt_count > limit.max_attempts:
         raise RateLimitedError(f"{limit.name} allows {limit.max_attempts} per {limit.window}")
+
+
+def reset_rate_limit(context: AppContext, limit: RateLimit, *, subject: str) -> None:
+    key_hash = hash_key(limit, subject)
+    with context.engine.begin() as connection:
+        connection.execute(delete(RateLimitCounter).where(RateLimitCounter.key_hash == key_hash))
 
 
 def delete_expired_counters(context: AppContext) -> None:

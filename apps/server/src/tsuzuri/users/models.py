@@ -5,7 +5,13 @@ from sqlalchemy import String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tsuzuri.clock import get_now
-from tsuzuri.database.base import Base, CreatedAt, PrimaryKey, create_binary_string_type
+from tsuzuri.database.base import (
+    Base,
+    CreatedAt,
+    PrimaryKey,
+    UserForeignKey,
+    create_binary_string_type,
+)
 from tsuzuri.periods.period import BusinessDayShift
 
 
@@ -28,6 +34,12 @@ class AgeBand(StrEnum):
     OVER_70 = "70_plus"
 
 
+class ConsentKind(StrEnum):
+    TERMS = "terms"
+    AGGREGATION = "aggregation"
+    BANK_DATA = "bank_data"
+
+
 class User(Base):
     __tablename__ = "users"
 
@@ -46,7 +58,8 @@ class User(Base):
     month_start_shift: Mapped[BusinessDayShift] = mapped_column(default=BusinessDayShift.NONE)
     # Incremented under this row's lock by every write that the app must see.
     revision: Mapped[int] = mapped_column(default=1)
-    deleted_at: Mapped[datetime | None]
+    # Set by account deletion; the worker then deletes the row and all that cascades from it.
+    deleted_at: Mapped[datetime | None] = mapped_column(index=True)
 
     @property
     def plan(self) -> Plan:
@@ -57,3 +70,16 @@ class User(Base):
     @property
     def is_email_verified(self) -> bool:
         return self.email_verified_at is not None
+
+
+class ConsentRecord(Base):
+    """One grant or withdrawal. Rows are only appended, so they form the audit trail."""
+
+    __tablename__ = "consent_records"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UserForeignKey]
+    kind: Mapped[ConsentKind]
+    version: Mapped[str] = mapped_column(String(16))
+    is_granted: Mapped[bool]
+    created_at: Mapped[CreatedAt]

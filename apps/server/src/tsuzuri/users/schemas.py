@@ -1,8 +1,15 @@
 from datetime import datetime
+from typing import Annotated
+
+from pydantic import Field, StrictBool, StrictInt
 
 from tsuzuri.api.schema import ApiModel
+from tsuzuri.auth.schemas import Password
 from tsuzuri.periods.period import BusinessDayShift
 from tsuzuri.users.models import AgeBand, Language, Plan
+
+# Stands for "this many or more", like the top row of the national statistics.
+MAX_HOUSEHOLD_SIZE = 6
 
 
 class UserResponse(ApiModel):
@@ -19,3 +26,18 @@ class UserResponse(ApiModel):
     age_band: AgeBand | None
     month_start_day: int
     month_start_shift: BusinessDayShift
+
+
+class ProfileUpdate(ApiModel):
+    """An absent field is unchanged. Null clears `household_size` or `age_band`."""
+
+    language: Language | None = None
+    household_size: Annotated[StrictInt, Field(ge=1, le=MAX_HOUSEHOLD_SIZE)] | None = None
+    age_band: AgeBand | None = None
+    month_start_day: Annotated[StrictInt, Field(ge=1, le=31)] | None = None
+    month_start_shift: BusinessDayShift | None = None
+    bank_data_consent: StrictBool | None = None
+
+
+class AccountDeletionRequest(ApiModel):
+    password: Password

@@ -12,6 +12,50 @@ def upgrade() -> None:
     # Tables inherit this default, and some MySQL builds default to utf8mb3.
     op.execute("ALTER DATABASE CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_ai_ci")
     op.create_table(
+        "offers",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("offer", "campaign", name="offerkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(length=80), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("english_title", sa.String(length=80), nullable=True),
+        sa.Column("english_body", sa.Text(), nullable=True),
+        sa.Column("link_url", sa.String(length=500), nullable=True),
+        sa.Column("starts_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("ends_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("target_tags", sa.JSON(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_offers_ends_at"), "offers", ["ends_at"], unique=False)
+    op.create_table(
+        "peer_cohorts",
+        sa.Column("household_size", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column(
+            "age_band",
+            sa.Enum(
+                "under_30",
+                "30s",
+                "40s",
+                "50s",
+                "60s",
+                "70_plus",
+                name="ageband",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("medians_jpy", sa.JSON(), nullable=False),
+        sa.Column("next_update_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("household_size", "age_band"),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column(
             "key_hash",
@@ -27,6 +71,22 @@ def upgrade() -> None:
         "rate_limit_counters",
         ["expires_at"],
         unique=False,
+    )
+    op.create_table(
+        "staff_members",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "email",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=254),
+            nullable=False,
+        ),
+        sa.Column("password_hash", sa.String(length=255), nullable=False),
+        sa.Column("session_version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", name=op.f("uq_staff_members_email")),
     )
     op.create_table(
         "users",
@@ -78,6 +138,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_deleted_at"), "users", ["deleted_at"], unique=False)
     op.create_table(
         "account_groups",
         sa.Column(
@@ -108,6 +169,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
     op.create_table(
         "budgets",
         sa.Column(
@@ -129,6 +193,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint(
             "user_id", "category_id", "month", name=op.f("uq_budgets_user_id_category_id_month")
+        ),
+    )
+    op.create_table(
+        "category_rules",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "payee_key",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=200),
+            nullable=False,
+        ),
+        sa.Column("is_inflow", sa.Boolean(), nullable=False),
+        sa.Column("payee", sa.String(length=200), nullable=False),
+        sa.Column(
+            "category_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_category_rules_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "user_id",
+            "payee_key",
+            "is_inflow",
+            name=op.f("uq_category_rules_user_id_payee_key_is_inflow"),
         ),
     )
     op.create_table(
@@ -165,9 +261,45 @@ def upgrade() -> None:
             mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
             nullable=False,
         ),
+        sa.Column("next_sync_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "lease_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=True
+        ),
+        sa.Column("failure_count", sa.BigInteger(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_connections_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_connections_next_sync_at"), "connections", ["next_sync_at"], unique=False
+    )
+    op.create_table(
+        "consent_records",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "terms",
+                "aggregation",
+                "bank_data",
+                name="consentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.String(length=16), nullable=False),
+        sa.Column("is_granted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_consent_records_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id"),
     )
@@ -179,6 +311,8 @@ def upgrade() -> None:
         sa.Column("push_new_tx", sa.Boolean(), nullable=False),
         sa.Column("alert_email_on", sa.Boolean(), nullable=False),
         sa.Column("alert_threshold_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("budget_alert_on", sa.Boolean(), nullable=False),
+        sa.Column("monthly_summary_on", sa.Boolean(), nullable=False),
         sa.Column("reminder_time", sa.String(length=5), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"],
@@ -196,12 +330,175 @@ def upgrade() -> None:
         sa.Column(
             "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
         ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "new_transactions",
+                "login_error",
+                "budget_warning",
+                "budget_reached",
+                "monthly_summary",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("parameters", sa.JSON(), nullable=False),
+        sa.Column(
+            "transaction_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column(
+            "deduplication_key",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=128),
+            nullable=True,
+        ),
+        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("read_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "user_id", "deduplication_key", name=op.f("uq_notifications_user_id_deduplication_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notifications_is_push_pending_created_at"),
+        "notifications",
+        ["is_push_pending", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"),
+        "notifications",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "one_time_codes",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "email_confirmation",
+                "password_reset",
+                name="codepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_one_time_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("user_id", "purpose", name=op.f("uq_one_time_codes_user_id_purpose")),
+    )
+    op.create_index(
+        op.f("ix_one_time_codes_expires_at"), "one_time_codes", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "partner_pseudonyms",
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "pseudonym",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_partner_pseudonyms_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
+        "peer_cohort_members",
+        sa.Column("household_size", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column(
+            "age_band",
+            sa.Enum(
+                "under_30",
+                "30s",
+                "40s",
+                "50s",
+                "60s",
+                "70_plus",
+                name="ageband",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("medians_jpy", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_peer_cohort_members_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("household_size", "age_band", "user_id"),
+    )
+    op.create_table(
+        "pending_connection_choices",
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_pending_connection_choices_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
+        "plan_grants",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("reason", sa.String(length=200), nullable=False),
+        sa.Column("granted_by", sa.String(length=254), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plan_grants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "premium_checks",
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("summary_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_premium_checks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
     )
     op.create_table(
         "queued_emails",
@@ -237,27 +534,16 @@ def upgrade() -> None:
         op.f("ix_queued_emails_next_attempt_at"), "queued_emails", ["next_attempt_at"], unique=False
     )
     op.create_table(
-        "savings_goals",
-        sa.Column(
-            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
-        ),
-        sa.Column(
-            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
-        ),
-        sa.Column("name", sa.String(length=30), nullable=False),
-        sa.Column("target_jpy", sa.BigInteger(), nullable=False),
-        sa.Column("monthly_jpy", sa.BigInteger(), nullable=False),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_savings_goals_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id"),
-    )
-    op.create_table(
         "subscriptions",
         sa.Column(
             "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
         ),
+        sa.Column(
+            "purchase_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=255),
+            nullable=False,
+        ),
+        sa.Column("purchase_token", sa.Text(), nullable=False),
         sa.Column("product_id", sa.String(length=100), nullable=False),
         sa.Column(
             "status",
@@ -272,10 +558,39 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("next_verification_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id"),
+        sa.UniqueConstraint("purchase_id", name=op.f("uq_subscriptions_purchase_id")),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_verification_at"),
+        "subscriptions",
+        ["next_verification_at"],
+        unique=False,
+    )
+    op.create_table(
+        "support_tickets",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("subject", sa.String(length=80), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "answered", name="ticketstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_support_tickets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
         "transaction_tombstones",
@@ -322,6 +637,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "vault_entries",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("ciphertext", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_vault_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "accounts",
         sa.Column(
             "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
@@ -364,6 +693,7 @@ def upgrade() -> None:
         sa.Column("is_wallet", sa.Boolean(), nullable=False),
         sa.Column("dated_balance_jpy", sa.BigInteger(), nullable=False),
         sa.Column("balance_date", sa.Date(), nullable=False),
+        sa.Column("reconciled_date", sa.Date(), nullable=True),
         sa.Column("balance_jpy", sa.BigInteger(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
@@ -374,6 +704,52 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_accounts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column(
+            "token",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=512),
+            nullable=False,
+        ),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "auth_session_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token"),
+    )
+    op.create_table(
+        "support_messages",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "ticket_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("is_from_staff", sa.Boolean(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"],
+            ["support_tickets.id"],
+            name=op.f("fk_support_messages_ticket_id"),
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id"),
     )
@@ -402,6 +778,58 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("group_id", "account_id"),
+    )
+    op.create_table(
+        "daily_balances",
+        sa.Column(
+            "account_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("balance_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("is_reported", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_daily_balances_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "date"),
+    )
+    op.create_index(
+        op.f("ix_daily_balances_account_id_is_reported_date"),
+        "daily_balances",
+        ["account_id", "is_reported", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "savings_goals",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("name", sa.String(length=30), nullable=False),
+        sa.Column("target_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("monthly_jpy", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "account_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_savings_goals_account_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_savings_goals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
         "transactions",
@@ -464,6 +892,24 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column(
+            "movement",
+            sa.Enum(
+                "card_settlement",
+                "bill_payment",
+                "top_up",
+                "atm",
+                "sweep",
+                "own_account",
+                "code_payment",
+                "instalment",
+                "unspecified",
+                name="movement",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
             "transfer_account_id",
             mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
             nullable=True,
@@ -510,4 +956,122 @@ def upgrade() -> None:
         "transactions",
         ["user_id", "revision", "date"],
         unique=False,
+    )
+    op.create_table(
+        "goal_contributions",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "goal_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["goal_id"],
+            ["savings_goals.id"],
+            name=op.f("fk_goal_contributions_goal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "merge_dismissals",
+        sa.Column(
+            "transaction_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "entry_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["entry_id"],
+            ["transactions.id"],
+            name=op.f("fk_merge_dismissals_entry_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_merge_dismissals_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("transaction_id", "entry_id"),
+    )
+    op.create_table(
+        "merged_entries",
+        sa.Column(
+            "transaction_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "account_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("payee", sa.String(length=200), nullable=False),
+        sa.Column(
+            "category_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("memo", sa.String(length=500), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "sync",
+                "manual",
+                "receipt",
+                "import",
+                name="transactionsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "expense",
+                "income",
+                "transfer",
+                "adjustment",
+                name="transactionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "transfer_account_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_merged_entries_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_merged_entries_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_merged_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("transaction_id"),
     )

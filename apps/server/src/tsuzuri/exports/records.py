@@ -1,0 +1,63 @@
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, Table, select
+from sqlalchemy.orm import Session
+
+from tsuzuri.clock import get_now
+from tsuzuri.database.base import Base
+from tsuzuri.users.models import User
+
+FORMAT_VERSION = 1
+
+# A test fails until a new table with users' rows is listed here or named as internal.
+EXPORTED_TABLES = [
+    "users",
+    "consent_records",
+    "connections",
+    "accounts",
+    "account_groups",
+    "account_group_members",
+    "transactions",
+    "merged_entries",
+    "merge_dismissals",
+    "user_categories",
+    "category_rules",
+    "budgets",
+    "savings_goals",
+    "notification_preferences",
+    "notifications",
+    "subscriptions",
+    "plan_grants",
+    "partner_pseudonyms",
+    "support_tickets",
+    "support_messages",
+]
+OMITTED_COLUMNS = {"user_id", "revision", "password_hash", "credential_ref", "deleted_at"}
+
+
+def build_owner_condition(table: Table, user: User) -> ColumnElement[bool]:
+    if table is User.__table__:
+        return table.c.id == user.id
+    if "user_id" in table.c:
+        return table.c.user_id == user.id
+    parent_key = next(key for key in table.foreign_keys if "user_id" in key.column.table.c)
+    return parent_key.parent.in_(
+        select(parent_key.column).where(parent_key.column.table.c.user_id == user.id)
+    )
+
+
+def list_records(session: Session, user: User, table: Table) -> list[dict[str, Any]]:
+    columns = [column for column in table.c if column.name not in OMITTED_COLUMNS]
+    keys = [to_camel(column.name) for column in columns]
+    rows = session.execute(select(*columns).where(build_owner_condition(table, user)))
+    return [dict(zip(keys, row, strict=True)) for row in rows]
+
+
+def build_records_json(session: Session, user: User) -> bytes:
+    tables = {
+        to_camel(name): list_records(session, user, Base.metadata.tables[name])
+        for name in EXPORTED_TABLES
+    }
+    return to_json({"formatVersion": FORMAT_VERSION, "exportedAt": get_now(), **tables})
