@@ -17,6 +17,7 @@ from dev.database import create_temporary_database, prepare_database
 from dev.seed.users import seed_database
 from dev.settings import create_dev_settings, get_database_url
 from dev.smtp_sink import SmtpSink
+from tsuzuri.logs.configuration import configure_logging
 from tsuzuri.worker import schedule_jobs
 
 
@@ -43,6 +44,7 @@ def run_dev_server(
 ) -> None:
     # Uvicorn re-raises SIGTERM after shutdown; exiting normally lets the cleanup below run.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    configure_logging("WARNING")
     with ExitStack() as exit_stack:
         database_url = open_database(exit_stack, is_temporary=temporary_database)
         app = create_dev_app(create_dev_settings(database_url=database_url, smtp_port=smtp_port))

@@ -1,2 +1,16 @@
+from collections import defaultdict
+
+from tsuzuri.notifications.push_sender import PushMessage
+
+
 class StandInPushSender:
-    pass
+    """Holds each push until the app's stand-in gateway collects it through `/dev/pushes`."""
+
+    def __init__(self) -> None:
+        self.messages_by_token: defaultdict[str, list[PushMessage]] = defaultdict(list)
+
+    def send_push(self, message: PushMessage) -> None:
+        self.messages_by_token[message.token].append(message)
+
+    def take_messages(self, token: str) -> list[PushMessage]:
+        return self.messages_by_token.pop(token, [])

@@ -2,19 +2,18 @@ from importlib.metadata import version
 
 import anyio
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from tsuzuri.adapters import Adapters
+from tsuzuri.api.body_limit import limit_body_size
 from tsuzuri.api.error_handlers import register_error_handlers
 from tsuzuri.api.errors import ErrorResponse
 from tsuzuri.back_office.site import mount_back_office
 from tsuzuri.context import create_context
 from tsuzuri.database.engine import MAX_REQUEST_SESSIONS
+from tsuzuri.logs.request_logging import RequestLoggingMiddleware
 from tsuzuri.routers import ROUTERS
 from tsuzuri.settings import Settings
-
-MAX_BODY_BYTES = 21 * 1024 * 1024
 
 
 def create_api() -> FastAPI:
@@ -36,6 +35,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.session_slots = anyio.Semaphore(MAX_REQUEST_SESSIONS)
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=1)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    limit_body_size(app)
     mount_back_office(app, app.state.context)
+    # Added last, so that it wraps the other middleware and sees their refusals.
+    app.add_middleware(RequestLoggingMiddleware)
     return app

@@ -1,56 +1,50 @@
-import json
-from pathlib import Path
+from importlib import import_module
+from typing import Any
 
 import typer
-import uvicorn
-from apscheduler.schedulers.blocking import BlockingScheduler
+from typer.core import TyperGroup
+from typer.main import get_group
 
-from tsuzuri.adapters import Adapters
-from tsuzuri.app import create_api, create_app
-from tsuzuri.back_office import commands as staff_commands
-from tsuzuri.context import create_context
-from tsuzuri.database.engine import create_database_engine
-from tsuzuri.database.migration import migrate_database
-from tsuzuri.offers import commands as offer_commands
-from tsuzuri.payees import commands as payee_commands
-from tsuzuri.receipts import commands as receipt_commands
-from tsuzuri.settings import DatabaseSettings, Settings
-from tsuzuri.statements import commands as statement_commands
-from tsuzuri.vault import commands as vault_commands
-from tsuzuri.worker import schedule_jobs
+# Each module has a Typer `app` that defines the command of this name.
+COMMAND_MODULES = {
+    "serve": "tsuzuri.commands",
+    "worker": "tsuzuri.commands",
+    "openapi": "tsuzuri.commands",
+    "migrate": "tsuzuri.database.commands",
+    "backup": "tsuzuri.database.commands",
+    "restore": "tsuzuri.database.commands",
+}
+# Each module has a Typer `app` whose commands go under this name.
+GROUP_MODULES = {
+    "offers": "tsuzuri.offers.commands",
+    "payees": "tsuzuri.payees.commands",
+    "receipts": "tsuzuri.receipts.commands",
+    "staff": "tsuzuri.back_office.commands",
+    "statements": "tsuzuri.statements.commands",
+    "vault": "tsuzuri.vault.commands",
+}
+
+
+class LazyGroup(TyperGroup):
+    """Imports only the requested command, so that a diagnostic does not load the whole API."""
+
+    def list_commands(self, ctx: Any) -> list[str]:
+        return [*COMMAND_MODULES, *GROUP_MODULES]
+
+    def get_command(self, ctx: Any, cmd_name: str) -> Any:
+        if cmd_name in COMMAND_MODULES:
+            return get_group(import_module(COMMAND_MODULES[cmd_name]).app).commands[cmd_name]
+        if cmd_name in GROUP_MODULES:
+            group = get_group(import_module(GROUP_MODULES[cmd_name]).app)
+            group.name = cmd_name
+            return group
+        return None
+
 
 # Local variables in a traceback can hold secrets.
-app = typer.Typer(no_args_is_help=True, pretty_exceptions_show_locals=False)
-app.add_typer(offer_commands.app, name="offers")
-app.add_typer(payee_commands.app, name="payees")
-app.add_typer(receipt_commands.app, name="receipts")
-app.add_typer(staff_commands.app, name="staff")
-app.add_typer(statement_commands.app, name="statements")
-app.add_typer(vault_commands.app, name="vault")
+app = typer.Typer(cls=LazyGroup, no_args_is_help=True, pretty_exceptions_show_locals=False)
 
 
-@app.command("migrate")
-def run_migrations() -> None:
-    """Upgrade the database at DATABASE_URL to the current schema."""
-    migrate_database(create_database_engine(DatabaseSettings().database_url.get_secret_value()))
-
-
-@app.command("serve")
-def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
-    """Run the API."""
-    uvicorn.run(create_app(Settings(), Adapters()), host=host, port=port)
-
-
-@app.command("worker")
-def run_worker() -> None:
-    """Run the periodic jobs."""
-    scheduler = BlockingScheduler()
-    schedule_jobs(scheduler, create_context(Settings(), Adapters()))
-    scheduler.start()
-
-
-@app.command("openapi")
-def write_openapi(output_path: Path) -> None:
-    """Write the OpenAPI document to OUTPUT_PATH."""
-    document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False)
-    output_path.write_text(f"{document}\n", encoding="utf-8")
+@app.callback()
+def describe_program() -> None:
+    """The Tsuzuri server. Its settings are environment variables."""

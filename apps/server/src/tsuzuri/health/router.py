@@ -1,3 +1,25 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["health"])
+from tsuzuri.api.dependencies import Context
+from tsuzuri.api.errors import ApiError
+from tsuzuri.health.schema_version import has_pending_migrations
+
+router = APIRouter(include_in_schema=False)
+
+
+class MigrationsPendingError(ApiError):
+    status_code = 503
+    code = "migrations_pending"
+
+
+@router.get("/health")
+async def get_health() -> dict[str, str]:
+    """Liveness. It does not use the database, whose outage no restart would cure."""
+    return {"status": "ok"}
+
+
+@router.get("/ready")
+def get_readiness(context: Context) -> dict[str, str]:
+    if has_pending_migrations(context.engine):
+        raise MigrationsPendingError("The database schema is outdated: run `tsuzuri migrate`")
+    return {"status": "ok"}

@@ -2,9 +2,10 @@ import smtplib
 import ssl
 from collections.abc import Iterator
 from contextlib import closing, contextmanager, suppress
+from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import SMTP
-from email.utils import format_datetime, parseaddr
+from email.utils import format_datetime
 
 from email_validator import validate_email
 
@@ -46,10 +47,6 @@ def connect_to_smtp(settings: Settings) -> Iterator[smtplib.SMTP]:
             connection.quit()
 
 
-def get_sender_address(settings: Settings) -> str:
-    return parseaddr(settings.mail_from)[1]
-
-
 def get_ascii_address(address: str) -> str:
     """Encode an international domain name. A non-ASCII local part raises EmailNotValidError."""
     return str(
@@ -58,7 +55,7 @@ def get_ascii_address(address: str) -> str:
 
 
 def send_envelope(connection: smtplib.SMTP, settings: Settings, email: QueuedEmail) -> None:
-    sender = get_sender_address(settings)
+    sender = settings.mail_from.email
     code, response = connection.mail(sender)
     if code >= FIRST_ERROR_CODE:
         raise smtplib.SMTPSenderRefused(code, response, sender)
@@ -77,12 +74,13 @@ def send_content(connection: smtplib.SMTP, message: bytes) -> None:
 
 
 def build_message(settings: Settings, email: QueuedEmail) -> bytes:
+    sender = Address(settings.mail_from.name, addr_spec=settings.mail_from.email)
     message = EmailMessage(policy=SMTP)
-    message["From"] = settings.mail_from
+    message["From"] = sender
     message["To"] = get_ascii_address(email.recipient)
     message["Subject"] = email.subject
     message["Date"] = format_datetime(email.created_at)
-    message["Message-ID"] = f"<{email.id}@{get_sender_address(settings).partition('@')[2]}>"
+    message["Message-ID"] = f"<{email.id}@{sender.domain}>"
     message["Auto-Submitted"] = "auto-generated"
     message.set_content(email.body, cte="base64")
     return message.as_bytes()

@@ -1,16 +1,59 @@
 from collections.abc import Sequence
 
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tsuzuri.connections.models import Connection
-from tsuzuri.users.models import User
+from tsuzuri.notifications.inbox import add_notification
+from tsuzuri.notifications.large_movements import enqueue_large_movement_emails
+from tsuzuri.notifications.models import NotificationKind
+from tsuzuri.notifications.queries import get_notification_preferences
+from tsuzuri.notifications.texts import format_signed_yen
+from tsuzuri.transactions.models import Transaction
+from tsuzuri.users.models import Plan, User
 
 
 def notify_new_transactions(
     session: Session, user: User, *, connection: Connection, transaction_ids: Sequence[str]
 ) -> None:
-    """Announce one sync's new rows. The caller holds the user's lock."""
+    """Announce one sync's new rows in one notification. The caller holds the user's lock."""
+    if not transaction_ids:
+        return
+    preferences = get_notification_preferences(session, user)
+    largest = session.scalars(
+        select(Transaction)
+        .where(Transaction.user_id == user.id, Transaction.id.in_(transaction_ids))
+        .order_by(func.abs(Transaction.amount_jpy).desc())
+        .limit(1)
+    ).one()
+    add_notification(
+        session,
+        user,
+        kind=NotificationKind.NEW_TRANSACTIONS,
+        parameters={
+            "institution": connection.institution_name,
+            "count": len(transaction_ids),
+            "payee": largest.merchant_name or largest.payee,
+            "amount": format_signed_yen(largest.amount_jpy),
+        },
+        should_push=preferences.push_new_tx,
+        transaction_id=largest.id if len(transaction_ids) == 1 else None,
+    )
+    if preferences.alert_email_on and user.plan == Plan.PREMIUM:
+        enqueue_large_movement_emails(
+            session,
+            user,
+            connection=connection,
+            transaction_ids=transaction_ids,
+            threshold_jpy=preferences.alert_threshold_jpy,
+        )
 
 
 def notify_login_error(session: Session, user: User, *, connection: Connection) -> None:
     """Announce that `connection` needs a relink. The caller holds the user's lock."""
+    add_notification(
+        session,
+        user,
+        kind=NotificationKind.LOGIN_ERROR,
+        parameters={"institution": connection.institution_name},
+    )

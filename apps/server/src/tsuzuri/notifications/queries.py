@@ -3,7 +3,8 @@ from sqlalchemy.orm import Session
 
 from tsuzuri.notifications.models import Notification, NotificationPreferences
 from tsuzuri.notifications.schemas import NotificationPreferencesResponse, NotificationResponse
-from tsuzuri.users.models import User
+from tsuzuri.notifications.texts import render_notification
+from tsuzuri.users.models import Language, User
 
 INBOX_SIZE = 50
 
@@ -20,4 +21,17 @@ def list_notifications(session: Session, user: User) -> list[NotificationRespons
         .order_by(Notification.created_at.desc())
         .limit(INBOX_SIZE)
     )
-    return [NotificationResponse.model_validate(row) for row in session.scalars(query)]
+    return [build_response(row, user.language) for row in session.scalars(query)]
+
+
+def build_response(notification: Notification, language: Language) -> NotificationResponse:
+    text = render_notification(notification, language)
+    return NotificationResponse(
+        id=notification.id,
+        kind=notification.kind,
+        title=text.title,
+        body=text.body,
+        transaction_id=notification.transaction_id,
+        created_at=notification.created_at,
+        read_at=notification.read_at,
+    )
