@@ -2,7 +2,6 @@ from datetime import timedelta
 
 from apscheduler.schedulers.base import BaseScheduler
 
-from tsuzuri.balances import jobs as balance_jobs
 from tsuzuri.billing import jobs as billing_jobs
 from tsuzuri.budgets import jobs as budget_jobs
 from tsuzuri.clock import get_now
@@ -20,7 +19,6 @@ JOBS = [
     *import_jobs.JOBS,
     *mail_jobs.JOBS,
     *notification_jobs.JOBS,
-    *balance_jobs.JOBS,
     *budget_jobs.JOBS,
     *billing_jobs.JOBS,
     *user_jobs.JOBS,

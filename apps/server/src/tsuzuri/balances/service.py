@@ -1,24 +1,122 @@
+from collections.abc import Mapping, Sequence
 from datetime import date
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import Account
-from tsuzuri.transactions.models import Transaction
+from tsuzuri.api.schema import MIN_DATE
+from tsuzuri.balances.calculation import (
+    DayBalance,
+    backfill_opening_balance,
+    calculate_daily_balances,
+    create_opening_row,
+)
+from tsuzuri.balances.changes import BalanceChanges
+from tsuzuri.balances.models import DailyBalance
+from tsuzuri.balances.queries import (
+    IS_REPORTED,
+    find_earliest_changed_date,
+    get_row_by_account,
+    list_rows_by_account,
+    sum_movements_by_account,
+)
 from tsuzuri.users.models import User
 
 
-def update_balances(session: Session, user: User, *, start_date: date) -> None:
-    """Recompute the balances of `user` after rows dated `start_date` or later changed."""
-    amount_sum = func.coalesce(func.sum(Transaction.amount_jpy), 0)
-    for account in session.scalars(select(Account).where(Account.user_id == user.id)).all():
+def find_earliest_report_change(session: Session, accounts: Sequence[Account]) -> date | None:
+    """Return the earliest date affected by a dated balance that is not stored yet."""
+    newest_reports = get_row_by_account(session, accounts, IS_REPORTED, newest=True)
+    dates = []
+    for account in accounts:
+        report = DayBalance(account.balance_date, account.dated_balance_jpy, True)
+        stored_report = newest_reports.get(account.id)
+        if report != stored_report:
+            dates.append(min(report.date, (stored_report or report).date))
+    return min(dates, default=None)
+
+
+def collect_reports(
+    account: Account, stored_rows: Sequence[DayBalance], *, start_date: date
+) -> dict[date, int]:
+    """Return the account's reported balances from `start_date` on.
+
+    A report after `balance_date` has been withdrawn. One dated MIN_DATE only stood for an
+    unknown balance.
+    """
+    reports = {
+        row.date: row.balance_jpy
+        for row in stored_rows
+        if row.is_reported and MIN_DATE < row.date < account.balance_date
+    }
+    if account.balance_date >= start_date:
+        reports[account.balance_date] = account.dated_balance_jpy
+    return reports
+
+
+def update_account(
+    account: Account,
+    changes: BalanceChanges,
+    *,
+    previous_row: DayBalance | None,
+    has_earlier_report: bool,
+    stored_rows: Sequence[DayBalance],
+    movements: Mapping[date, int],
+) -> None:
+    """Recompute one account from `changes.start_date`; `previous_row` is its row before then."""
+    reports = collect_reports(account, stored_rows, start_date=changes.start_date)
+    opening_row = None
+    if not has_earlier_report:
+        if account.is_wallet:
+            # Cash spent before the wallet's start says nothing about what the wallet held.
+            start_date = min(reports)
+            movements = {day: amount for day, amount in movements.items() if day > start_date}
+        if previous_row is None:
+            previous_row = opening_row = create_opening_row(movements, reports)
+        else:
+            balance = backfill_opening_balance(movements, reports)
+            changes.shift_earlier_rows(account.id, offset_jpy=balance - previous_row.balance_jpy)
+            previous_row = previous_row._replace(balance_jpy=balance)
+
+    rows = calculate_daily_balances(previous_row, movements, reports)
+    changes.replace_rows(
+        account.id, stored_rows=stored_rows, rows=[opening_row, *rows] if opening_row else rows
+    )
+    last_row = rows[-1] if rows else previous_row
+    if account.connection_id is None and last_row is not None:
+        account.balance_jpy = last_row.balance_jpy
+    else:
         account.balance_jpy = account.dated_balance_jpy
-        if account.connection_id is not None:
-            continue
-        later_rows = select(amount_sum).where(Transaction.date > account.balance_date)
-        own_rows = later_rows.where(Transaction.account_id == account.id)
-        unpaired_transfers = later_rows.where(
-            Transaction.transfer_account_id == account.id, Transaction.transfer_peer_id.is_(None)
+
+
+def update_balances(session: Session, user: User, *, start_date: date) -> None:
+    """Update `Account.balance_jpy` and the daily balances after a change to rows or accounts.
+
+    Only days from the earliest change are read. Written transactions and new dated balances are
+    detected, but `start_date` must cover the former date of any deleted or re-dated transaction.
+    """
+    accounts = session.scalars(select(Account).where(Account.user_id == user.id)).all()
+    start_date = min(
+        start_date,
+        find_earliest_changed_date(session, user) or start_date,
+        find_earliest_report_change(session, accounts) or start_date,
+    )
+    first_reports = get_row_by_account(session, accounts, IS_REPORTED, newest=False)
+    previous_rows = get_row_by_account(
+        session, accounts, DailyBalance.date < start_date, newest=True
+    )
+    stored_rows = list_rows_by_account(session, accounts, start_date=start_date)
+    movements = sum_movements_by_account(session, user, start_date=start_date)
+
+    changes = BalanceChanges(start_date=start_date)
+    for account in accounts:
+        first_report = first_reports.get(account.id)
+        update_account(
+            account,
+            changes,
+            previous_row=previous_rows.get(account.id),
+            has_earlier_report=first_report is not None and first_report.date < start_date,
+            stored_rows=stored_rows[account.id],
+            movements=movements[account.id],
         )
-        account.balance_jpy += int(session.execute(own_rows).scalar_one())
-        account.balance_jpy -= int(session.execute(unpaired_transfers).scalar_one())
+    changes.save(session)

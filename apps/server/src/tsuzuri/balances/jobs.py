@@ -1,3 +1,0 @@
-from tsuzuri.job import Job
-
-JOBS: list[Job] = []

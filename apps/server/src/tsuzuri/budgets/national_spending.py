@@ -1,0 +1,31 @@
+"""Mean monthly yen per household in 2025, by household size.
+
+Source: 家計調査 (Family Income and Expenditure Survey), Statistics Bureau of Japan, through the
+transcriptions in kameking-lab/kurashi-rakuda and Dao1023/life-in-86-bars. The figures have not
+been checked against the original tables.
+
+Only the survey's items that match one category are included. Housing is omitted because its mean
+covers owners, who pay no rent.
+"""
+
+import csv
+from importlib.resources import files
+
+
+def load_national_spending() -> dict[int, dict[str, int]]:
+    text = files(__package__).joinpath("national_spending.csv").read_text(encoding="utf-8")
+    spending_by_size = {}
+    for row in csv.DictReader(text.splitlines()):
+        household_size = int(row.pop("household_size"))
+        spending_by_size[household_size] = {key: int(value) for key, value in row.items()}
+    return spending_by_size
+
+
+NATIONAL_SPENDING = load_national_spending()
+
+
+def get_national_spending(household_size: int | None) -> dict[str, int]:
+    """Return yen by category id. The survey's largest size also covers larger households."""
+    if household_size is None:
+        return {}
+    return NATIONAL_SPENDING[min(household_size, max(NATIONAL_SPENDING))]

@@ -1,0 +1,1 @@
+from tests.helpers.planning import fixed_clock  # noqa: F401
