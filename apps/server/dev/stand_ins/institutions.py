@@ -1,3 +1,8 @@
 from tsuzuri.institutions.institution import Institution, InstitutionKind
 
-FICTIONAL_INSTITUTIONS = (Institution("komorebi-bank", "こもれび銀行", InstitutionKind.BANK),)
+BANK = Institution("komorebi-bank", "こもれび銀行", InstitutionKind.BANK, ("こもれびぎんこう",))
+CARD = Institution("sorairo-card", "そらいろカード", InstitutionKind.CARD)
+BROKER = Institution("minato-securities", "みなと証券", InstitutionKind.SECURITIES)
+TRANSIT_CARD = Institution("transit-ic", "交通系IC", InstitutionKind.EMONEY)
+
+FICTIONAL_INSTITUTIONS = (BANK, CARD, BROKER, TRANSIT_CARD)

@@ -41,6 +41,8 @@ class Account(Base):
     # The newest known balance, at the end of `balance_date`.
     dated_balance_jpy: Mapped[int] = mapped_column(default=0)
     balance_date: Mapped[date]
+    # The day on which the user last entered the actual balance.
+    reconciled_date: Mapped[date | None]
     # Linked: `dated_balance_jpy`. Otherwise `dated_balance_jpy` plus the rows after its date.
     balance_jpy: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreatedAt]

@@ -1,7 +1,13 @@
 from datetime import date
+from typing import Annotated
+
+from pydantic import Field, StrictInt
 
 from tsuzuri.accounts.models import AccountType
-from tsuzuri.api.schema import ApiModel
+from tsuzuri.api.schema import MAX_BALANCE_JPY, ApiModel, CalendarDate, Name
+from tsuzuri.institutions.schemas import InstitutionId
+
+BalanceJpy = Annotated[StrictInt, Field(ge=-MAX_BALANCE_JPY, le=MAX_BALANCE_JPY)]
 
 
 class AccountResponse(ApiModel):
@@ -15,3 +21,23 @@ class AccountResponse(ApiModel):
     balance_jpy: int
     balance_date: date
     group_ids: list[str] = []
+
+
+class AccountCreate(ApiModel):
+    name: Name
+    type: AccountType
+    institution_id: InstitutionId | None = None
+    # The balance at the start of today. Without it, the balance is the sum of the account's rows.
+    balance_jpy: BalanceJpy | None = None
+
+
+class AccountUpdate(ApiModel):
+    name: Name
+
+
+class BalanceUpdate(ApiModel):
+    balance_jpy: BalanceJpy
+    # Today on the phone, which differs from the date in Tokyo when the user is abroad.
+    date: CalendarDate
+    # Record a shortfall of a cash account as spending instead of as an adjustment.
+    is_shortfall_spending: bool = False

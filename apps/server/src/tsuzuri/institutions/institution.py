@@ -16,3 +16,8 @@ class Institution:
     id: str
     name: str
     kind: InstitutionKind
+    # Readings, Latin names and former names, which search matches besides `name`.
+    aliases: tuple[str, ...] = ()
+    # The four-digit Zengin code. Only banks have one.
+    code: str | None = None
+    is_popular: bool = False

@@ -1,0 +1,48 @@
+import csv
+from functools import cache
+from pathlib import Path
+
+from tsuzuri.adapters import Adapters
+from tsuzuri.api.errors import NotFoundError
+from tsuzuri.institutions.banks import load_banks
+from tsuzuri.institutions.institution import Institution, InstitutionKind
+
+NON_BANKS_PATH = Path(__file__).with_name("non_banks.csv")
+
+
+def load_non_banks() -> list[Institution]:
+    with NON_BANKS_PATH.open(encoding="utf-8", newline="") as file:
+        return [
+            Institution(
+                id=row["id"],
+                name=row["name"],
+                kind=InstitutionKind(row["kind"]),
+                aliases=tuple(row["aliases"].split("|")),
+                is_popular=row["is_popular"] == "1",
+            )
+            for row in csv.DictReader(file)
+        ]
+
+
+@cache
+def load_built_in_directory() -> dict[str, Institution]:
+    return {institution.id: institution for institution in [*load_banks(), *load_non_banks()]}
+
+
+def get_directory(adapters: Adapters) -> dict[str, Institution]:
+    """Return every institution by id, in display order."""
+    return load_built_in_directory() | {
+        institution.id: institution for institution in adapters.additional_institutions
+    }
+
+
+def get_institution(adapters: Adapters, *, institution_id: str) -> Institution:
+    institution = get_directory(adapters).get(institution_id)
+    if institution is None:
+        raise NotFoundError(f"Institution {institution_id} does not exist")
+    return institution
+
+
+def is_linkable(adapters: Adapters, institution: Institution) -> bool:
+    connector = adapters.institution_connector
+    return connector is not None and connector.supports_institution(institution)
