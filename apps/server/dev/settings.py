@@ -16,6 +16,8 @@ def create_dev_settings(*, database_url: str, smtp_port: int) -> Settings:
             "jwt_secret": "development-only-jwt-secret-5f0c1d7e9b3a",
             "vault_keys": "ZGV2ZWxvcG1lbnQtb25seS12YXVsdC1rZXktMDAwMDE=",
             "partner_institution_id": "komorebi-bank",
+            "back_office_https_only": False,
+            "auth_requests_per_ip_per_hour": 100_000,
             "smtp_host": "127.0.0.1",
             "smtp_port": smtp_port,
             "smtp_security": "none",

@@ -7,6 +7,7 @@ from dev.app import create_dev_app
 from dev.database import create_temporary_database
 from dev.settings import create_dev_settings, get_database_url
 from tests.helpers.api_user import ApiUser
+from tests.helpers.back_office import StaffClient
 from tests.helpers.mail import Mailbox
 from tsuzuri.database.migration import load_metadata
 
@@ -72,3 +73,8 @@ def premium_user(app):
     user = ApiUser(app)
     user.set_premium()
     return user
+
+
+@pytest.fixture
+def staff(app):
+    return StaffClient(app)

@@ -1,3 +1,87 @@
-from tsuzuri.job import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+import structlog
+from sqlalchemy import select
+
+from tsuzuri.billing.models import Subscription, SubscriptionStatus
+from tsuzuri.billing.service import MIN_VERIFICATION_INTERVAL, record_purchase
+from tsuzuri.billing.verifier import (
+    InvalidPurchaseError,
+    PurchaseVerifier,
+    StoreUnavailableError,
+    VerifiedPurchase,
+)
+from tsuzuri.clock import get_now
+from tsuzuri.context import AppContext
+from tsuzuri.job import Job
+from tsuzuri.plans.service import refresh_plan
+from tsuzuri.sync.revisions import begin_revision
+from tsuzuri.users.models import User
+
+logger = structlog.get_logger()
+
+
+def claim_due_subscription(context: AppContext) -> Subscription | None:
+    """Postpone one due subscription, which schedules its retry and frees the row lock."""
+    with context.session_factory.begin() as session:
+        subscription = session.scalar(
+            select(Subscription)
+            .where(Subscription.next_verification_at <= get_now())
+            .limit(1)
+            .with_for_update(skip_locked=True)
+        )
+        if subscription:
+            subscription.next_verification_at = get_now() + MIN_VERIFICATION_INTERVAL
+        return subscription
+
+
+def fetch_current_purchase(
+    verifier: PurchaseVerifier, subscription: Subscription
+) -> VerifiedPurchase:
+    try:
+        return verifier.verify_purchase(subscription.purchase_token)
+    except InvalidPurchaseError:
+        return VerifiedPurchase(
+            subscription.purchase_id, subscription.product_id, SubscriptionStatus.EXPIRED, get_now()
+        )
+
+
+def verify_due_subscriptions(context: AppContext) -> None:
+    """Pick up renewals, grace periods and refunds without the app being opened."""
+    verifier = context.adapters.purchase_verifier
+    if verifier is None:
+        return
+    while subscription := claim_due_subscription(context):
+        try:
+            purchase = fetch_current_purchase(verifier, subscription)
+        except StoreUnavailableError:
+            logger.warning("store_unavailable", user_id=subscription.user_id)
+            continue
+        with context.session_factory.begin() as session:
+            record_purchase(
+                session,
+                user_id=subscription.user_id,
+                purchase_token=subscription.purchase_token,
+                purchase=purchase,
+            )
+
+
+def downgrade_expired_plans(context: AppContext) -> None:
+    """`refresh_plan` clears a past `premium_until`, so each user is claimed once."""
+    while True:
+        with context.session_factory.begin() as session:
+            user_id = session.scalar(
+                select(User.id)
+                .where(User.premium_until <= get_now())
+                .limit(1)
+                .with_for_update(skip_locked=True)
+            )
+            if user_id is None:
+                return
+            refresh_plan(session, begin_revision(session, user_id=user_id))
+
+
+JOBS = [
+    Job(verify_due_subscriptions, interval=timedelta(minutes=1)),
+    Job(downgrade_expired_plans, interval=timedelta(minutes=1)),
+]

@@ -31,9 +31,14 @@ def enforce_connection_limit(user: User, *, active_connection_count: int) -> Non
         )
 
 
-def enforce_group_limit(user: User, *, group_count: int) -> None:
-    """Refuse one more group. The caller holds the user's row lock."""
-    if user.plan == Plan.FREE and group_count >= FREE_GROUP_LIMIT:
+def is_group_locked(user: User, *, index: int) -> bool:
+    """`index` is the group's zero-based position in creation order."""
+    return user.plan == Plan.FREE and index >= FREE_GROUP_LIMIT
+
+
+def enforce_group_limit(user: User, *, index: int) -> None:
+    """Refuse to create or use the group at `index`. A writer holds the user's row lock."""
+    if is_group_locked(user, index=index):
         raise PlanLimitError(f"The free plan allows {FREE_GROUP_LIMIT} group", limit="groups")
 
 

@@ -27,6 +27,8 @@ class Snapshot(ApiModel):
     capabilities: Capabilities
     subscription: SubscriptionResponse | None
     connections: list[ConnectionResponse]
+    # A downgrade disabled connections, and the user has not yet chosen which stay active.
+    is_connection_choice_pending: bool
     accounts: list[AccountResponse]
     categories: list[CategoryResponse]
     groups: list[GroupResponse]

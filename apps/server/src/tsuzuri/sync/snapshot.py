@@ -9,6 +9,7 @@ from tsuzuri.connections.queries import list_connections
 from tsuzuri.goals.queries import list_savings_goals
 from tsuzuri.groups.queries import list_groups
 from tsuzuri.notifications.queries import get_notification_preferences, list_notifications
+from tsuzuri.plans.queries import is_connection_choice_pending
 from tsuzuri.sync.schemas import Capabilities, Snapshot
 from tsuzuri.users.models import User
 from tsuzuri.users.schemas import UserResponse
@@ -23,6 +24,7 @@ def build_snapshot(session: Session, user: User, adapters: Adapters) -> Snapshot
         ),
         subscription=find_subscription(session, user),
         connections=list_connections(session, user),
+        is_connection_choice_pending=is_connection_choice_pending(session, user),
         accounts=list_accounts(session, user),
         categories=list_categories(session, user),
         groups=list_groups(session, user),

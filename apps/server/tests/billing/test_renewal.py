@@ -1,0 +1,75 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from tests.helpers.billing import buy_in_store, get_plan, run_billing_jobs, set_billing_state
+from tsuzuri.billing.verifier import StoreUnavailableError
+from tsuzuri.clock import get_now
+
+
+@pytest.fixture
+def clock():
+    with time_machine.travel(get_now()) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def subscriber(clock, user):
+    """A user whose period ends in 6 days, well before the bearer token does."""
+    set_billing_state(user, "grace")
+    return user
+
+
+def test_plan_expires_without_the_app_or_the_worker(clock, subscriber):
+    clock.shift(timedelta(days=7))
+
+    snapshot = subscriber.get_snapshot()
+
+    assert (snapshot["user"]["plan"], snapshot["subscription"]["status"]) == ("free", "expired")
+
+
+def test_plan_outlasts_the_period_while_a_renewal_may_arrive(clock, subscriber):
+    clock.shift(timedelta(days=6, minutes=30))
+
+    assert get_plan(subscriber) == "premium"
+
+
+def test_worker_picks_up_a_renewal(context, clock, subscriber):
+    clock.shift(timedelta(days=6))
+    buy_in_store(subscriber, "active")
+
+    run_billing_jobs(context)
+    clock.shift(timedelta(days=1))
+
+    assert get_plan(subscriber) == "premium"
+
+
+def test_worker_picks_up_a_refund_within_a_day(context, clock, subscriber):
+    buy_in_store(subscriber, "expired")
+    clock.shift(timedelta(days=1))
+
+    run_billing_jobs(context)
+
+    assert get_plan(subscriber) == "free"
+
+
+def test_worker_ends_a_purchase_that_the_store_rejects(context, clock, subscriber):
+    context.adapters.purchase_verifier.purchases.clear()
+    clock.shift(timedelta(days=1))
+
+    run_billing_jobs(context)
+
+    assert get_plan(subscriber) == "free"
+
+
+def test_store_outage_keeps_the_plan(context, clock, subscriber, monkeypatch):
+    def raise_outage(_purchase_token):
+        raise StoreUnavailableError("timeout")
+
+    monkeypatch.setattr(context.adapters.purchase_verifier, "verify_purchase", raise_outage)
+    clock.shift(timedelta(days=1))
+
+    run_billing_jobs(context)
+
+    assert get_plan(subscriber) == "premium"

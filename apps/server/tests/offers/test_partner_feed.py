@@ -1,0 +1,78 @@
+import csv
+
+import pytest
+from sqlalchemy import update
+from typer.testing import CliRunner
+
+from tests.helpers.api_user import ApiUser
+from tests.helpers.offers import set_profile
+from tsuzuri import cli
+from tsuzuri.accounts.models import Account
+from tsuzuri.clock import get_now
+from tsuzuri.offers import feed
+
+
+@pytest.fixture
+def export_feed(database_url, tmp_path):
+    def run_command():
+        output_path = tmp_path / "feed.csv"
+        arguments = ["offers", "export-feed", str(output_path)]
+        CliRunner().invoke(
+            cli.app, arguments, env={"DATABASE_URL": database_url}, catch_exceptions=False
+        )
+        return list(csv.DictReader(output_path.read_text().splitlines()))
+
+    return run_command
+
+
+def test_feed_holds_only_a_pseudonym_and_coarse_tags(user, export_feed):
+    set_profile(user, age_band="30s", household_size=2)
+    body = {"institutionId": "0005", "loginId": "demo", "password": "demo-password"}
+    user.post("/connections", json=body).raise_for_status()
+
+    [row] = export_feed()
+
+    assert row.pop("pseudonymous_id") != user.id
+    assert row == {"tags": "age:30s assets:under_1m household:2 institution:bank"}
+
+
+@pytest.mark.parametrize(
+    ("balance_jpy", "expected_tag"),
+    [
+        (-1, "assets:under_1m"),
+        (999_999, "assets:under_1m"),
+        (1_000_000, "assets:1m_to_5m"),
+        (30_000_000, "assets:30m_plus"),
+    ],
+)
+def test_total_assets_become_a_band(context, user, export_feed, balance_jpy, expected_tag):
+    with context.session_factory.begin() as session:
+        session.execute(update(Account).values(balance_jpy=balance_jpy))
+
+    assert export_feed()[0]["tags"] == expected_tag
+
+
+def test_pseudonym_is_stable_across_exports(user, export_feed):
+    [first_row] = export_feed()
+
+    assert export_feed() == [first_row]
+
+
+def test_feed_omits_a_user_who_withdrew_consent(user, export_feed):
+    set_profile(user, bank_data_consent=False)
+
+    assert export_feed() == []
+
+
+def test_feed_omits_a_deleted_user(user, export_feed):
+    set_profile(user, deleted_at=get_now())
+
+    assert export_feed() == []
+
+
+def test_feed_covers_every_batch(app, export_feed, monkeypatch):
+    monkeypatch.setattr(feed, "BATCH_SIZE", 2)
+    for _ in range(3):
+        ApiUser(app)
+
+    assert len(export_feed()) == 3

@@ -1,0 +1,111 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from tests.helpers.billing import run_billing_jobs, set_billing_state
+from tsuzuri.clock import get_now, get_today
+
+
+def post_connection(user, institution_id):
+    body = {"institutionId": institution_id, "loginId": "demo", "password": "demo-password"}
+    return user.post("/connections", json=body)
+
+
+def list_disabled_ids(user):
+    connections = user.get_snapshot()["connections"]
+    return [connection["id"] for connection in connections if connection["status"] == "disabled"]
+
+
+def is_choice_pending(user):
+    return user.get_snapshot()["isConnectionChoicePending"]
+
+
+def choose_connections(user, connection_ids):
+    return user.put("/plan/connections", json={"connectionIds": connection_ids})
+
+
+@pytest.fixture
+def connection_ids(user):
+    """Twelve connections of a premium `user`, oldest first."""
+    set_billing_state(user, "active")
+    banks = user.get("/institutions", params={"kind": "bank"}).json()["institutions"][:12]
+    return [post_connection(user, bank["id"]).raise_for_status().json()["id"] for bank in banks]
+
+
+def test_downgrade_disables_the_newest_connections(user, connection_ids):
+    set_billing_state(user, "expired")
+
+    assert (list_disabled_ids(user), is_choice_pending(user)) == (connection_ids[10:], True)
+
+
+def test_worker_downgrades_a_plan_that_ran_out(context, user, connection_ids):
+    with time_machine.travel(get_now() + timedelta(days=31)):
+        run_billing_jobs(context)
+
+    assert list_disabled_ids(user) == connection_ids[10:]
+
+
+def test_downgrade_within_the_limit_asks_for_no_choice(user):
+    set_billing_state(user, "active")
+    post_connection(user, "0005")
+
+    set_billing_state(user, "expired")
+
+    assert (list_disabled_ids(user), is_choice_pending(user)) == ([], False)
+
+
+def test_user_chooses_which_connections_stay(user, connection_ids):
+    set_billing_state(user, "expired")
+
+    choose_connections(user, connection_ids[2:])
+
+    assert (list_disabled_ids(user), is_choice_pending(user)) == (connection_ids[:2], False)
+
+
+def test_repeated_expiry_keeps_the_choice(user, connection_ids):
+    set_billing_state(user, "expired")
+    choose_connections(user, connection_ids[2:])
+
+    set_billing_state(user, "expired")
+
+    assert (list_disabled_ids(user), is_choice_pending(user)) == (connection_ids[:2], False)
+
+
+def test_choice_of_eleven_connections_changes_nothing(user, connection_ids):
+    set_billing_state(user, "expired")
+
+    response = choose_connections(user, connection_ids[1:])
+
+    assert (response.status_code, list_disabled_ids(user)) == (403, connection_ids[10:])
+
+
+def test_choice_refuses_a_connection_of_another_user(user, other_user):
+    connection_id = post_connection(other_user, "0005").json()["id"]
+
+    assert choose_connections(user, [connection_id]).status_code == 404
+
+
+def test_choice_sent_after_an_upgrade_disables_nothing(user, connection_ids):
+    choose_connections(user, connection_ids[:10])
+
+    assert list_disabled_ids(user) == []
+
+
+def test_upgrade_enables_every_connection(user, connection_ids):
+    set_billing_state(user, "expired")
+
+    set_billing_state(user, "active")
+
+    assert (list_disabled_ids(user), is_choice_pending(user)) == ([], False)
+
+
+def test_old_history_is_hidden_and_returns_on_upgrade(user):
+    set_billing_state(user, "active")
+    user.add_entry(date=(get_today() - timedelta(days=400)).isoformat())
+
+    set_billing_state(user, "expired")
+    free_row_count = len(user.list_transactions())
+    set_billing_state(user, "active")
+
+    assert (free_row_count, len(user.list_transactions())) == (0, 1)
