@@ -304,6 +304,52 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "imports",
+        sa.Column(
+            "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preview",
+                "running",
+                "completed",
+                "failed",
+                "undone",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("format_id", sa.String(length=32), nullable=False),
+        sa.Column("format_name", sa.String(length=32), nullable=False),
+        sa.Column("payload", mysql.LONGBLOB(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("new_count", sa.BigInteger(), nullable=False),
+        sa.Column("duplicate_count", sa.BigInteger(), nullable=False),
+        sa.Column("unreadable_count", sa.BigInteger(), nullable=False),
+        sa.Column("hidden_count", sa.BigInteger(), nullable=False),
+        sa.Column("inflow_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("outflow_jpy", sa.BigInteger(), nullable=False),
+        sa.Column("processed_count", sa.BigInteger(), nullable=False),
+        sa.Column("kept_count", sa.BigInteger(), nullable=False),
+        sa.Column("error_code", sa.String(length=64), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_imports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_imports_status_updated_at"), "imports", ["status", "updated_at"], unique=False
+    )
+    op.create_table(
         "notification_preferences",
         sa.Column(
             "user_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
@@ -802,6 +848,65 @@ def upgrade() -> None:
         "daily_balances",
         ["account_id", "is_reported", "date"],
         unique=False,
+    )
+    op.create_table(
+        "import_accounts",
+        sa.Column(
+            "import_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("position", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "source_name",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=100),
+            nullable=False,
+        ),
+        sa.Column("row_count", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "account_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column("name", sa.String(length=100), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "deposit",
+                "card",
+                "emoney",
+                "points",
+                "cash",
+                "securities",
+                name="accounttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "institution_id",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_0900_bin", length=64),
+            nullable=True,
+        ),
+        sa.Column("is_created", sa.Boolean(), nullable=False),
+        sa.Column("balance_jpy", sa.BigInteger(), nullable=True),
+        sa.Column("balance_date", sa.Date(), nullable=True),
+        sa.Column("previous_balance_jpy", sa.BigInteger(), nullable=True),
+        sa.Column("previous_balance_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_import_accounts_account_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["imports.id"],
+            name=op.f("fk_import_accounts_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("import_id", "position"),
     )
     op.create_table(
         "savings_goals",

@@ -1,0 +1,65 @@
+import secrets
+
+import pytest
+from cryptography.fernet import Fernet
+from pydantic import SecretStr
+from typer.testing import CliRunner
+
+from tests.helpers.connections import get_connection, link_institution, refresh_connection
+from tsuzuri.cli import app as cli
+
+OLD_KEY = Fernet.generate_key().decode()
+NEW_KEY = Fernet.generate_key().decode()
+
+
+@pytest.fixture
+def connection_id(user, settings):
+    """A connection whose credentials are encrypted with OLD_KEY."""
+    settings.vault_keys = SecretStr(OLD_KEY)
+    return link_institution(user)
+
+
+def run_rotation(database_url, *, vault_keys):
+    environment = {
+        "DATABASE_URL": database_url,
+        "JWT_SECRET": secrets.token_hex(32),
+        "VAULT_KEYS": vault_keys,
+        "PARTNER_INSTITUTION_ID": "0005",
+        "SMTP_HOST": "127.0.0.1",
+        "MAIL_FROM": "tsuzuri@example.com",
+    }
+    return CliRunner().invoke(cli, ["vault", "rotate"], env=environment)
+
+
+def test_old_key_still_decrypts_before_rotation(user, settings, connection_id):
+    settings.vault_keys = SecretStr(f"{NEW_KEY},{OLD_KEY}")
+
+    refresh_connection(user, connection_id)
+
+    assert get_connection(user, connection_id)["status"] == "ok"
+
+
+def test_new_key_alone_decrypts_after_rotation(user, settings, database_url, connection_id):
+    result = run_rotation(database_url, vault_keys=f"{NEW_KEY},{OLD_KEY}")
+    settings.vault_keys = SecretStr(NEW_KEY)
+
+    refresh_connection(user, connection_id)
+
+    assert result.output == "Re-encrypted entries: 1\n"
+    assert get_connection(user, connection_id)["status"] == "ok"
+
+
+@pytest.mark.usefixtures("connection_id")
+def test_rotation_fails_when_the_old_key_is_missing(database_url):
+    result = run_rotation(database_url, vault_keys=NEW_KEY)
+
+    assert result.exit_code == 1
+    assert "Entries that no key in VAULT_KEYS decrypts: 1" in result.output
+
+
+def test_missing_key_is_not_reported_as_a_login_error(user, settings, connection_id):
+    settings.vault_keys = SecretStr(NEW_KEY)
+
+    refresh_connection(user, connection_id)
+
+    assert get_connection(user, connection_id)["status"] == "maintenance"
