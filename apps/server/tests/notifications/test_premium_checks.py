@@ -1,0 +1,169 @@
+from datetime import datetime, timedelta
+
+import pytest
+import time_machine
+
+from tests.helpers.api_user import ApiUser
+from tests.helpers.notifications import list_inbox, update_preferences
+from tsuzuri.clock import TOKYO
+from tsuzuri.notifications.premium_checks import run_premium_checks
+
+WARNING_TITLE = "食費が予算の80%に達しました"
+REACHED_TITLE = "食費の予算を使い切りました"
+
+
+@pytest.fixture
+def clock():
+    with time_machine.travel(datetime(2026, 3, 28, 12, tzinfo=TOKYO)) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def subscriber(clock, app):
+    user = ApiUser(app)
+    user.set_premium()
+    return user
+
+
+@pytest.fixture
+def budgeter(subscriber):
+    limits = [{"categoryId": "food", "limitJpy": 30_000}]
+    subscriber.put("/budgets/2026-03", json={"limits": limits}).raise_for_status()
+    update_preferences(subscriber, monthlySummaryOn=False)
+    return subscriber
+
+
+def spend(user, amount_jpy):
+    user.add_entry(amountJpy=-amount_jpy)
+    run_premium_checks(user.context)
+
+
+def list_titles(user):
+    return [title for title, _body in list_inbox(user)]
+
+
+def move_to_april_first(clock, hour):
+    clock.move_to(datetime(2026, 4, 1, hour, tzinfo=TOKYO))
+
+
+@pytest.mark.parametrize(
+    ("amount_jpy", "expected_inbox"),
+    [
+        (23_999, []),
+        (24_000, [(WARNING_TITLE, "予算¥30,000のうち¥24,000を使いました。")]),
+        (30_000, [(REACHED_TITLE, "予算¥30,000に対して¥30,000を使いました。")]),
+    ],
+)
+def test_budget_alert_levels(budgeter, amount_jpy, expected_inbox):
+    spend(budgeter, amount_jpy)
+
+    assert list_inbox(budgeter) == expected_inbox
+
+
+def test_each_budget_level_alerts_once(budgeter):
+    for amount_jpy in (24_000, 1_000, 5_000, 1_000):
+        spend(budgeter, amount_jpy)
+
+    assert list_titles(budgeter) == [REACHED_TITLE, WARNING_TITLE]
+
+
+def test_no_warning_follows_reached_budget(budgeter):
+    spend(budgeter, 30_000)
+    [entry] = budgeter.list_transactions()
+
+    budgeter.patch(f"/transactions/{entry['id']}", json={"amountJpy": -25_000}).raise_for_status()
+    run_premium_checks(budgeter.context)
+
+    assert list_titles(budgeter) == [REACHED_TITLE]
+
+
+def test_budget_alerts_again_in_next_month(budgeter, clock):
+    spend(budgeter, 24_000)
+    move_to_april_first(clock, hour=12)
+
+    spend(budgeter, 24_000)
+
+    assert list_titles(budgeter) == [WARNING_TITLE, WARNING_TITLE]
+
+
+def test_budget_alert_reaches_synced_device(budgeter):
+    budgeter.add_entry(amountJpy=-24_000)
+    cursor = budgeter.sync()["cursor"]
+
+    run_premium_checks(budgeter.context)
+
+    assert len(budgeter.sync(cursor)["snapshot"]["notifications"]) == 1
+
+
+def test_check_without_alert_causes_no_sync(budgeter):
+    cursor = budgeter.sync()["cursor"]
+
+    run_premium_checks(budgeter.context)
+
+    assert budgeter.sync(cursor)["snapshot"] is None
+
+
+def test_no_budget_alert_when_turned_off(budgeter):
+    update_preferences(budgeter, budgetAlertOn=False)
+
+    spend(budgeter, 30_000)
+
+    assert list_inbox(budgeter) == []
+
+
+def test_no_budget_alert_on_free_plan(budgeter):
+    budgeter.set_premium(timedelta(days=-1))
+
+    spend(budgeter, 30_000)
+
+    assert list_inbox(budgeter) == []
+
+
+def test_summary_totals_previous_month(subscriber, clock):
+    subscriber.add_entry(amountJpy=312_000, kind="income", categoryId="salary")
+    spend(subscriber, 4_280)
+    move_to_april_first(clock, hour=9)
+
+    spend(subscriber, 580)
+
+    assert list_inbox(subscriber) == [("3月のまとめ", "収入 ¥312,000、支出 ¥4,280、収支 +¥307,720")]
+
+
+@pytest.mark.parametrize(("hour", "expected_titles"), [(8, []), (9, ["3月のまとめ"])])
+def test_summary_waits_until_nine_in_tokyo(subscriber, clock, hour, expected_titles):
+    spend(subscriber, 580)
+    move_to_april_first(clock, hour)
+
+    run_premium_checks(subscriber.context)
+
+    assert list_titles(subscriber) == expected_titles
+
+
+def test_summary_is_sent_once(subscriber, clock):
+    spend(subscriber, 580)
+    move_to_april_first(clock, hour=9)
+
+    spend(subscriber, 100)
+    spend(subscriber, 200)
+
+    assert list_titles(subscriber) == ["3月のまとめ"]
+
+
+def test_summary_follows_month_start_day(subscriber):
+    subscriber.patch("/me", json={"monthStartDay": 25}).raise_for_status()
+    subscriber.add_entry(amountJpy=-100, date="2026-02-25")
+    subscriber.add_entry(amountJpy=-200, date="2026-03-24")
+    subscriber.add_entry(amountJpy=-400, date="2026-03-25")
+
+    run_premium_checks(subscriber.context)
+
+    assert list_inbox(subscriber) == [("3月のまとめ", "収入 ¥0、支出 ¥300、収支 −¥300")]
+
+
+def test_no_summary_when_turned_off(subscriber):
+    update_preferences(subscriber, monthlySummaryOn=False)
+    subscriber.add_entry(date="2026-02-10")
+
+    run_premium_checks(subscriber.context)
+
+    assert list_inbox(subscriber) == []
