@@ -23,5 +23,7 @@ class ApiModel(BaseModel):
         alias_generator=to_camel,
         validate_by_name=True,
         from_attributes=True,
+        # Any constraint makes pydantic refuse lone surrogates, which UTF-8 cannot encode.
+        str_min_length=0,
         json_schema_serialization_defaults_required=True,
     )

@@ -1,0 +1,3 @@
+import type { BillingGateway } from '@/shared/gateways/billing';
+
+export const standInBilling: BillingGateway = {};

@@ -1,0 +1,3 @@
+import type { BiometricsGateway } from '@/shared/gateways/biometrics';
+
+export const browserBiometrics: BiometricsGateway = {};

@@ -1,0 +1,3 @@
+import type { FileSharingGateway } from '@/shared/gateways/file-sharing';
+
+export const browserFileSharing: FileSharingGateway = {};

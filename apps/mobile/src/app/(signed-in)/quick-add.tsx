@@ -1,0 +1,1 @@
+export { QuickAddScreen as default } from '@/features/quick-add/screens/quick-add-screen';

@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/features/shell/layouts/root-layout';
+export { RecoveryScreen as ErrorBoundary } from '@/features/shell/screens/recovery-screen';

@@ -1,0 +1,3 @@
+export function AccountCarousel() {
+  return null;
+}

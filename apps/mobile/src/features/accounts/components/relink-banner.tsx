@@ -1,0 +1,3 @@
+export function RelinkBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HomeAssets() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HomeBudget() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GroupSwitcher() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Transaction } from '@/ledger/types';
+
+export function MergePrompt(_props: { row: Transaction }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HomeOffer() {
+  return null;
+}

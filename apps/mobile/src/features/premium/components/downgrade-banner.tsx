@@ -1,0 +1,3 @@
+export function DowngradeBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PremiumPrompt() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/shared/components/screen';
+
+export function PremiumScreen() {
+  return <Screen title="premium">{null}</Screen>;
+}

@@ -1,0 +1,96 @@
+import { clsx } from 'clsx';
+import { router, type Tabs } from 'expo-router';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import House from 'lucide-react-native/icons/house';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/shared/components/app-text';
+import { Touchable } from '@/shared/components/touchable';
+import { playSelectionHaptic } from '@/shared/lib/haptics';
+import { useTheme } from '@/shared/theme/theme';
+
+const BAR_HEIGHT = 66;
+const BAR_MARGIN = 10;
+export const TAB_BAR_CLEARANCE = BAR_HEIGHT + BAR_MARGIN;
+
+const TAB_ICONS = {
+  index: House,
+  transactions: ReceiptText,
+  analysis: ChartPie,
+  accounts: Landmark,
+};
+
+type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
+
+function Tab({ name, state, navigation }: TabBarProps & { name: keyof typeof TAB_ICONS }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const Icon = TAB_ICONS[name];
+  const isSelected = state.routes[state.index]?.name === name;
+  const tone = isSelected ? 'primary' : 'secondary';
+  const openTab = () => {
+    playSelectionHaptic();
+    navigation.navigate(name);
+  };
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={openTab}
+      className="h-full flex-1 items-center justify-center gap-0.5"
+    >
+      <View
+        className={clsx(
+          'h-[30px] w-12 items-center justify-center rounded-full',
+          isSelected ? 'bg-primaryTint' : 'bg-transparent',
+        )}
+      >
+        <Icon size={21} color={colors[tone]} />
+      </View>
+      <AppText variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {t(`shell.tabs.${name}`)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function TabBar(props: TabBarProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const openQuickAdd = () => {
+    playSelectionHaptic();
+    router.navigate('/quick-add');
+  };
+  const groupClasses = 'h-full flex-[2] flex-row';
+  return (
+    <View
+      className="absolute inset-x-5 flex-row items-center rounded-full border border-divider bg-surface px-2"
+      style={{
+        height: BAR_HEIGHT,
+        bottom: props.insets.bottom + BAR_MARGIN,
+        boxShadow: '0 8px 24px #060c171f',
+      }}
+    >
+      <View role="tablist" className={groupClasses}>
+        <Tab {...props} name="index" />
+        <Tab {...props} name="transactions" />
+      </View>
+      <Touchable
+        aria-label={t('shell.quickAdd')}
+        onPress={openQuickAdd}
+        className="mx-1.5 h-[50px] w-[50px] items-center justify-center rounded-full bg-primary"
+      >
+        <Plus size={26} color={colors.onPrimary} />
+      </Touchable>
+      <View role="tablist" className={groupClasses}>
+        <Tab {...props} name="analysis" />
+        <Tab {...props} name="accounts" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/shared/components/screen';
+
+export function TransactionsScreen() {
+  return <Screen title="transactions">{null}</Screen>;
+}

@@ -1,0 +1,85 @@
+import { clsx } from 'clsx';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/shared/components/app-text';
+import { Button } from '@/shared/components/button';
+import { IconButton } from '@/shared/components/icon-button';
+import { Sheet } from '@/shared/components/sheet';
+import { Touchable } from '@/shared/components/touchable';
+import { formatDate } from '@/shared/i18n/date-format';
+import { addMonths } from '@/shared/lib/dates';
+import { useTheme } from '@/shared/theme/theme';
+
+import { useAppSelector } from '../hooks';
+import { selectCurrentPeriod } from '../selectors/snapshot';
+
+interface MonthSheetProps {
+  month: string;
+  firstViewableMonth: string;
+  onSelect: (month: string) => void;
+  onClose: () => void;
+}
+
+export function MonthSheet({ month, firstViewableMonth, onSelect, onClose }: MonthSheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const currentMonth = useAppSelector(selectCurrentPeriod).month;
+  const [year, setYear] = useState(Number(month.slice(0, 4)));
+  const months = Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index));
+  return (
+    <Sheet
+      title={t('ledger.chooseMonth')}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="secondary"
+          label={t('ledger.thisMonth')}
+          onPress={() => onSelect(currentMonth)}
+        />
+      }
+    >
+      <View className="flex-row items-center justify-center gap-4">
+        <IconButton
+          icon={ChevronLeft}
+          label={t('ledger.previousYear')}
+          onPress={() => setYear(year - 1)}
+        />
+        <AppText variant="section">{t('ledger.year', { year })}</AppText>
+        <IconButton
+          icon={ChevronRight}
+          label={t('ledger.nextYear')}
+          onPress={() => setYear(year + 1)}
+        />
+      </View>
+      <View className="-mx-1 flex-row flex-wrap">
+        {months.map((option) => (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={option === month}
+            aria-label={formatDate(option, 'month')}
+            onPress={() => onSelect(option)}
+            className="w-1/4 p-1"
+          >
+            <View
+              className={clsx(
+                'h-12 flex-row items-center justify-center gap-1 rounded-chip',
+                option === month ? 'bg-primary' : 'bg-muted',
+              )}
+            >
+              {option < firstViewableMonth && <Lock size={12} color={colors.secondary} />}
+              <AppText variant="bodyStrong" tone={option === month ? 'onPrimary' : 'text'}>
+                {formatDate(option, 'shortMonth')}
+              </AppText>
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,94 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/shared/components/app-text';
+import { IconButton } from '@/shared/components/icon-button';
+import { Touchable } from '@/shared/components/touchable';
+import { formatDate } from '@/shared/i18n/date-format';
+import { addMonths } from '@/shared/lib/dates';
+import { playSelectionHaptic } from '@/shared/lib/haptics';
+
+import { useAppDispatch, useAppSelector } from '../hooks';
+import {
+  selectCurrentPeriod,
+  selectHistoryStartDate,
+  selectPeriod,
+  selectPeriodContaining,
+} from '../selectors/snapshot';
+import { premiumPromptOpened } from '../status-slice';
+import type { RootState } from '../store';
+import { MonthSheet } from './month-sheet';
+
+/** A month that follows the current one, also past midnight, until the user picks another. */
+export function useSelectedMonth(): [month: string, setMonth: (month: string) => void] {
+  const currentMonth = useAppSelector(selectCurrentPeriod).month;
+  const [month, setMonth] = useState<string | null>(null);
+  return [month ?? currentMonth, (value) => setMonth(value === currentMonth ? null : value)];
+}
+
+function selectFirstViewableMonth(state: RootState): string {
+  const startDate = selectHistoryStartDate(state);
+  return startDate === null ? '' : selectPeriodContaining(state, startDate).month;
+}
+
+interface MonthSwitcherProps {
+  month: string;
+  onChange: (month: string) => void;
+}
+
+/** A header title. Choosing a month before the viewable period opens the premium prompt. */
+export function MonthSwitcher({ month, onChange }: MonthSwitcherProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { startDate, endDate } = useAppSelector((state) => selectPeriod(state, month));
+  const firstViewableMonth = useAppSelector(selectFirstViewableMonth);
+  const isCalendarMonth = startDate === `${month}-01` && endDate.startsWith(month);
+  const selectMonth = (value: string) => {
+    playSelectionHaptic();
+    setIsSheetOpen(false);
+    if (value < firstViewableMonth) dispatch(premiumPromptOpened('history'));
+    else onChange(value);
+  };
+  const arrowProps = { color: 'secondary', size: 20 } as const;
+  return (
+    <View className="max-w-full flex-row items-center">
+      <IconButton
+        {...arrowProps}
+        icon={ChevronLeft}
+        label={t('ledger.previousMonth')}
+        onPress={() => selectMonth(addMonths(month, -1))}
+      />
+      <Touchable
+        onPress={() => setIsSheetOpen(true)}
+        className="min-h-11 shrink items-center justify-center"
+      >
+        <AppText variant="header" numberOfLines={1} className="max-w-full">
+          {formatDate(month, 'monthTitle')}
+        </AppText>
+        {!isCalendarMonth && (
+          <AppText variant="caption" tone="secondary" numberOfLines={1}>
+            {formatDate(startDate, 'shortDay')} – {formatDate(endDate, 'shortDay')}
+          </AppText>
+        )}
+      </Touchable>
+      <IconButton
+        {...arrowProps}
+        icon={ChevronRight}
+        label={t('ledger.nextMonth')}
+        onPress={() => selectMonth(addMonths(month, 1))}
+      />
+      {isSheetOpen && (
+        <MonthSheet
+          month={month}
+          firstViewableMonth={firstViewableMonth}
+          onSelect={selectMonth}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

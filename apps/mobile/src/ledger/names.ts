@@ -1,0 +1,30 @@
+import { getLanguage, i18n } from '@/shared/i18n/i18n';
+
+import type { Account, Category, Transaction } from './types';
+
+export const UNCATEGORIZED = 'uncategorized';
+
+/** The name in the current language. A deleted category reads as Uncategorized. */
+export function getCategoryName(category: Category | undefined): string {
+  if (!category) return i18n.t('ledger.uncategorized');
+  return (getLanguage() === 'en' && category.nameEn) || category.name;
+}
+
+/** The short name that rows and chips show: the institution, or a manual account's own name. */
+export function getAccountLabel(account: Account | undefined): string {
+  if (!account) return i18n.t('ledger.deletedAccount');
+  return account.connectionId && account.institutionName ? account.institutionName : account.name;
+}
+
+/** The name that tells apart the accounts of one institution. */
+export function getAccountFullName(account: Account | undefined): string {
+  const label = getAccountLabel(account);
+  return account && label !== account.name ? `${label} ${account.name}` : label;
+}
+
+export function getRowTitle(row: Transaction, category: Category | undefined): string {
+  const text = row.merchantName || row.payee || row.memo;
+  if (text) return text;
+  const hasCategory = row.kind === 'expense' || row.kind === 'income';
+  return hasCategory ? getCategoryName(category) : i18n.t(`ledger.kinds.${row.kind}`);
+}

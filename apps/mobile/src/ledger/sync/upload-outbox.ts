@@ -1,0 +1,65 @@
+import type { AxiosInstance } from 'axios';
+
+import { type ApiError, toApiError } from '@/shared/api/api-error';
+import type { TransactionCreate } from '@/shared/api/generated';
+
+import type { OutboxItem } from '../outbox/outbox-item';
+import { saveItem } from '../outbox/outbox-persistence';
+import type { AppThunk } from '../store';
+
+/** 4xx statuses that say nothing about the item itself. */
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+function sendItem(http: AxiosInstance, item: OutboxItem, signal: AbortSignal): Promise<unknown> {
+  const { transactionId, operation } = item;
+  switch (operation.type) {
+    case 'create': {
+      const body: TransactionCreate = { ...operation.entry, id: transactionId };
+      return http.post('/transactions', body, { signal });
+    }
+    case 'update':
+      return http.patch(`/transactions/${transactionId}`, operation.changes, { signal });
+    case 'delete':
+      return http.delete(`/transactions/${transactionId}`, { signal });
+  }
+}
+
+function isRefusal({ status }: ApiError): boolean {
+  return status !== null && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
+}
+
+/** Returns `item` with its new status. Throws if no other item could be sent either. */
+async function uploadItem(
+  http: AxiosInstance,
+  item: OutboxItem,
+  signal: AbortSignal,
+): Promise<OutboxItem> {
+  try {
+    await sendItem(http, item, signal);
+    return { ...item, status: 'uploaded' };
+  } catch (error) {
+    const apiError = toApiError(error);
+    // The row was deleted, here or on another phone, which settles any change to it.
+    if (apiError.code === 'transaction_deleted') return { ...item, status: 'uploaded' };
+    if (isRefusal(apiError)) return { ...item, status: 'refused', refusal: apiError };
+    if (apiError.status === 500) return item;
+    throw error;
+  }
+}
+
+/** Sends queued items in order. A failed item holds back only its own transaction's items. */
+export function uploadOutbox(signal: AbortSignal): AppThunk {
+  return async (dispatch, getState, { http }) => {
+    const blockedTransactionIds = new Set<string>();
+    for (let item of getState().outbox) {
+      if (item.status === 'queued' && !blockedTransactionIds.has(item.transactionId)) {
+        item = await uploadItem(http, item, signal);
+        await dispatch(saveItem(item));
+      }
+      const isRefusedCreate = item.status === 'refused' && item.operation.type === 'create';
+      if (item.status === 'queued' || isRefusedCreate) {
+        blockedTransactionIds.add(item.transactionId);
+      }
+    }
+  };
+}

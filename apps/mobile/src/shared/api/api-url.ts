@@ -1,0 +1,7 @@
+/** Passwords and tokens cross this address, so a release refuses anything but TLS. */
+export function requireHttpsUrl(url: string | undefined): string {
+  if (!url?.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must start with https://, but is "${url ?? ''}"`);
+  }
+  return url;
+}

@@ -1,0 +1,70 @@
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { type RefreshControlProps, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Header, type HeaderProps } from './header';
+
+export const SCREEN_PADDING = 20;
+const FOOTER_CLEARANCE = 96;
+
+/** Shown under the header of every screen: the offline label and sync progress. */
+export const ScreenNoticeContext = createContext<ReactNode>(null);
+
+/** The height that a floating bar covers above the bottom safe area. */
+export const FloatingBarHeightContext = createContext(0);
+
+/** The bottom padding that keeps scrolled content clear of the home bar and the tab bar. */
+export function useBottomPadding(): number {
+  return useSafeAreaInsets().bottom + useContext(FloatingBarHeightContext) + 24;
+}
+
+interface ScreenProps extends HeaderProps {
+  children: ReactNode;
+  /** Pinned above the home bar and the keyboard. */
+  footer?: ReactNode;
+  /** False leaves scrolling and padding to `children`, as a virtualized list needs. */
+  isScrollable?: boolean;
+  refreshControl?: ReactElement<RefreshControlProps>;
+}
+
+export function Screen(props: ScreenProps) {
+  const { children, footer, isScrollable = true, refreshControl, ...headerProps } = props;
+  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
+  const notice = useContext(ScreenNoticeContext);
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      <Header {...headerProps} />
+      {notice}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footer ? FOOTER_CLEARANCE : SCREEN_PADDING}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          refreshControl={refreshControl}
+          style={{ flex: 1 }}
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingHorizontal: SCREEN_PADDING,
+            paddingBottom: footer ? 16 : bottomPadding,
+          }}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            className="gap-2 bg-background px-5 pt-2"
+            style={{ paddingBottom: insets.bottom + 12 }}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export type BiometricsGateway = object;

@@ -1,0 +1,3 @@
+import type { BillingGateway } from '../billing';
+
+export const unavailableBilling: BillingGateway = {};

@@ -1,0 +1,3 @@
+import type { BiometricsGateway } from '../biometrics';
+
+export const nativeBiometrics: BiometricsGateway = {};

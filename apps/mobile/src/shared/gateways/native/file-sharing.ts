@@ -1,0 +1,3 @@
+import type { FileSharingGateway } from '../file-sharing';
+
+export const nativeFileSharing: FileSharingGateway = {};

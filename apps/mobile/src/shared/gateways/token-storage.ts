@@ -1,0 +1,5 @@
+export interface TokenStorage {
+  load(): Promise<string | null>;
+  save(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
