@@ -91,6 +91,25 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.budgetUpdate,
       }),
     }),
+    createCategory: build.mutation<CreateCategoryApiResponse, CreateCategoryApiArg>({
+      query: (queryArg) => ({ url: `/categories`, method: 'POST', body: queryArg.categoryCreate }),
+    }),
+    renameCategory: build.mutation<RenameCategoryApiResponse, RenameCategoryApiArg>({
+      query: (queryArg) => ({
+        url: `/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
+        method: 'PATCH',
+        body: queryArg.categoryUpdate,
+      }),
+    }),
+    deleteCategory: build.mutation<DeleteCategoryApiResponse, DeleteCategoryApiArg>({
+      query: (queryArg) => ({
+        url: `/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
+        method: 'DELETE',
+        params: {
+          destinationId: queryArg.destinationId,
+        },
+      }),
+    }),
     createConnection: build.mutation<CreateConnectionApiResponse, CreateConnectionApiArg>({
       query: (queryArg) => ({
         url: `/connections`,
@@ -247,6 +266,20 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/institutions/${encodeURIComponent(String(queryArg.institutionId))}`,
       }),
     }),
+    acceptMerge: build.mutation<AcceptMergeApiResponse, AcceptMergeApiArg>({
+      query: (queryArg) => ({
+        url: `/merges/accept`,
+        method: 'POST',
+        body: queryArg.mergeDecision,
+      }),
+    }),
+    dismissMerge: build.mutation<DismissMergeApiResponse, DismissMergeApiArg>({
+      query: (queryArg) => ({
+        url: `/merges/dismiss`,
+        method: 'POST',
+        body: queryArg.mergeDecision,
+      }),
+    }),
     updateNotificationPreferences: build.mutation<
       UpdateNotificationPreferencesApiResponse,
       UpdateNotificationPreferencesApiArg
@@ -282,6 +315,22 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/receipts/read`,
         method: 'POST',
         body: queryArg.bodyReadReceipt,
+      }),
+    }),
+    listRules: build.query<ListRulesApiResponse, ListRulesApiArg>({
+      query: () => ({ url: `/rules` }),
+    }),
+    updateRule: build.mutation<UpdateRuleApiResponse, UpdateRuleApiArg>({
+      query: (queryArg) => ({
+        url: `/rules/${encodeURIComponent(String(queryArg.ruleId))}`,
+        method: 'PATCH',
+        body: queryArg.ruleUpdate,
+      }),
+    }),
+    deleteRule: build.mutation<DeleteRuleApiResponse, DeleteRuleApiArg>({
+      query: (queryArg) => ({
+        url: `/rules/${encodeURIComponent(String(queryArg.ruleId))}`,
+        method: 'DELETE',
       }),
     }),
     listTickets: build.query<ListTicketsApiResponse, ListTicketsApiArg>({
@@ -428,6 +477,20 @@ export type SetBudgetLimitsApiArg = {
   month: string;
   budgetUpdate: BudgetUpdate;
 };
+export type CreateCategoryApiResponse = /** status 201 Successful Response */ CategoryResponse;
+export type CreateCategoryApiArg = {
+  categoryCreate: CategoryCreate;
+};
+export type RenameCategoryApiResponse = /** status 200 Successful Response */ CategoryResponse;
+export type RenameCategoryApiArg = {
+  categoryId: string;
+  categoryUpdate: CategoryUpdate;
+};
+export type DeleteCategoryApiResponse = unknown;
+export type DeleteCategoryApiArg = {
+  categoryId: string;
+  destinationId: string;
+};
 export type CreateConnectionApiResponse = /** status 201 Successful Response */ ConnectionResponse;
 export type CreateConnectionApiArg = {
   connectionCreate: ConnectionCreateWrite;
@@ -537,6 +600,14 @@ export type GetInstitutionApiResponse = /** status 200 Successful Response */ In
 export type GetInstitutionApiArg = {
   institutionId: string;
 };
+export type AcceptMergeApiResponse = /** status 200 Successful Response */ TransactionResponse;
+export type AcceptMergeApiArg = {
+  mergeDecision: MergeDecision;
+};
+export type DismissMergeApiResponse = /** status 200 Successful Response */ TransactionResponse;
+export type DismissMergeApiArg = {
+  mergeDecision: MergeDecision;
+};
 export type UpdateNotificationPreferencesApiResponse =
   /** status 200 Successful Response */ NotificationPreferencesResponse;
 export type UpdateNotificationPreferencesApiArg = {
@@ -555,6 +626,17 @@ export type ListOffersApiArg = void;
 export type ReadReceiptApiResponse = /** status 200 Successful Response */ ReceiptResponse;
 export type ReadReceiptApiArg = {
   bodyReadReceipt: BodyReadReceipt;
+};
+export type ListRulesApiResponse = /** status 200 Successful Response */ RuleResponse[];
+export type ListRulesApiArg = void;
+export type UpdateRuleApiResponse = /** status 200 Successful Response */ RuleResponse;
+export type UpdateRuleApiArg = {
+  ruleId: string;
+  ruleUpdate: RuleUpdate;
+};
+export type DeleteRuleApiResponse = unknown;
+export type DeleteRuleApiArg = {
+  ruleId: string;
 };
 export type ListTicketsApiResponse = /** status 200 Successful Response */ TicketResponse[];
 export type ListTicketsApiArg = void;
@@ -714,6 +796,22 @@ export type BudgetLimit = {
 };
 export type BudgetUpdate = {
   limits: BudgetLimit[];
+};
+export type CategoryResponse = {
+  id: string;
+  name: string;
+  nameEn: string | null;
+  parentId: string | null;
+  isIncome: boolean;
+  userDefined: boolean;
+};
+export type CategoryCreate = {
+  name: string;
+  parentId?: string | null;
+  isIncome?: boolean;
+};
+export type CategoryUpdate = {
+  name: string;
 };
 export type ConnectionStatus = 'ok' | 'syncing' | 'login_error' | 'maintenance' | 'disabled';
 export type ConnectionResponse = {
@@ -889,6 +987,30 @@ export type InstitutionListResponse = {
   institutions: InstitutionResponse[];
   directorySize: number;
 };
+export type TransactionSource = 'sync' | 'manual' | 'receipt' | 'import';
+export type TransactionKind = 'expense' | 'income' | 'transfer' | 'adjustment';
+export type TransactionResponse = {
+  id: string;
+  accountId: string;
+  date: string;
+  amountJpy: number;
+  payee: string;
+  payeeKey: string;
+  merchantName: string | null;
+  categoryId: string;
+  memo: string;
+  source: TransactionSource;
+  kind: TransactionKind;
+  excluded: boolean;
+  transferAccountId: string | null;
+  transferPeerId: string | null;
+  mergeCandidateId: string | null;
+  createdAt: string;
+};
+export type MergeDecision = {
+  transactionId: string;
+  entryId: string;
+};
 export type NotificationPreferencesResponse = {
   pushNewTx: boolean;
   alertEmailOn: boolean;
@@ -936,6 +1058,18 @@ export type ReceiptResponse = {
 export type BodyReadReceipt = {
   file: Blob;
 };
+export type RuleResponse = {
+  id: string;
+  payee: string;
+  payeeKey: string;
+  isInflow: boolean;
+  categoryId: string;
+  updatedAt: string;
+};
+export type RuleUpdate = {
+  categoryId: string;
+  applyToPayee?: boolean;
+};
 export type TicketStatus = 'open' | 'answered';
 export type TicketMessageResponse = {
   id: string;
@@ -956,26 +1090,6 @@ export type TicketCreate = {
 };
 export type TicketMessageCreate = {
   body: string;
-};
-export type TransactionSource = 'sync' | 'manual' | 'receipt' | 'import';
-export type TransactionKind = 'expense' | 'income' | 'transfer' | 'adjustment';
-export type TransactionResponse = {
-  id: string;
-  accountId: string;
-  date: string;
-  amountJpy: number;
-  payee: string;
-  payeeKey: string;
-  merchantName: string | null;
-  categoryId: string;
-  memo: string;
-  source: TransactionSource;
-  kind: TransactionKind;
-  excluded: boolean;
-  transferAccountId: string | null;
-  transferPeerId: string | null;
-  mergeCandidateId: string | null;
-  createdAt: string;
 };
 export type Plan = 'free' | 'premium';
 export type AgeBand = 'under_30' | '30s' | '40s' | '50s' | '60s' | '70_plus';
@@ -998,14 +1112,6 @@ export type UserResponse = {
 export type Capabilities = {
   canCopyLinks: boolean;
   canVerifyPurchases: boolean;
-};
-export type CategoryResponse = {
-  id: string;
-  name: string;
-  nameEn: string | null;
-  parentId: string | null;
-  isIncome: boolean;
-  userDefined: boolean;
 };
 export type BudgetResponse = {
   id: string;
@@ -1116,6 +1222,9 @@ export const {
   useListBudgetSuggestionsQuery,
   useLazyListBudgetSuggestionsQuery,
   useSetBudgetLimitsMutation,
+  useCreateCategoryMutation,
+  useRenameCategoryMutation,
+  useDeleteCategoryMutation,
   useCreateConnectionMutation,
   useRefreshConnectionMutation,
   useRelinkConnectionMutation,
@@ -1148,12 +1257,18 @@ export const {
   useLazyListInstitutionsQuery,
   useGetInstitutionQuery,
   useLazyGetInstitutionQuery,
+  useAcceptMergeMutation,
+  useDismissMergeMutation,
   useUpdateNotificationPreferencesMutation,
   useMarkNotificationsReadMutation,
   useRegisterPushTokenMutation,
   useListOffersQuery,
   useLazyListOffersQuery,
   useReadReceiptMutation,
+  useListRulesQuery,
+  useLazyListRulesQuery,
+  useUpdateRuleMutation,
+  useDeleteRuleMutation,
   useListTicketsQuery,
   useLazyListTicketsQuery,
   useCreateTicketMutation,

@@ -1,0 +1,51 @@
+import re
+import unicodedata
+from collections.abc import Mapping
+
+from tsuzuri.statements.format import AmountColumns, Sign
+
+MAX_AMOUNT_JPY = 999_999_999_999
+# CP932 encodes the yen sign as a backslash. `="1"` and `'1` keep a spreadsheet from converting.
+DECORATION_PATTERN = re.compile(r"""[¥\\円\s="]|^'|JPY""", re.IGNORECASE)
+MINUS_SIGNS = str.maketrans("−‐–—―ー▲△", "--------")
+# `1.000` is refused: it is a thousand in some locales and one in others.
+NUMBER_PATTERN = re.compile(r"([0-9]{1,15}|[0-9]{1,3}(?:[,'’][0-9]{3}){1,4})(?:[.,]00?)?")
+NEGATIVE_PATTERN = re.compile(r"-(.+)|(.+)-|\((.+)\)")
+
+
+def parse_amount(cell: str) -> int | None:
+    """Return None for an empty cell. Raise ValueError unless it holds whole yen."""
+    if not cell:
+        return None
+    text = unicodedata.normalize("NFKC", cell).translate(MINUS_SIGNS)
+    text = DECORATION_PATTERN.sub("", text)
+    if not text.strip("-"):
+        return None
+    negative = NEGATIVE_PATTERN.fullmatch(text)
+    unsigned_text = "".join(negative.groups("")) if negative else text.removeprefix("+")
+    number = NUMBER_PATTERN.fullmatch(unsigned_text)
+    if number is None or (magnitude := int(re.sub("[,'’]", "", number[1]))) > MAX_AMOUNT_JPY:
+        raise ValueError(f"The amount is not whole yen up to {MAX_AMOUNT_JPY}")
+    return -magnitude if negative else magnitude
+
+
+def apply_sign(value: int, sign: Sign) -> int:
+    match sign:
+        case Sign.AS_WRITTEN:
+            return value
+        case Sign.INVERTED:
+            return -value
+        case Sign.OUTFLOW:
+            return -abs(value)
+        case Sign.INFLOW:
+            return abs(value)
+
+
+def sum_amounts(record: Mapping[str, str], columns: AmountColumns) -> int | None:
+    """Return the signed sum of `columns`, or None if all of them are empty."""
+    values = [
+        apply_sign(value, sign)
+        for column, sign in columns.items()
+        if (value := parse_amount(record.get(column, ""))) is not None
+    ]
+    return sum(values) if values else None

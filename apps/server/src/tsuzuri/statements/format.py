@@ -1,0 +1,82 @@
+"""The vocabulary in which formats are described. Column names are normalized header cells."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from tsuzuri.accounts.models import AccountType
+from tsuzuri.transactions.external_ids import ImportOrigin
+from tsuzuri.transactions.models import TransactionKind
+
+
+class Sign(Enum):
+    """How the value of a column contributes to the amount of a row."""
+
+    AS_WRITTEN = auto()
+    # A purchase is positive and a refund negative.
+    INVERTED = auto()
+    # The next two ignore the written sign.
+    OUTFLOW = auto()
+    INFLOW = auto()
+
+
+AmountColumns = Mapping[str, Sign]
+
+
+@dataclass(frozen=True)
+class RowRule:
+    """Overrides for the rows in which `pattern` is found in the NFKC form of `column`."""
+
+    column: str
+    pattern: str
+    amounts: AmountColumns | None = None
+    payee_prefix: str | None = None
+    payee_columns: tuple[str, ...] | None = None
+    account_columns: tuple[str, ...] | None = None
+    transfer_account_column: str | None = None
+    category_id: str | None = None
+    kind: TransactionKind | None = None
+    excluded: bool | None = None
+
+
+@dataclass(frozen=True, kw_only=True)
+class StatementFormat:
+    id: str
+    # The institution or app that writes the file. Empty for an unlisted one.
+    name: str
+    account_type: AccountType
+    origin: ImportOrigin = ImportOrigin.STATEMENT
+
+    # One column, or three for the year, the month and the day.
+    date_columns: tuple[str, ...]
+    amounts: AmountColumns
+    # Payee and memo columns are joined with spaces. A header needs one of the payee columns.
+    payee_columns: tuple[str, ...]
+    # Columns that a header needs besides the date, amounts and payee.
+    signature_columns: tuple[str, ...] = ()
+    memo_columns: tuple[str, ...] = ()
+    balance_column: str | None = None
+    fee_column: str | None = None
+    # Only for ids that survive a spreadsheet, which rounds long numbers.
+    provider_id_column: str | None = None
+    # Tells 分割, リボ and ボーナス払い from a single payment.
+    payment_type_column: str | None = None
+    # The first of these that is filled names the row's account.
+    account_columns: tuple[str, ...] = ()
+    category_columns: tuple[str, str] | None = None
+    # Later rules take precedence.
+    rules: tuple[RowRule, ...] = ()
+
+    # Settles the order of a file whose dates and balances leave it open.
+    is_newest_first: bool = False
+    # The oldest row of a transit card's history has a balance but no amount.
+    allows_empty_amount: bool = False
+    # An undated line without an amount continues the memo of the row above.
+    has_continuation_lines: bool = False
+    # The rows after a line that contains this text are refunds written like purchases.
+    refund_section_title: str | None = None
+
+    # A file without a header is recognized by a line that matches one of `marker_patterns`. Each
+    # of `line_patterns` names the columns with its groups. Both apply to the tab-joined cells.
+    marker_patterns: tuple[str, ...] = ()
+    line_patterns: tuple[str, ...] = ()

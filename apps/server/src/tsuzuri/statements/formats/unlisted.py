@@ -1,0 +1,101 @@
+"""Describes a file from an unlisted institution by the usual words in its header."""
+
+import re
+from collections.abc import Sequence
+
+from tsuzuri.accounts.models import AccountType
+from tsuzuri.statements.format import AmountColumns, RowRule, Sign, StatementFormat
+
+# Each role lists full-match patterns from the most specific to the least.
+USAGE_DATE = r"利用(年月)?日(時|付)?(/.*)?"
+DATE = (
+    USAGE_DATE,
+    r"(取り?引き?|取り?扱い?|入出金|操作|勘定)(年月)?日(時|付け?)?|transactiondate",
+    r"日付け?|年月日|日時|月日|日にち|date",
+    r"(計上|記帳|処理|決済|購入|発生|受付)(年月)?日(時|付)?|(value|post(ed|ing)?)date",
+)
+PAYEE = (
+    r"(利用|加盟)(店|先|場所|箇所).*|店名|店舗名?|店|支払い?先|取引先名?|相手先名?|payee|merchant",
+    r"摘要.*|(取り?引き?|取り?扱い?|利用|入出金先?|明細)?(内容|詳細)\d?|description|details",
+    r"(取り?引き?|利用|入出金)?明細|適用|件名|品名|品目|名称|項目|説明|取引名",
+    r"備考|メモ|コメント|memo",
+)
+MEMO = (r"メモ|備考|コメント|参考情報|memo|notes?",)
+AMOUNT_SUFFIX = r"(金?額|高|金)?"
+WITHDRAWAL = (
+    rf"(出金|引き?出し?|払い?出し?|払い?戻し?|支出){AMOUNT_SUFFIX}|debit|withdrawals?",
+    rf"(支払い?|引き?落と?し?){AMOUNT_SUFFIX}",
+)
+DEPOSIT = (
+    rf"(入金|預け?入れ?|預か?り|預け|受け?入れ?|受け?取り?|収入){AMOUNT_SUFFIX}|credit|deposits?",
+)
+USAGE_AMOUNT = (r"利用金?額", r"(今回)?ご?(請求|支払い?)金?額")
+AMOUNT = (r"入出金(金?額)?|(取り?引き?)?金額|取引額|amount",)
+DIRECTION = (r"(入出金|入払|受払|入出|収支|取引)(区分|種別)|取引名|区分|種別|収支",)
+PAYMENT_TYPE = (r"支払い?(区分|方法|回数).*",)
+BALANCE = (r"(差し?引き?|取引後|現在|取引|口座)?(残高|残額)|現在高|balance",)
+OUTFLOW_WORDS = r"出金|支払|引出|引き出|引落|払出|払戻|支出|^出$"
+
+
+def find_columns(columns: Sequence[str], patterns: Sequence[str]) -> tuple[str, ...]:
+    """Return the `columns` that match the first of `patterns` that any of them matches."""
+    for pattern in patterns:
+        regex = re.compile(f"[おご御]?(?:{pattern})", re.IGNORECASE)
+        if matches := tuple(filter(regex.fullmatch, columns)):
+            return matches
+    return ()
+
+
+def find_column(columns: Sequence[str], patterns: Sequence[str]) -> str | None:
+    return next(iter(find_columns(columns, patterns)), None)
+
+
+def find_date_columns(columns: Sequence[str]) -> tuple[str, ...]:
+    if year_column := find_column(columns, [f"(?:{pattern})年" for pattern in DATE]):
+        return tuple(year_column.removesuffix("年") + unit for unit in "年月日")
+    if date_column := find_column(columns, DATE):
+        return (date_column,)
+    return ("年", "月", "日") if {"年", "月", "日"} <= set(columns) else ()
+
+
+def find_amount_columns(columns: Sequence[str]) -> tuple[AmountColumns, AccountType]:
+    withdrawal, deposit = find_column(columns, WITHDRAWAL), find_column(columns, DEPOSIT)
+    if withdrawal and deposit:
+        return {withdrawal: Sign.OUTFLOW, deposit: Sign.INFLOW}, AccountType.DEPOSIT
+    amount = find_column(columns, AMOUNT)
+    # Only cards speak of "use". Without that word, a lone column could be half of a pair.
+    if any("利用" in column for column in columns):
+        charge = find_column(columns, USAGE_AMOUNT[:1]) or amount
+        if charge := charge or find_column(columns, USAGE_AMOUNT):
+            return {charge: Sign.INVERTED}, AccountType.CARD
+    return ({amount: Sign.AS_WRITTEN} if amount else {}), AccountType.DEPOSIT
+
+
+def describe_unlisted_format(columns: Sequence[str]) -> StatementFormat | None:
+    date_columns = find_date_columns(columns)
+    payee_columns = find_columns(columns, PAYEE)
+    amounts, account_type = find_amount_columns(columns)
+    if not (date_columns and payee_columns and amounts):
+        return None
+    direction_columns = find_columns(columns, DIRECTION)
+    rules = [
+        RowRule(direction_column, OUTFLOW_WORDS, amounts={amount_column: Sign.OUTFLOW})
+        for direction_column in direction_columns
+        for amount_column, sign in amounts.items()
+        if sign == Sign.AS_WRITTEN
+    ]
+    if len(payee_columns) == 1:
+        fallback_columns = find_columns(columns, PAYEE[1:3]) + direction_columns
+        rules.append(RowRule(payee_columns[0], "^$", payee_columns=fallback_columns))
+    return StatementFormat(
+        id=f"unlisted_{account_type}",
+        name="",
+        account_type=account_type,
+        date_columns=date_columns,
+        amounts=amounts,
+        payee_columns=payee_columns,
+        memo_columns=find_columns([name for name in columns if name not in payee_columns], MEMO),
+        balance_column=find_column(columns, BALANCE) if account_type != AccountType.CARD else None,
+        payment_type_column=find_column(columns, PAYMENT_TYPE),
+        rules=tuple(rules),
+    )

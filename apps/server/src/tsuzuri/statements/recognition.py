@@ -1,0 +1,82 @@
+"""Finds the header of a file and the format that it belongs to."""
+
+import re
+import unicodedata
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import islice
+
+from tsuzuri.statements.errors import EmptyStatementError, UnknownFormatError
+from tsuzuri.statements.format import StatementFormat
+from tsuzuri.statements.formats.banks import BANK_FORMATS
+from tsuzuri.statements.formats.cards import CARD_FORMATS
+from tsuzuri.statements.formats.emoney import EMONEY_FORMATS
+from tsuzuri.statements.formats.ledger_apps import LEDGER_APP_FORMATS
+from tsuzuri.statements.formats.unlisted import describe_unlisted_format
+from tsuzuri.statements.table import Line, read_lines
+
+LISTED_FORMATS = [*LEDGER_APP_FORMATS, *EMONEY_FORMATS, *CARD_FORMATS, *BANK_FORMATS]
+DELIMITERS = ",\t;"
+MAX_PREAMBLE_LINES = 50
+MAX_COLUMN_NAME_LENGTH = 60
+DATE_UNIT_PATTERN = re.compile(r"\(([年月日])\)")
+ANNOTATION_PATTERN = re.compile(r"\([^)]*\)|\[[^\]]*\]|【[^】]*】|\s")
+
+
+@dataclass(frozen=True)
+class Layout:
+    format: StatementFormat
+    delimiter: str
+    # Empty and 0 for a format without a header.
+    columns: Sequence[str] = ()
+    header_line_number: int = 0
+
+
+def normalize_columns(cells: Sequence[str]) -> list[str]:
+    """Drop spaces and units such as (円). A repeated name gets `#2`, `#3` and so on."""
+    name_counts: Counter[str] = Counter()
+    columns = []
+    for cell in cells:
+        name = unicodedata.normalize("NFKC", cell[:MAX_COLUMN_NAME_LENGTH])
+        name = ANNOTATION_PATTERN.sub("", DATE_UNIT_PATTERN.sub(r"\1", name))
+        name_counts[name] += 1
+        columns.append(name if name_counts[name] == 1 else f"{name}#{name_counts[name]}")
+    return columns
+
+
+def find_header_format(columns: Sequence[str]) -> StatementFormat | None:
+    names = set(columns)
+    for candidate in LISTED_FORMATS:
+        required = {*candidate.date_columns, *candidate.amounts, *candidate.signature_columns}
+        has_payee = not names.isdisjoint(candidate.payee_columns)
+        if not candidate.line_patterns and required <= names and has_payee:
+            return candidate
+    return describe_unlisted_format(columns)
+
+
+def find_headerless_format(line: Line) -> StatementFormat | None:
+    text = "\t".join(line.cells)
+    for candidate in LISTED_FORMATS:
+        if any(re.match(pattern, text) for pattern in candidate.marker_patterns):
+            return candidate
+    return None
+
+
+def recognize_layout(text: str) -> Layout:
+    if not text.strip():
+        raise EmptyStatementError("The file is empty")
+    for delimiter in DELIMITERS:
+        lines = read_lines(text, delimiter=delimiter, is_strict=False)
+        first_lines = list(islice(lines, MAX_PREAMBLE_LINES))
+        for line in first_lines:
+            columns = normalize_columns(line.cells)
+            if header_format := find_header_format(columns):
+                return Layout(header_format, delimiter, columns, line.number)
+        for line in first_lines:
+            if headerless_format := find_headerless_format(line):
+                return Layout(headerless_format, delimiter)
+    raise UnknownFormatError(
+        f"None of the first {MAX_PREAMBLE_LINES} lines is a header that names a date, "
+        "a description and an amount column"
+    )
