@@ -42,6 +42,16 @@ def test_applies_exif_mirroring(photo):
     assert read_bytes(encode_image(ImageOps.mirror(photo), exif=exif)) == EXPECTED_RECEIPT
 
 
+def test_ignores_malformed_exif_tag(photo):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 3
+    exif[ExifTags.Base.Make] = "Camera"
+    # Renumber the text tag Make to XResolution, which must be a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    assert read_bytes(encode_image(photo.rotate(180), exif=malformed_exif)) == EXPECTED_RECEIPT
+
+
 def test_reads_black_text_on_transparent_background(photo):
     image = Image.new("RGBA", photo.size, "black")
     image.putalpha(ImageOps.invert(photo.convert("L")))

@@ -1,10 +1,10 @@
 import math
 from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
 from importlib.resources import files
 from typing import cast
 
 import numpy as np
-from numpy.typing import NDArray
 from PIL import Image
 from rapidocr import RapidOCR
 from rapidocr.ch_ppocr_det import TextDetOutput
@@ -34,40 +34,53 @@ def crop_box(image: Image.Image, box: TextBox) -> Image.Image:
     )
 
 
-def crop_lines(image: Image.Image, boxes: Sequence[TextBox]) -> list[NDArray[np.uint8]]:
-    """Return the content of `boxes` in the BGR channel order of the models."""
-    return [np.asarray(crop_box(image, box))[:, :, ::-1] for box in boxes]
+def get_model_path(file_name: str) -> str:
+    """RapidOCR downloads a missing or changed model unless it is given an explicit path."""
+    return str(files("rapidocr") / "models" / file_name)
+
+
+def create_detector() -> RapidOCR:
+    return RapidOCR(
+        params={
+            "Global.log_level": "error",
+            "Global.use_cls": False,
+            "Global.use_rec": False,
+            "Global.use_preprocess_img": False,
+            "Global.use_vertical_padding": False,
+            "EngineConfig.onnxruntime.intra_op_num_threads": THREAD_COUNT,
+            "Det.model_path": get_model_path("PP-OCRv6_det_small.onnx"),
+            "Det.limit_type": "max",
+            "Det.limit_side_len": 4000,
+        }
+    )
+
+
+def create_recognizer() -> RapidOCR:
+    return RapidOCR(
+        params={
+            "Global.log_level": "error",
+            # One box per thread is faster than several threads per box.
+            "EngineConfig.onnxruntime.intra_op_num_threads": 1,
+            "Rec.model_path": get_model_path("PP-OCRv6_rec_small.onnx"),
+            # The default pads every box to a width of 320 px, which adds a third to the time.
+            "Rec.rec_img_shape": [3, RECOGNITION_HEIGHT, RECOGNITION_HEIGHT],
+        }
+    )
 
 
 class OcrEngine:
     """The detection and recognition models of PP-OCRv6, from the RapidOCR package."""
 
     def __init__(self) -> None:
-        # RapidOCR downloads a missing or changed model unless it is given an explicit path.
-        model_directory = files("rapidocr") / "models"
-        self._rapid_ocr = RapidOCR(
-            params={
-                "Global.log_level": "error",
-                "Global.use_cls": False,
-                "Global.use_rec": False,
-                "Global.use_preprocess_img": False,
-                "Global.use_vertical_padding": False,
-                "EngineConfig.onnxruntime.intra_op_num_threads": THREAD_COUNT,
-                "Det.model_path": str(model_directory / "PP-OCRv6_det_small.onnx"),
-                "Det.limit_type": "max",
-                "Det.limit_side_len": 4000,
-                "Rec.model_path": str(model_directory / "PP-OCRv6_rec_small.onnx"),
-                # The defaults pad every box to 320 px, which adds a third to the time.
-                "Rec.rec_img_shape": [3, RECOGNITION_HEIGHT, RECOGNITION_HEIGHT],
-                "Rec.rec_batch_num": 1,
-            }
-        )
+        self._detector = create_detector()
+        self._recognizer = create_recognizer()
+        self._executor = ThreadPoolExecutor(THREAD_COUNT, thread_name_prefix="ocr")
 
     def detect_boxes(self, image: Image.Image, *, pixel_count: int) -> list[TextBox]:
         """Find the text in a copy of `image` with `pixel_count` pixels, which sets the time."""
         scale = get_scale(image, pixel_count=pixel_count)
         resized = image.resize((math.ceil(image.width * scale), math.ceil(image.height * scale)))
-        quads = cast(TextDetOutput, self._rapid_ocr(resized)).boxes
+        quads = cast(TextDetOutput, self._detector(resized)).boxes
         if quads is None:
             return []
         boxes = [TextBox.from_corners([complex(x, y) / scale for x, y in quad]) for quad in quads]
@@ -79,11 +92,10 @@ class OcrEngine:
 
     def recognize_spans(self, image: Image.Image, boxes: Sequence[TextBox]) -> list[TextSpan]:
         """Read `boxes` and return the legible ones."""
-        if not boxes:
-            return []
-        result = self._rapid_ocr.recognize_txt(crop_lines(image, boxes))
-        return [
-            TextSpan(box, text.strip(), float(score))
-            for box, text, score in zip(boxes, result.txts or (), result.scores, strict=True)
-            if text.strip() and score >= MIN_SPAN_CONFIDENCE
-        ]
+        spans = self._executor.map(lambda box: self._recognize_span(image, box), boxes)
+        return [span for span in spans if span.text and span.confidence >= MIN_SPAN_CONFIDENCE]
+
+    def _recognize_span(self, image: Image.Image, box: TextBox) -> TextSpan:
+        bgr_pixels = np.asarray(crop_box(image, box))[:, :, ::-1]
+        result = self._recognizer.recognize_txt([bgr_pixels])
+        return TextSpan(box, "".join(result.txts or ()).strip(), float(result.scores[0]))

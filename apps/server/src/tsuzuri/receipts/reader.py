@@ -11,6 +11,8 @@ from tsuzuri.receipts.recognition import recognize_rows
 
 FIRST_PASS_PIXELS = 640_000
 SECOND_PASS_PIXELS = 1_300_000
+# More text than a long receipt has. Such a page would block the queue twice.
+MAX_SECOND_PASS_CHARACTERS = 4000
 
 
 @cache
@@ -18,17 +20,16 @@ def get_ocr_engine() -> OcrEngine:
     return OcrEngine()
 
 
-def run_pass(image: Image.Image, *, detection_pixels: int) -> Receipt:
-    rows = recognize_rows(get_ocr_engine(), image, detection_pixels=detection_pixels)
-    return parse_receipt(rows, today=get_today())
-
-
 def read_receipt(image: Image.Image) -> Receipt:
     """Read and close the result of `open_image`. This takes seconds of CPU time."""
     with closing(image):
         decoded_image = decode_image(image)
-    receipt = run_pass(decoded_image, detection_pixels=FIRST_PASS_PIXELS)
-    if not receipt.is_low_confidence and receipt.date is not None:
+    engine, today = get_ocr_engine(), get_today()
+    rows = recognize_rows(engine, decoded_image, detection_pixels=FIRST_PASS_PIXELS)
+    receipt = parse_receipt(rows, today=today)
+    is_complete = not receipt.is_low_confidence and receipt.date is not None
+    if is_complete or sum(len(row.text) for row in rows) > MAX_SECOND_PASS_CHARACTERS:
         return receipt
     # Detection at another resolution draws other boxes, so it makes other errors.
-    return merge_receipts(receipt, run_pass(decoded_image, detection_pixels=SECOND_PASS_PIXELS))
+    rows = recognize_rows(engine, decoded_image, detection_pixels=SECOND_PASS_PIXELS)
+    return merge_receipts(receipt, parse_receipt(rows, today=today))
