@@ -6,7 +6,7 @@ import { createNativeGateways } from '@/shared/gateways/native';
 
 import { devApiUrl } from './api-url';
 import { DevPanel } from './panel/dev-panel';
-import { standInBilling } from './stand-ins/billing';
+import { createStandInBilling } from './stand-ins/billing';
 import { browserBiometrics } from './stand-ins/biometrics';
 import { BrowserDateTimePicker } from './stand-ins/date-time-picker';
 import { browserFileSharing } from './stand-ins/file-sharing';
@@ -15,16 +15,19 @@ import { standInPush } from './stand-ins/push';
 import { browserReminders } from './stand-ins/reminders';
 import { browserTokenStorage } from './stand-ins/token-storage';
 
+const nativeGateways = createNativeGateways(devApiUrl);
+
 const phoneGateways: Gateways = {
-  ...createNativeGateways(devApiUrl),
+  ...nativeGateways,
   push: standInPush,
-  billing: standInBilling,
+  billing: createStandInBilling(nativeGateways.tokenStorage),
   MenuExtension: DevPanel,
 };
 
 const browserGateways: Gateways = {
   ...phoneGateways,
   tokenStorage: browserTokenStorage,
+  billing: createStandInBilling(browserTokenStorage),
   reminders: browserReminders,
   biometrics: browserBiometrics,
   fileSharing: browserFileSharing,

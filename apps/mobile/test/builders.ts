@@ -104,6 +104,8 @@ export function buildSnapshot({ user = {}, categories = [], ...overrides } = {})
       pushNewTx: false,
       alertEmailOn: false,
       alertThresholdJpy: 100_000,
+      budgetAlertOn: true,
+      monthlySummaryOn: true,
       reminderTime: null,
     },
     notifications: [],

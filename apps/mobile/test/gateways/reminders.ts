@@ -1,3 +1,12 @@
+import { createHandlerSet } from './push';
+
 export function createFakeReminders() {
-  return {};
+  const taps = createHandlerSet();
+  const reminders = {
+    scheduled: [],
+    replaceAll: async (newReminders) => void (reminders.scheduled = newReminders),
+    onOpen: taps.subscribe,
+    tapReminder: taps.emit,
+  };
+  return reminders;
 }

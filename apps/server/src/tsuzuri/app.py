@@ -1,3 +1,4 @@
+import gc
 from importlib.metadata import version
 
 import anyio
@@ -15,6 +16,10 @@ from tsuzuri.logs.request_logging import RequestLoggingMiddleware
 from tsuzuri.routers import ROUTERS
 from tsuzuri.settings import Settings
 
+# Imports and first syncs allocate rows by the ten thousand. At Python's default threshold, the
+# garbage collector rescans them repeatedly.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def create_api() -> FastAPI:
     """Return the routes alone, which is all that the OpenAPI file needs."""
@@ -30,6 +35,7 @@ def create_api() -> FastAPI:
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app = create_api()
     app.state.context = create_context(settings, adapters)
     app.state.session_slots = anyio.Semaphore(MAX_REQUEST_SESSIONS)

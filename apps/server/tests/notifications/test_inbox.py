@@ -25,7 +25,7 @@ def test_first_sync_adds_nothing(premium_user, connection_id):
 def test_new_transaction_is_announced(premium_user, connection_id):
     add_bank_transaction(premium_user, connection_id, amountJpy=-4_280, payee="ヤマダ{商店}")
 
-    assert list_inbox(premium_user) == [("三菱UFJ銀行に新しい明細", "ヤマダ{商店} −¥4,280")]
+    assert list_inbox(premium_user) == [("三菱UFJ銀行に新しい明細", "−¥4,280 ヤマダ{商店}")]
 
 
 def test_single_transaction_is_linked(premium_user, connection_id):
@@ -43,7 +43,7 @@ def test_one_sync_makes_one_summary_led_by_largest_amount(premium_user, connecti
     add_bank_transaction(premium_user, connection_id, amountJpy=-580, payee="ヤマダ商店")
 
     assert list_inbox(premium_user) == [
-        ("三菱UFJ銀行に新しい明細が2件", "ヤマダ商事 +¥312,000 ほか")
+        ("三菱UFJ銀行に新しい明細が2件", "+¥312,000 ヤマダ商事 ほか")
     ]
 
 
@@ -59,7 +59,7 @@ def test_login_error_is_announced(user):
     link_institution(user, password="incorrect")
 
     assert list_inbox(user) == [
-        ("三菱UFJ銀行にログインできません", "明細の取得を止めています。再連携してください。")
+        ("三菱UFJ銀行にログインできません", "再連携すると、明細の取得を再開します。")
     ]
 
 

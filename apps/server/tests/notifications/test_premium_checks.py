@@ -126,7 +126,7 @@ def test_summary_totals_previous_month(subscriber, clock):
 
     spend(subscriber, 580)
 
-    assert list_inbox(subscriber) == [("3月のまとめ", "収入 ¥312,000、支出 ¥4,280、収支 +¥307,720")]
+    assert list_inbox(subscriber) == [("3月のまとめ", "収支 +¥307,720\n収入 ¥312,000・支出 ¥4,280")]
 
 
 @pytest.mark.parametrize(("hour", "expected_titles"), [(8, []), (9, ["3月のまとめ"])])
@@ -157,7 +157,7 @@ def test_summary_follows_month_start_day(subscriber):
 
     run_premium_checks(subscriber.context)
 
-    assert list_inbox(subscriber) == [("3月のまとめ", "収入 ¥0、支出 ¥300、収支 −¥300")]
+    assert list_inbox(subscriber) == [("3月のまとめ", "収支 −¥300\n収入 ¥0・支出 ¥300")]
 
 
 def test_no_summary_when_turned_off(subscriber):

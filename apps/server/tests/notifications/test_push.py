@@ -34,7 +34,7 @@ def test_new_transaction_is_pushed_when_enabled(premium_user, connection_id, con
 
     [push] = receive_pushes(context)
     transaction_id = premium_user.get_snapshot()["notifications"][0]["transactionId"]
-    assert (push.title, push.body) == ("三菱UFJ銀行に新しい明細", "ヤマダ商店 −¥580")
+    assert (push.title, push.body) == ("三菱UFJ銀行に新しい明細", "−¥580 ヤマダ商店")
     assert push.data == {"kind": "new_transactions", "transactionId": transaction_id}
 
 

@@ -20,17 +20,17 @@ class Text:
 Templates = dict[Language, Text]
 
 ONE_TRANSACTION: Templates = {
-    Language.JA: Text("{institution}に新しい明細", "{payee} {amount}"),
-    Language.EN: Text("New at {institution}", "{payee} {amount}"),
+    Language.JA: Text("{institution}に新しい明細", "{amount} {payee}"),
+    Language.EN: Text("New at {institution}", "{amount} {payee}"),
 }
 NOTIFICATION_TEMPLATES: dict[NotificationKind, Templates] = {
     NotificationKind.NEW_TRANSACTIONS: {
-        Language.JA: Text("{institution}に新しい明細が{count}件", "{payee} {amount} ほか"),
-        Language.EN: Text("{count} new transactions at {institution}", "{payee} {amount} and more"),
+        Language.JA: Text("{institution}に新しい明細が{count}件", "{amount} {payee} ほか"),
+        Language.EN: Text("{count} new transactions at {institution}", "{amount} {payee} and more"),
     },
     NotificationKind.LOGIN_ERROR: {
         Language.JA: Text(
-            "{institution}にログインできません", "明細の取得を止めています。再連携してください。"
+            "{institution}にログインできません", "再連携すると、明細の取得を再開します。"
         ),
         Language.EN: Text("Can’t log in to {institution}", "Updates are paused until you relink."),
     },
@@ -47,9 +47,9 @@ NOTIFICATION_TEMPLATES: dict[NotificationKind, Templates] = {
         Language.EN: Text("{category} has used up its budget", "{spent} of {limit} spent."),
     },
     NotificationKind.MONTHLY_SUMMARY: {
-        Language.JA: Text("{month.month}月のまとめ", "収入 {income}、支出 {spent}、収支 {net}"),
+        Language.JA: Text("{month.month}月のまとめ", "収支 {net}\n収入 {income}・支出 {spent}"),
         Language.EN: Text(
-            "Your {month:%B} summary", "Income {income}, spending {spent}, net {net}"
+            "Your {month:%B} summary", "Net {net}\nIncome {income} · Spending {spent}"
         ),
     },
 }

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { SectionHeader } from '@/shared/components/section-header';
+
+import { usePreference } from '../lib/use-preference';
+import { PremiumBadge, PremiumSwitchRow } from './premium-switch-row';
+
+export function BudgetSection() {
+  const { t } = useTranslation();
+  const [isAlertOn, saveIsAlertOn] = usePreference('budgetAlertOn');
+  const [isSummaryOn, saveIsSummaryOn] = usePreference('monthlySummaryOn');
+  return (
+    <>
+      <SectionHeader title={t('notifications.settings.budgetSection')} right={<PremiumBadge />} />
+      <PremiumSwitchRow
+        title={t('notifications.settings.budgetAlert')}
+        hint={t('notifications.settings.budgetAlertHint')}
+        isOn={isAlertOn}
+        onChange={saveIsAlertOn}
+      />
+      <PremiumSwitchRow
+        title={t('notifications.settings.monthlySummary')}
+        hint={t('notifications.settings.monthlySummaryHint')}
+        isOn={isSummaryOn}
+        onChange={saveIsSummaryOn}
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Gauge from 'lucide-react-native/icons/gauge';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { NotificationKind, NotificationResponse } from '@/shared/api/generated';
+import { AppText } from '@/shared/components/app-text';
+import { IconTile } from '@/shared/components/icon-tile';
+import { Touchable } from '@/shared/components/touchable';
+import { formatTimestamp } from '@/shared/i18n/date-format';
+import { type ColorToken, useTheme } from '@/shared/theme/theme';
+
+import { openNotification } from '../lib/open-notification';
+
+const KIND_STYLES: Record<NotificationKind, { icon: LucideIcon; color: ColorToken }> = {
+  new_transactions: { icon: ArrowLeftRight, color: 'chartLine' },
+  login_error: { icon: TriangleAlert, color: 'danger' },
+  budget_warning: { icon: Gauge, color: 'warning' },
+  budget_reached: { icon: Gauge, color: 'danger' },
+  monthly_summary: { icon: ChartPie, color: 'success' },
+};
+
+interface NotificationRowProps {
+  notification: NotificationResponse;
+  isNew: boolean;
+  isLast: boolean;
+}
+
+export function NotificationRow({ notification, isNew, isLast }: NotificationRowProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { kind, title, body, createdAt } = notification;
+  // A newer server can send a kind that this release does not know.
+  const { icon, color } = KIND_STYLES[kind] ?? KIND_STYLES.new_transactions;
+  const time = formatTimestamp(createdAt);
+  const labelParts = [...(isNew ? [t('notifications.inbox.unread')] : []), title, body, time];
+  return (
+    <Touchable
+      aria-label={labelParts.join(', ')}
+      onPress={() => openNotification(notification)}
+      className="flex-row gap-3"
+    >
+      <View className="pt-3.5">
+        <IconTile icon={icon} color={colors[color]} />
+      </View>
+      <View className={clsx('flex-1 flex-row gap-3 py-3.5', !isLast && 'border-b border-divider')}>
+        <View className="flex-1 gap-0.5">
+          <AppText variant={isNew ? 'bodyStrong' : 'body'}>{title}</AppText>
+          <AppText variant="label" tone={isNew ? 'text' : 'secondary'}>
+            {body}
+          </AppText>
+          <AppText variant="meta" tone="secondary" className="pt-0.5">
+            {time}
+          </AppText>
+        </View>
+        <View className={clsx('mt-[7px] h-2 w-2 rounded-full', isNew && 'bg-primary')} />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { SectionHeader } from '@/shared/components/section-header';
+
+import type { Permission } from '../lib/use-permission';
+import { usePreference } from '../lib/use-preference';
+import { PermissionSwitchRow } from './permission-switch-row';
+
+export function PushSection({ permission }: { permission: Permission }) {
+  const { t } = useTranslation();
+  const [isOn, saveIsOn] = usePreference('pushNewTx');
+  return (
+    <>
+      <SectionHeader title={t('notifications.settings.pushSection')} />
+      <PermissionSwitchRow
+        title={t('notifications.settings.newTransactions')}
+        hint={t('notifications.settings.newTransactionsHint')}
+        isOn={isOn}
+        onChange={saveIsOn}
+        permission={permission}
+      />
+    </>
+  );
+}
