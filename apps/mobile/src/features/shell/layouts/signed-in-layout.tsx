@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { AppLock } from '@/features/app-lock/components/app-lock';
 import { NotificationEffects } from '@/features/notifications/components/notification-effects';
 import { PremiumPrompt } from '@/features/premium/components/premium-prompt';
+import { usePurchaseRecovery } from '@/features/premium/lib/use-purchase-recovery';
 import { ProfileEffects } from '@/features/settings/components/profile-effects';
 import { useAppSelector } from '@/ledger/hooks';
 import { ScreenNoticeContext } from '@/shared/components/screen';
@@ -15,6 +16,7 @@ import { FirstSyncScreen } from '../screens/first-sync-screen';
 const SYNC_NOTICE = <SyncNotice />;
 
 function LedgerStack() {
+  usePurchaseRecovery();
   return (
     <>
       <Stack screenOptions={useStackOptions()}>

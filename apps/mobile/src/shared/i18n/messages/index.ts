@@ -6,6 +6,7 @@ import { budgets } from './budgets';
 import { categories } from './categories';
 import { common } from './common';
 import { copyLinks } from './copy-links';
+import { faq } from './faq';
 import { goals } from './goals';
 import { groups } from './groups';
 import { home } from './home';
@@ -35,6 +36,7 @@ const FEATURES = {
   categories,
   common,
   copyLinks,
+  faq,
   goals,
   groups,
   home,

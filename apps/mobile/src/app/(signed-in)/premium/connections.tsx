@@ -1,0 +1,1 @@
+export { ConnectionChoiceScreen as default } from '@/features/premium/screens/connection-choice-screen';

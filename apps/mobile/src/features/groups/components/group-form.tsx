@@ -1,0 +1,103 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '@/ledger/hooks';
+import { getAccountFullName } from '@/ledger/names';
+import { selectAccounts } from '@/ledger/selectors/accounts';
+import { selectIsOffline } from '@/ledger/status-slice';
+import type { GroupResponse } from '@/shared/api/generated';
+import { AppText } from '@/shared/components/app-text';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { CheckRow } from '@/shared/components/check-row';
+import { DiscardGuard } from '@/shared/components/discard-guard';
+import { FormTextField } from '@/shared/components/form-fields';
+import { IconButton } from '@/shared/components/icon-button';
+import { IconTile } from '@/shared/components/icon-tile';
+import { Screen } from '@/shared/components/screen';
+import { SectionHeader } from '@/shared/components/section-header';
+import { formatYen } from '@/shared/lib/money';
+import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
+
+import { describeAccounts } from '../lib/group-accounts';
+import { useGroupForm } from '../lib/use-group-form';
+import { DeleteGroupSheet } from './delete-group-sheet';
+
+export function GroupForm({ group }: { group?: GroupResponse }) {
+  const { t } = useTranslation();
+  const accounts = useAppSelector(selectAccounts);
+  const isOffline = useAppSelector(selectIsOffline);
+  const { form, action, submitForm, closeForm, isSaved } = useGroupForm(group);
+  const { field, fieldState } = useController({ control: form.control, name: 'accountIds' });
+  const [isDeleting, setIsDeleting] = useState(false);
+  const selectedIds = field.value;
+  const setSelected = (accountId: string, isSelected: boolean) =>
+    field.onChange(
+      isSelected ? [...selectedIds, accountId] : selectedIds.filter((id) => id !== accountId),
+    );
+  const errorMessage = fieldState.error?.message ?? action.errorMessage;
+
+  return (
+    <Screen
+      title={t(group ? 'groups.editTitle' : 'groups.newTitle')}
+      right={
+        group && (
+          <IconButton
+            icon={Trash}
+            size={22}
+            label={t('groups.deleteLabel', { name: group.name })}
+            onPress={() => setIsDeleting(true)}
+          />
+        )
+      }
+      footer={
+        <>
+          {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          <Button
+            label={t('common.save')}
+            isLoading={action.isPending}
+            isDisabled={isOffline}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('groups.name')}
+        placeholder={t('groups.namePlaceholder')}
+        enterKeyHint="done"
+      />
+      <SectionHeader
+        title={t('groups.accounts')}
+        right={
+          <AppText variant="label" tone="secondary">
+            {describeAccounts(accounts.filter(({ id }) => selectedIds.includes(id)))}
+          </AppText>
+        }
+      />
+      {accounts.map((account, index) => (
+        <CheckRow
+          key={account.id}
+          title={getAccountFullName(account)}
+          subtitle={formatYen(account.balanceJpy)}
+          leading={<IconTile {...ACCOUNT_TYPE_STYLES[account.type]} />}
+          isChecked={selectedIds.includes(account.id)}
+          onChange={(isChecked) => setSelected(account.id, isChecked)}
+          isLast={index === accounts.length - 1}
+        />
+      ))}
+      {group && isDeleting && (
+        <DeleteGroupSheet
+          group={group}
+          onDeleted={closeForm}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+      <DiscardGuard hasInput={form.formState.isDirty} isSaved={isSaved} />
+    </Screen>
+  );
+}

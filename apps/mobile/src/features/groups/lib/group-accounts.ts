@@ -1,0 +1,13 @@
+import type { Account } from '@/ledger/types';
+import { i18n } from '@/shared/i18n/i18n';
+import { formatYen } from '@/shared/lib/money';
+
+export function listGroupAccounts(accounts: readonly Account[], groupId: string): Account[] {
+  return accounts.filter(({ groupIds }) => groupIds.includes(groupId));
+}
+
+/** The count and the net balance of `accounts`. */
+export function describeAccounts(accounts: readonly Account[]): string {
+  const totalJpy = accounts.reduce((total, { balanceJpy }) => total + balanceJpy, 0);
+  return i18n.t('groups.summary', { count: accounts.length, total: formatYen(totalJpy) });
+}

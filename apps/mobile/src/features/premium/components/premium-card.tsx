@@ -1,0 +1,21 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+
+import { AppText } from '@/shared/components/app-text';
+import { GradientCard } from '@/shared/components/gradient-card';
+
+const GRADIENT = ['#7c35e8', '#2e1678'] as const;
+const GOLD = '#fcd479';
+
+export function PremiumCard({ title, subtitle }: { title: string; subtitle: string }) {
+  return (
+    <GradientCard colors={GRADIENT}>
+      <Sparkles size={30} color={GOLD} />
+      <AppText role="heading" variant="title" tone="white" className="mt-5">
+        {title}
+      </AppText>
+      <AppText tone="white" className="mt-1">
+        {subtitle}
+      </AppText>
+    </GradientCard>
+  );
+}

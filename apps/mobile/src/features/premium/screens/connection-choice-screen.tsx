@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '@/ledger/hooks';
+import { selectAccounts } from '@/ledger/selectors/accounts';
+import { selectIsPremium } from '@/ledger/selectors/snapshot';
+import { selectIsOffline } from '@/ledger/status-slice';
+import { AppText } from '@/shared/components/app-text';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { CheckRow } from '@/shared/components/check-row';
+import { EmptyState } from '@/shared/components/empty-state';
+import { IconTile } from '@/shared/components/icon-tile';
+import { Screen } from '@/shared/components/screen';
+import { goBack } from '@/shared/lib/navigation';
+import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
+
+import { FREE_CONNECTION_LIMIT } from '../lib/plan-limits';
+import { useConnectionChoice } from '../lib/use-connection-choice';
+
+export function ConnectionChoiceScreen() {
+  const { t } = useTranslation();
+  const isPremium = useAppSelector(selectIsPremium);
+  const isOffline = useAppSelector(selectIsOffline);
+  const accounts = useAppSelector(selectAccounts);
+  const { connections, selectedIds, setSelected, saveChoice, action } = useConnectionChoice();
+  const title = t('premium.choice.title');
+
+  if (isPremium || connections.length === 0) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon={CircleCheck}
+          title={t('premium.choice.nothingPaused')}
+          action={{ label: t('common.close'), onPress: goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  const counts = { count: selectedIds.length, limit: FREE_CONNECTION_LIMIT };
+  const isOverLimit = counts.count > counts.limit;
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
+          <AppText
+            aria-live="polite"
+            variant="labelStrong"
+            tone={isOverLimit ? 'danger' : 'secondary'}
+            className="text-center"
+          >
+            {isOverLimit
+              ? t('premium.choice.overLimit', { surplus: counts.count - counts.limit })
+              : t('premium.choice.selected', counts)}
+          </AppText>
+          <Button
+            label={t('premium.choice.save')}
+            isLoading={action.isPending}
+            isDisabled={isOffline || isOverLimit || counts.count === 0}
+            onPress={saveChoice}
+          />
+        </>
+      }
+    >
+      <AppText variant="label" tone="secondary" className="mb-2">
+        {t('premium.choice.explanation', counts)}
+      </AppText>
+      {connections.map(({ id, institutionName }, index) => {
+        const ownAccounts = accounts.filter(({ connectionId }) => connectionId === id);
+        return (
+          <CheckRow
+            key={id}
+            title={institutionName}
+            subtitle={ownAccounts.map(({ name }) => name).join(t('common.separator')) || undefined}
+            leading={<IconTile {...ACCOUNT_TYPE_STYLES[ownAccounts[0]?.type ?? 'deposit']} />}
+            isChecked={selectedIds.includes(id)}
+            onChange={(isChecked) => setSelected(id, isChecked)}
+            isLast={index === connections.length - 1}
+          />
+        );
+      })}
+      <Button
+        variant="plain"
+        label={t('premium.choice.keepAll')}
+        onPress={() => router.push('/premium')}
+      />
+    </Screen>
+  );
+}
