@@ -24,6 +24,8 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
 export const test = base.extend<{ user: ApiUser }>({
   context: async ({ context }, use) => {
     await setApiUrl(context);
+    // Against a running preview, a hot reload would restart the app in the middle of a test.
+    await context.routeWebSocket(/./, () => {});
     await use(context);
   },
   user: async ({}, use) => use(await ApiUser.signUp()),

@@ -72,6 +72,11 @@ export function buildTransaction(overrides = {}) {
   };
 }
 
+export function buildEntry(overrides = {}) {
+  const entry = { accountId: WALLET_ID, date: TODAY, kind: 'expense', categoryId: 'food' };
+  return { ...entry, amountJpy: -580, ...overrides };
+}
+
 /** `user` is merged into the default user, and `categories` are added to the built-in ones. */
 export function buildSnapshot({ user = {}, categories = [], ...overrides } = {}) {
   return {

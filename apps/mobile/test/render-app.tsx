@@ -12,10 +12,10 @@ configure({ asyncUtilTimeout: 5_000 });
 
 /**
  * Renders the whole app at `path`, in Japanese, at noon on `TODAY`, signed in and synced.
- * `options` takes those of `openStore` and `FakeServer`, plus `gateways` and `preferences`.
+ * `options` takes those of `openStore` and `FakeServer`, plus `gateways`, `preferences` and `now`.
  */
 export async function renderApp(path, options = {}) {
-  jest.useFakeTimers({ now: new Date(`${TODAY}T12:00:00`) });
+  jest.useFakeTimers({ now: new Date(options.now ?? `${TODAY}T12:00:00`) });
   const device = await openStore(options);
   const { store, tokenStorage } = device;
   await store.dispatch(updatePreferences(options.preferences ?? {}));

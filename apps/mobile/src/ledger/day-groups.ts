@@ -1,6 +1,9 @@
 import { sumTotals } from './totals';
 import type { Transaction } from './types';
 
+/** A list builds its items in pages, so 50,000 search results cost no more than 200. */
+export const LIST_PAGE_SIZE = 200;
+
 export type ListItem =
   | { type: 'day'; date: string; netJpy: number }
   | { type: 'row'; row: Transaction; isLast: boolean };
@@ -16,10 +19,13 @@ export function partitionRowsByDate(rows: readonly Transaction[]): Map<string, T
   return rowsByDate;
 }
 
-/** Flattens `rows` into list items: each day's heading, then its rows. */
-export function groupRowsByDay(rows: readonly Transaction[]): ListItem[] {
+/** Each day's heading, then its rows. Stops at the first day boundary past `minRowCount`. */
+export function groupRowsByDay(rows: readonly Transaction[], minRowCount: number): ListItem[] {
+  let endIndex = minRowCount;
+  while (endIndex < rows.length && rows[endIndex]?.date === rows[minRowCount - 1]?.date) endIndex++;
+
   const items: ListItem[] = [];
-  for (const [date, dayRows] of partitionRowsByDate(rows)) {
+  for (const [date, dayRows] of partitionRowsByDate(rows.slice(0, endIndex))) {
     items.push({ type: 'day', date, netJpy: sumTotals(dayRows).netJpy });
     const lastRow = dayRows.at(-1);
     for (const row of dayRows) items.push({ type: 'row', row, isLast: row === lastRow });

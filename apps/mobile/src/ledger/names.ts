@@ -1,5 +1,6 @@
 import { getLanguage, i18n } from '@/shared/i18n/i18n';
 
+import { hasCategory } from './row-kinds';
 import type { Account, Category, Transaction } from './types';
 
 export const UNCATEGORIZED = 'uncategorized';
@@ -25,6 +26,5 @@ export function getAccountFullName(account: Account | undefined): string {
 export function getRowTitle(row: Transaction, category: Category | undefined): string {
   const text = row.merchantName || row.payee || row.memo;
   if (text) return text;
-  const hasCategory = row.kind === 'expense' || row.kind === 'income';
-  return hasCategory ? getCategoryName(category) : i18n.t(`ledger.kinds.${row.kind}`);
+  return hasCategory(row) ? getCategoryName(category) : i18n.t(`ledger.kinds.${row.kind}`);
 }

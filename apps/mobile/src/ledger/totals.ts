@@ -1,3 +1,4 @@
+import { hasCategory } from './row-kinds';
 import type { Category, Transaction } from './types';
 
 export interface Totals {
@@ -11,7 +12,7 @@ export type CategoriesById = ReadonlyMap<string, Category>;
 
 /** The one rule for what counts in every total, list, chart and budget. */
 export function isCounted(row: Transaction): boolean {
-  return (row.kind === 'expense' || row.kind === 'income') && !row.excluded && !row.isRejected;
+  return hasCategory(row) && !row.excluded && !row.isRejected;
 }
 
 export function sumTotals(rows: readonly Transaction[]): Totals {

@@ -5,6 +5,7 @@ import { IconTile } from '@/shared/components/icon-tile';
 import { getCategoryStyle, NEUTRAL_COLOR } from '@/shared/theme/category-styles';
 
 import { useAppSelector } from '../hooks';
+import { hasCategory } from '../row-kinds';
 import { selectCategoriesById } from '../selectors/snapshot';
 import { getTopLevelId } from '../totals';
 import type { Transaction } from '../types';
@@ -17,7 +18,7 @@ export function CategoryIcon({ categoryId, size }: { categoryId: string; size?: 
 }
 
 export function TransactionIcon({ row, size }: { row: Transaction; size?: number }) {
-  if (row.kind === 'expense' || row.kind === 'income') {
+  if (hasCategory(row)) {
     return <CategoryIcon categoryId={row.categoryId} size={size} />;
   }
   const icon = row.kind === 'transfer' ? ArrowLeftRight : Scale;

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { SCREEN_PADDING, useBottomPadding } from '@/shared/components/screen';
 import { formatDate } from '@/shared/i18n/date-format';
 import { formatSignedYen } from '@/shared/lib/money';
 
-import { groupRowsByDay, type ListItem } from '../day-groups';
+import { groupRowsByDay, LIST_PAGE_SIZE, type ListItem } from '../day-groups';
 import { useAppSelector } from '../hooks';
 import { selectToday } from '../status-slice';
 import type { Transaction } from '../types';
@@ -45,7 +45,8 @@ interface TransactionListProps {
 /** A virtualized list grouped by day, for a `Screen` with `isScrollable={false}`. */
 export function TransactionList(props: TransactionListProps) {
   const { rows, viewedAccountId } = props;
-  const items = useMemo(() => groupRowsByDay(rows), [rows]);
+  const [rowCount, setRowCount] = useState(LIST_PAGE_SIZE);
+  const items = useMemo(() => groupRowsByDay(rows, rowCount), [rows, rowCount]);
   return (
     <FlashList
       data={items}
@@ -60,6 +61,8 @@ export function TransactionList(props: TransactionListProps) {
       }
       // A new entry must appear at the top, not above the rows that were visible.
       maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => rowCount < rows.length && setRowCount(rowCount + LIST_PAGE_SIZE)}
+      onEndReachedThreshold={2}
       ListHeaderComponent={props.header}
       ListFooterComponent={props.footer}
       ListEmptyComponent={props.emptyState}

@@ -14,6 +14,7 @@ import { formatSignedYen } from '@/shared/lib/money';
 
 import { useAppSelector } from '../hooks';
 import { getAccountLabel, getCategoryName, getRowTitle } from '../names';
+import { hasCategory } from '../row-kinds';
 import { selectAccount } from '../selectors/accounts';
 import { selectCategoriesById } from '../selectors/snapshot';
 import { getTopLevelId, isCounted } from '../totals';
@@ -54,9 +55,8 @@ export const TransactionRow = memo(function TransactionRow(props: TransactionRow
     const labels = accountIds.map((id) => getAccountLabel(selectAccount(state, id)));
     return (row.amountJpy < 0 ? labels : labels.reverse()).join(' → ');
   });
-  const hasCategory = row.kind === 'expense' || row.kind === 'income';
   const details = [
-    hasCategory
+    hasCategory(row)
       ? getCategoryName(categories.get(getTopLevelId(row.categoryId, categories)))
       : t(`ledger.kinds.${row.kind}`),
     row.excluded && t('ledger.excluded'),

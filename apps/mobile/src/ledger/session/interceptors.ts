@@ -2,7 +2,7 @@ import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { type AxiosError, type AxiosInstance, isCancel } from 'axios';
 
 import { toApiError } from '@/shared/api/api-error';
-import { baseApi } from '@/shared/api/base-api';
+import { refetchActiveQueries } from '@/shared/api/base-api';
 
 import { premiumPromptOpened, statusChanged } from '../status-slice';
 import type { RootState, Services } from '../store';
@@ -25,7 +25,7 @@ export function installInterceptors(http: AxiosInstance, { dispatch, getState }:
   function setOffline(isOffline: boolean): void {
     if (getState().status.isOffline === isOffline) return;
     dispatch(statusChanged({ isOffline }));
-    if (!isOffline) dispatch(baseApi.internalActions.onOnline());
+    if (!isOffline) dispatch(refetchActiveQueries());
   }
 
   function handleError(error: AxiosError): void {

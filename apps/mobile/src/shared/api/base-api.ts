@@ -29,3 +29,6 @@ export const baseApi = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+/** With `refetchOnReconnect`, this action refetches every query that a screen is showing. */
+export const refetchActiveQueries = baseApi.internalActions.onOnline;

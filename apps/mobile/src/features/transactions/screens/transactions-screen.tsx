@@ -1,5 +1,108 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import List from 'lucide-react-native/icons/list';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GroupSwitcher } from '@/features/groups/components/group-switcher';
+import { MonthSwitcher } from '@/ledger/components/month-switcher';
+import { TransactionList } from '@/ledger/components/transaction-list';
+import { useAppSelector } from '@/ledger/hooks';
+import { UNCATEGORIZED } from '@/ledger/names';
+import {
+  selectActiveGroup,
+  selectCategoriesById,
+  selectCurrentPeriod,
+} from '@/ledger/selectors/snapshot';
+import { selectPeriodRows } from '@/ledger/selectors/transactions';
+import { isInCategory, sumTotals } from '@/ledger/totals';
+import { Chip, ChipRow } from '@/shared/components/chip';
+import { EmptyState } from '@/shared/components/empty-state';
+import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
+import { isMonth } from '@/shared/lib/dates';
+
+import { CalendarView } from '../components/calendar-view';
+import { FilterChips } from '../components/filter-chips';
+import { TotalsSummary } from '../components/totals-summary';
+import { filterRows, hasFilters, NO_FILTERS } from '../lib/filters';
 
 export function TransactionsScreen() {
-  return <Screen title="transactions">{null}</Screen>;
+  const { t } = useTranslation();
+  const currentMonth = useAppSelector(selectCurrentPeriod).month;
+  const params = useLocalSearchParams<{ month?: string }>();
+  const month = isMonth(params.month) ? params.month : currentMonth;
+  const setMonth = (value: string) =>
+    router.setParams({ month: value === currentMonth ? '' : value });
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isCalendar, setIsCalendar] = useState(false);
+  const activeGroup = useAppSelector(selectActiveGroup);
+  const categories = useAppSelector(selectCategoriesById);
+  const monthRows = useAppSelector((state) => selectPeriodRows(state, month));
+  const rows = useMemo(
+    () => filterRows(monthRows, filters, categories),
+    [monthRows, filters, categories],
+  );
+  const uncategorizedCount = monthRows.filter((row) =>
+    isInCategory(row, UNCATEGORIZED, categories),
+  ).length;
+
+  const emptyState = hasFilters(filters) ? (
+    <EmptyState
+      icon={ListFilter}
+      title={t('transactions.emptyFilter')}
+      action={{ label: t('transactions.clearFilters'), onPress: () => setFilters(NO_FILTERS) }}
+    />
+  ) : (
+    <EmptyState
+      icon={ReceiptText}
+      title={t('transactions.emptyMonth')}
+      action={{ label: t('transactions.addEntry'), onPress: () => router.push('/quick-add') }}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      left={
+        <IconButton
+          icon={isCalendar ? List : CalendarDays}
+          label={t(isCalendar ? 'transactions.showList' : 'transactions.showCalendar')}
+          onPress={() => setIsCalendar(!isCalendar)}
+        />
+      }
+      title={<MonthSwitcher month={month} onChange={setMonth} />}
+      right={
+        <IconButton
+          icon={Search}
+          label={t('transactions.search')}
+          onPress={() => router.navigate('/search')}
+        />
+      }
+    >
+      <View className="px-5">
+        <TotalsSummary totals={sumTotals(rows)} />
+        <ChipRow>
+          {activeGroup && <GroupSwitcher />}
+          <FilterChips filters={filters} onChange={setFilters} />
+          {uncategorizedCount > 0 && (
+            <Chip
+              label={t('transactions.uncategorizedCount', { count: uncategorizedCount })}
+              onPress={() => router.push('/uncategorized')}
+            />
+          )}
+        </ChipRow>
+      </View>
+      {isCalendar ? (
+        <CalendarView month={month} rows={rows} />
+      ) : (
+        // A new key starts another month's list at its top.
+        <TransactionList key={month} rows={rows} emptyState={emptyState} />
+      )}
+    </Screen>
+  );
 }

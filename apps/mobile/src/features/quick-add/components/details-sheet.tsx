@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAppSelector } from '@/ledger/hooks';
+import { MAX_MEMO_LENGTH, MAX_PAYEE_LENGTH } from '@/ledger/limits';
+import { selectLatestRows } from '@/ledger/selectors/transactions';
+import type { Transaction } from '@/ledger/types';
+import { Button } from '@/shared/components/button';
+import { Chip, ChipRow } from '@/shared/components/chip';
+import { Sheet } from '@/shared/components/sheet';
+import { TextField } from '@/shared/components/text-field';
+import { foldSearchText } from '@/shared/lib/search-text';
+
+import type { QuickAddValues } from '../lib/use-quick-add-form';
+
+const RECENT_ROW_COUNT = 200;
+const SUGGESTION_COUNT = 8;
+
+/** Recent payees that contain the typed text, each with its latest category. */
+function listSuggestions(rows: Transaction[], { kind, payee }: QuickAddValues) {
+  const query = foldSearchText(payee);
+  const categoryIdsByName = new Map<string, string>();
+  for (const row of rows) {
+    const name = row.merchantName ?? row.payee;
+    const isCandidate = name !== '' && row.kind === kind && !categoryIdsByName.has(name);
+    if (isCandidate && foldSearchText(name).includes(query)) {
+      categoryIdsByName.set(name, row.categoryId);
+    }
+  }
+  return [...categoryIdsByName].slice(0, SUGGESTION_COUNT);
+}
+
+interface DetailsSheetProps {
+  values: QuickAddValues;
+  onChange: (changes: Partial<QuickAddValues>) => void;
+  onClose: () => void;
+}
+
+export function DetailsSheet({ values, onChange, onClose }: DetailsSheetProps) {
+  const { t } = useTranslation();
+  const recentRows = useAppSelector((state) => selectLatestRows(state, RECENT_ROW_COUNT));
+  const suggestions = values.kind === 'transfer' ? [] : listSuggestions(recentRows, values);
+  return (
+    <Sheet
+      title={t('quickAdd.details')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      <View className="gap-2">
+        <TextField
+          autoFocus
+          label={t('ledger.payee')}
+          maxLength={MAX_PAYEE_LENGTH}
+          value={values.payee}
+          onChangeText={(payee) => onChange({ payee })}
+        />
+        <ChipRow>
+          {suggestions.map(([payee, categoryId]) => (
+            <Chip key={payee} label={payee} onPress={() => onChange({ payee, categoryId })} />
+          ))}
+        </ChipRow>
+        <TextField
+          label={t('ledger.memo')}
+          maxLength={MAX_MEMO_LENGTH}
+          value={values.memo}
+          onChangeText={(memo) => onChange({ memo })}
+          onSubmitEditing={onClose}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,209 @@
+import { buildEntry, buildToken, buildTransaction, USER_ID } from '@test/builders';
+import { Refusal } from '@test/fake-server';
+import { openStore } from '@test/open-store';
+
+import { selectPeriodRows, selectPeriodTotals, selectTransaction } from '../selectors/transactions';
+import { eraseUserData, signOut, startSession } from '../session/session-actions';
+import { syncLedger } from '../sync/sync-ledger';
+import { addEntry, deleteEntry, discardRefusedChanges, editTransaction } from './outbox-actions';
+
+const listRows = (store) => selectPeriodRows(store.getState(), '2027-01');
+const refuseRequest = (status, code) => () => Promise.reject(new Refusal(status, code));
+
+async function openStoreWithQueuedEntry() {
+  const device = await openStore();
+  device.server.isOffline = true;
+  const id = await device.store.dispatch(addEntry(buildEntry()));
+  await device.store.dispatch(syncLedger());
+  return { ...device, id };
+}
+
+/** The server answers an entry of −¥1 with `status`, and stores any other. */
+async function openStoreWithFailedEntry(status = 422) {
+  const device = await openStore();
+  const { store, server } = device;
+  server.setHandlers({
+    'POST /transactions': ({ body }) => {
+      if (body.amountJpy === -1) throw new Refusal(status, 'amount_out_of_range');
+      server.transactions = [...server.transactions, buildTransaction(body)];
+    },
+  });
+  const id = await store.dispatch(addEntry(buildEntry({ amountJpy: -1 })));
+  await store.dispatch(syncLedger());
+  return { ...device, id };
+}
+
+it('marks an offline entry as pending', async () => {
+  const { store } = await openStoreWithQueuedEntry();
+
+  expect(listRows(store)).toMatchObject([{ amountJpy: -580, isPending: true }]);
+});
+
+it('keeps a queued entry after restart', async () => {
+  const { store } = await openStore(await openStoreWithQueuedEntry());
+
+  expect(listRows(store)).toMatchObject([{ amountJpy: -580, isPending: true }]);
+});
+
+it('uploads a queued entry once when syncs overlap', async () => {
+  const { store, server } = await openStoreWithQueuedEntry();
+  server.isOffline = false;
+
+  await Promise.all([store.dispatch(syncLedger()), store.dispatch(syncLedger())]);
+
+  expect(server.listBodies('POST /transactions')).toHaveLength(1);
+});
+
+it('removes an uploaded item from storage', async () => {
+  const { store, server, storage } = await openStoreWithQueuedEntry();
+  server.isOffline = false;
+
+  await store.dispatch(syncLedger());
+
+  expect([...storage.entries.keys()].filter((key) => key.startsWith('outbox:'))).toEqual([]);
+});
+
+it('sends only the changed fields of an edit', async () => {
+  const { store, server } = await openStore({ transactions: [buildTransaction({ id: 'lunch' })] });
+
+  await store.dispatch(editTransaction('lunch', { memo: '同僚と' }));
+  await store.dispatch(syncLedger());
+
+  expect(server.listBodies('PATCH /transactions/:id')).toEqual([{ memo: '同僚と' }]);
+});
+
+it('uploads an entry that was queued before a 401 after the next sign-in', async () => {
+  const { store, server } = await openStoreWithQueuedEntry();
+  server.isOffline = false;
+  server.setHandlers({ 'POST /transactions': refuseRequest(401, 'unauthorized') });
+  await store.dispatch(syncLedger());
+  server.setHandlers({ 'POST /transactions': () => null });
+
+  await store.dispatch(startSession(buildToken()));
+  await store.dispatch(syncLedger());
+
+  expect(server.listBodies('POST /transactions')).toHaveLength(2);
+});
+
+it('keeps the outbox through sign-out', async () => {
+  const { store } = await openStoreWithQueuedEntry();
+
+  await store.dispatch(signOut());
+  await store.dispatch(startSession(buildToken()));
+
+  expect(store.getState().outbox).toHaveLength(1);
+});
+
+it('hides the outbox from another user of the phone', async () => {
+  const { store } = await openStoreWithQueuedEntry();
+
+  await store.dispatch(signOut());
+  await store.dispatch(startSession(buildToken({ userId: 'user-2' })));
+
+  expect(store.getState().outbox).toEqual([]);
+});
+
+it('leaves no record on the phone after account deletion', async () => {
+  const { store, storage } = await openStoreWithQueuedEntry();
+
+  await store.dispatch(eraseUserData());
+
+  expect([...storage.entries.keys()]).toEqual([]);
+});
+
+it('rejects an entry that storage cannot hold', async () => {
+  const { store, storage } = await openStore();
+  storage.isFull = true;
+
+  await expect(store.dispatch(addEntry(buildEntry()))).rejects.toMatchObject({
+    code: 'storage_failed',
+  });
+});
+
+it('opens an item stored in format version 1', async () => {
+  const device = await openStore();
+  device.server.isOffline = true;
+  device.storage.entries.set(
+    `outbox:${USER_ID}:7`,
+    '{"version":1,"item":{"sequence":7,"transactionId":"t","createdAt":"2027-01-24T03:00:00.000Z",' +
+      '"operation":{"type":"create","entry":{"accountId":"wallet","date":"2027-01-24",' +
+      '"amountJpy":-320,"kind":"expense","categoryId":"food"}},"status":"queued"}}',
+  );
+
+  const { store } = await openStore(device);
+
+  expect(listRows(store)).toMatchObject([{ id: 't', amountJpy: -320 }]);
+});
+
+it('keeps the other items when one is damaged', async () => {
+  const device = await openStoreWithQueuedEntry();
+  device.storage.entries.set(`outbox:${USER_ID}:2`, '{"version":1,"it');
+
+  const { store } = await openStore(device);
+
+  expect(listRows(store)).toHaveLength(1);
+});
+
+it('drops an edit of a row that another phone deleted', async () => {
+  const { store } = await openStore({
+    transactions: [buildTransaction({ id: 'lunch' })],
+    handlers: { 'PATCH /transactions/:id': refuseRequest(410, 'transaction_deleted') },
+  });
+
+  await store.dispatch(editTransaction('lunch', { memo: '同僚と' }));
+  await store.dispatch(syncLedger());
+
+  expect(store.getState().outbox).toEqual([]);
+});
+
+it.each([422, 500])('uploads later entries after a %i', async (status) => {
+  const { store, server } = await openStoreWithFailedEntry(status);
+
+  await store.dispatch(addEntry(buildEntry()));
+  await store.dispatch(syncLedger());
+
+  expect(server.transactions).toMatchObject([{ amountJpy: -580 }]);
+});
+
+describe('a refused entry', () => {
+  it('stays visible with its reason', async () => {
+    const { store } = await openStoreWithFailedEntry();
+
+    expect(listRows(store)).toMatchObject([{ refusal: { code: 'amount_out_of_range' } }]);
+  });
+
+  it('counts in no total', async () => {
+    const { store } = await openStoreWithFailedEntry();
+
+    expect(selectPeriodTotals(store.getState(), '2027-01').spendingJpy).toBe(0);
+  });
+
+  it('is sent again once corrected', async () => {
+    const { store, server, id } = await openStoreWithFailedEntry();
+
+    await store.dispatch(editTransaction(id, { amountJpy: -100 }));
+    await store.dispatch(syncLedger());
+
+    expect(server.transactions).toMatchObject([{ id, amountJpy: -100 }]);
+  });
+
+  it('leaves the outbox when deleted', async () => {
+    const { store, id } = await openStoreWithFailedEntry();
+
+    await store.dispatch(deleteEntry(id));
+
+    expect(store.getState().outbox).toEqual([]);
+  });
+});
+
+it('restores the stored row when a refused edit is discarded', async () => {
+  const row = buildTransaction();
+  const handlers = { 'PATCH /transactions/:id': refuseRequest(404, 'not_found') };
+  const { store } = await openStore({ transactions: [row], handlers });
+  await store.dispatch(editTransaction(row.id, { categoryId: 'deleted' }));
+  await store.dispatch(syncLedger());
+
+  await store.dispatch(discardRefusedChanges(row.id));
+
+  expect(selectTransaction(store.getState(), row.id)).toEqual(row);
+});
