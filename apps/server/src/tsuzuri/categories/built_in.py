@@ -4,6 +4,9 @@ from importlib.resources import files
 from tsuzuri.categories.schemas import CategoryResponse
 
 UNCATEGORIZED = "uncategorized"
+FEES = "fees"
+CARD_PAYMENT = "card_payment"
+CASH_WITHDRAWAL = "cash_withdrawal"
 INCOME_CATEGORY_IDS = {"salary", "other_income"}
 
 

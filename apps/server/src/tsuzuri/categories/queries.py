@@ -23,3 +23,7 @@ def get_category(session: Session, user: User, *, category_id: str) -> CategoryR
         return BUILT_IN_CATEGORIES[category_id]
     category = get_owned(session, UserCategory, user_id=user.id, row_id=category_id)
     return CategoryResponse.model_validate(category)
+
+
+def list_income_category_ids(session: Session, user: User) -> set[str]:
+    return {category.id for category in list_categories(session, user) if category.is_income}

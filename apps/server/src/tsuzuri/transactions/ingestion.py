@@ -1,15 +1,25 @@
 import datetime
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from functools import cache
 
 from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from tsuzuri.categories.built_in import UNCATEGORIZED
+from tsuzuri.categories.queries import list_income_category_ids
+from tsuzuri.clock import get_now
 from tsuzuri.database.base import generate_id
+from tsuzuri.payees.movement import Movement
+from tsuzuri.rules.queries import load_rules
+from tsuzuri.transactions.classification import Classification, classify_row
+from tsuzuri.transactions.kinds import COUNTED_KINDS, derive_kind
 from tsuzuri.transactions.models import Transaction, TransactionKind, TransactionSource
 from tsuzuri.transactions.recalculation import recalculate_ledger
+from tsuzuri.transfers.accounts import load_accounts
 from tsuzuri.users.models import User
+
+INSERT_CHUNK_SIZE = 2_500
 
 
 @dataclass(frozen=True, slots=True)
@@ -27,6 +37,65 @@ class IncomingRow:
     kind: TransactionKind | None = None
     transfer_account_id: str | None = None
     excluded: bool = False
+    # A card purchase paid by 分割, リボ or ボーナス払い.
+    is_instalment: bool = False
+
+
+def build_values(
+    session: Session, user: User, rows: Sequence[IncomingRow]
+) -> list[dict[str, object]]:
+    """Return the column values that depend on each row."""
+    accounts = load_accounts(session, user)
+    rules = load_rules(session, user)
+    income_category_ids = list_income_category_ids(session, user)
+
+    @cache
+    def classify(account_id: str, payee: str, code: str | None, is_inflow: bool) -> Classification:
+        return classify_row(
+            payee=payee,
+            merchant_code=code,
+            is_inflow=is_inflow,
+            account=accounts[account_id],
+            rules=rules,
+            income_category_ids=income_category_ids,
+        )
+
+    values: list[dict[str, object]] = []
+    for row in rows:
+        is_inflow = row.amount_jpy > 0
+        result = classify(row.account_id, row.payee, row.merchant_code, is_inflow)
+        category_id, kind = result.category_id, result.kind
+        has_category = row.category_id not in {None, UNCATEGORIZED}
+        if row.category_id and has_category:
+            category_id = row.category_id
+            kind = derive_kind(
+                is_inflow=is_inflow,
+                category_id=category_id,
+                account_type=accounts[row.account_id].type,
+                income_category_ids=income_category_ids,
+            )
+        elif row.kind in COUNTED_KINDS and row.kind != kind:
+            category_id = UNCATEGORIZED
+        values.append(
+            {
+                "account_id": row.account_id,
+                "external_id": row.external_id,
+                "date": row.date,
+                "amount_jpy": row.amount_jpy,
+                "payee": row.payee,
+                "payee_key": result.payee_key,
+                "merchant_name": result.merchant_name,
+                "category_id": category_id,
+                "memo": row.memo,
+                "kind": row.kind or kind,
+                "movement": Movement.INSTALMENT if row.is_instalment else result.movement,
+                "transfer_account_id": row.transfer_account_id,
+                "excluded": row.excluded,
+                "is_category_edited": has_category,
+                "is_kind_edited": row.kind is not None,
+            }
+        )
+    return values
 
 
 def ingest_rows(
@@ -36,34 +105,31 @@ def ingest_rows(
     *,
     source: TransactionSource,
     import_id: str | None = None,
+    on_progress: Callable[[int], None] = lambda _inserted_count: None,
 ) -> list[str]:
     """Classify and insert de-duplicated `rows`, and return their ids in the same order."""
     if not rows:
         return []
-    transaction_ids = [generate_id() for _ in rows]
+    # InnoDB inserts ascending primary keys faster than random ones.
+    transaction_ids = sorted(generate_id() for _ in rows)
+    shared_values = {
+        "user_id": user.id,
+        "source": source,
+        "import_id": import_id,
+        "revision": user.revision,
+        "created_at": get_now(),
+    }
     values = [
-        {
-            "id": transaction_id,
-            "user_id": user.id,
-            "account_id": row.account_id,
-            "external_id": row.external_id,
-            "date": row.date,
-            "amount_jpy": row.amount_jpy,
-            "payee": row.payee,
-            "payee_key": row.payee,
-            "category_id": row.category_id or UNCATEGORIZED,
-            "memo": row.memo,
-            "kind": row.kind
-            or (TransactionKind.EXPENSE if row.amount_jpy < 0 else TransactionKind.INCOME),
-            "transfer_account_id": row.transfer_account_id,
-            "excluded": row.excluded,
-            "source": source,
-            "import_id": import_id,
-            "revision": user.revision,
-        }
-        for transaction_id, row in zip(transaction_ids, rows, strict=True)
+        {"id": transaction_id, **shared_values, **row_values}
+        for transaction_id, row_values in zip(
+            transaction_ids, build_values(session, user, rows), strict=True
+        )
     ]
-    session.execute(insert(Transaction), values)
+    # Through the connection, because the ORM starts a new statement whenever the NULLs differ.
+    for start in range(0, len(values), INSERT_CHUNK_SIZE):
+        chunk = values[start : start + INSERT_CHUNK_SIZE]
+        session.connection().execute(insert(Transaction), chunk)
+        on_progress(start + len(chunk))
     dates = [row.date for row in rows]
     recalculate_ledger(session, user, start_date=min(dates), end_date=max(dates))
     return transaction_ids

@@ -13,6 +13,7 @@ from tsuzuri.database.base import (
     UserForeignKey,
     create_binary_string_type,
 )
+from tsuzuri.payees.movement import Movement
 
 MAX_PAYEE_LENGTH = 200
 MAX_MEMO_LENGTH = 500
@@ -32,6 +33,10 @@ class TransactionSource(StrEnum):
     MANUAL = "manual"
     RECEIPT = "receipt"
     IMPORT = "import"
+
+
+# Rows that the user typed or scanned. The others come from an institution or a file.
+ENTRY_SOURCES = (TransactionSource.MANUAL, TransactionSource.RECEIPT)
 
 
 class Transaction(Base):
@@ -60,6 +65,7 @@ class Transaction(Base):
     kind: Mapped[TransactionKind]
     excluded: Mapped[bool] = mapped_column(default=False)
     external_id: Mapped[str | None] = mapped_column(create_binary_string_type(128))
+    movement: Mapped[Movement | None]
     # The other account of a transfer. Without `transfer_peer_id`, this row also moves that
     # account's balance by the opposite amount; with it, each row moves only its own account.
     transfer_account_id: Mapped[str | None] = mapped_column(UUID_TYPE)

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from tsuzuri.api.dependencies import DatabaseSession
 from tsuzuri.api.schema import Uuid
 from tsuzuri.auth.dependencies import LockedUser
-from tsuzuri.transactions import service
+from tsuzuri.transactions import editing, service
 from tsuzuri.transactions.schemas import TransactionCreate, TransactionResponse, TransactionUpdate
 
 router = APIRouter(prefix="/transactions", tags=["transactions"])
@@ -20,7 +20,7 @@ def create_transaction(
 def update_transaction(
     transaction_id: Uuid, body: TransactionUpdate, user: LockedUser, session: DatabaseSession
 ) -> TransactionResponse:
-    transaction = service.update_transaction(
+    transaction = editing.update_transaction(
         session, user, transaction_id=transaction_id, update=body
     )
     return TransactionResponse.model_validate(transaction)

@@ -1,0 +1,112 @@
+"""Categorizes a payee from its text alone."""
+
+from dataclasses import dataclass, replace
+from functools import lru_cache
+
+from tsuzuri.categories.built_in import BUILT_IN_CATEGORIES, CARD_PAYMENT, FEES, UNCATEGORIZED
+from tsuzuri.payees.dictionary import find_spelling
+from tsuzuri.payees.movement import Movement
+from tsuzuri.payees.normalization import (
+    compile_folded_pattern,
+    fold_characters,
+    get_payee_words,
+    split_words,
+)
+from tsuzuri.payees.wording import (
+    INFLOW_RULES,
+    OUTFLOW_RULES,
+    TRADE_RULES,
+    WordingRule,
+    build_search_text,
+    find_counterparty,
+    find_rule,
+)
+
+STOREFRONT_CATEGORY_IDS = {"food.convenience", "food.dining", "food.cafe"}
+UNLISTED_ISSUER_PATTERN = compile_folded_pattern(
+    "^(?!.*(quo|クオ|図書|トショ|ギフト|プリペイド)).{2,}(カード|クレジット)(サービス|お?引き?落と?し?|ご?利用代金|お?支払い?)?$"
+)
+
+REFUND_PATTERN = compile_folded_pattern(
+    "返金|返品|取消|払戻|キャンセル|ヘンキン|トリケシ|デビット|debit|refund"
+)
+PAYPAY_PATTERN = compile_folded_pattern("paypay|ペイペイ")
+BANK_TRANSFER_PATTERN = compile_folded_pattern(r"振込|フリコミ|送金|カ\)|\(カ")
+
+
+@dataclass(frozen=True)
+class PayeeMatch:
+    category_id: str = UNCATEGORIZED
+    merchant_name: str | None = None
+    movement: Movement | None = None
+    # The wording says that an inflow returns a payment.
+    is_refund: bool = False
+    is_via_paypay: bool = False
+
+
+def match_merchant(words: tuple[str, ...]) -> PayeeMatch:
+    """Try brand names, then trade words, then the brand names that are also common words."""
+    spelling = find_spelling(words)
+    if spelling is None or spelling.is_ambiguous:
+        trade_rule = find_rule(TRADE_RULES, build_search_text(words))
+        if trade_rule is not None:
+            return PayeeMatch(trade_rule.category_id)
+    if spelling is None:
+        return PayeeMatch()
+    # "ライフ 渋谷店" is probably the supermarket, which is not certain enough to rename the row.
+    merchant_name = None if spelling.is_ambiguous else spelling.merchant.name
+    return PayeeMatch(spelling.merchant.category_id, merchant_name)
+
+
+def is_refinement(merchant: PayeeMatch, rule: WordingRule, *, is_inflow: bool) -> bool:
+    """Tell whether a known merchant overrides the wording: 電話 ドコモ, but not 給与 ドコモ."""
+    if merchant.merchant_name is None:
+        return False
+    # The wording is then part of a branch's name: ドトール 日本生命ビル店.
+    if merchant.category_id in STOREFRONT_CATEGORY_IDS and not is_inflow:
+        return rule.category_id != FEES
+    return merchant.category_id.partition(".")[0] == rule.category_id.partition(".")[0]
+
+
+@lru_cache(maxsize=4096)
+def match_words(words: tuple[str, ...], all_words: tuple[str, ...], is_inflow: bool) -> PayeeMatch:
+    """`words` name the payee; `all_words` also hold the payment method and the company mark."""
+    payee_key = "".join(words)
+    rules = INFLOW_RULES if is_inflow else OUTFLOW_RULES
+    rule = find_rule(rules, build_search_text(words, all_words))
+    merchant = match_merchant(words)
+    if rule and rule.movement is None and not is_refinement(merchant, rule, is_inflow=is_inflow):
+        return PayeeMatch(rule.category_id)
+
+    party = find_counterparty(payee_key)
+    # A carrier's other businesses, such as ドコモ・バイクシェア, are not on its bill.
+    if party and (
+        party.movement != Movement.BILL_PAYMENT or party.category_id == merchant.category_id
+    ):
+        is_carrier = party.movement == Movement.BILL_PAYMENT
+        name = merchant.merchant_name if is_carrier else party.name
+        return PayeeMatch(party.category_id, name, party.movement)
+    if rule and rule.movement == Movement.TOP_UP:
+        return replace(merchant, movement=rule.movement)
+    if rule and rule.movement:
+        return PayeeMatch(rule.category_id, movement=rule.movement)
+    if merchant.category_id == UNCATEGORIZED and UNLISTED_ISSUER_PATTERN.search(payee_key):
+        return PayeeMatch(CARD_PAYMENT, movement=Movement.CARD_SETTLEMENT)
+    return merchant
+
+
+def match_payee(text: str, *, is_inflow: bool) -> PayeeMatch:
+    """Match statement wording first, so that ガス トウキヨウガス never becomes ガスト."""
+    folded_text = fold_characters(text)
+    all_words = tuple(word for word in split_words(folded_text) if not word.isdigit())
+    match = match_words(get_payee_words(text), all_words, is_inflow)
+    if PAYPAY_PATTERN.search(folded_text):
+        match = replace(match, is_via_paypay=True)
+    if not is_inflow or BUILT_IN_CATEGORIES[match.category_id].is_income:
+        return match
+    if REFUND_PATTERN.search(folded_text):
+        return replace(match, is_refund=True)
+    # A company that wires money may be paying a salary, so its trade says nothing.
+    if BANK_TRANSFER_PATTERN.search(folded_text) and match.category_id != FEES:
+        return replace(match, category_id=UNCATEGORIZED)
+    return match

@@ -1,0 +1,19 @@
+from enum import StrEnum
+
+
+class Movement(StrEnum):
+    """What a row's wording says about where the money went. Transfer detection starts from it."""
+
+    CARD_SETTLEMENT = "card_settlement"
+    # A carrier's bill, which is an account of its own once the carrier is linked.
+    BILL_PAYMENT = "bill_payment"
+    TOP_UP = "top_up"
+    ATM = "atm"
+    SWEEP = "sweep"
+    OWN_ACCOUNT = "own_account"
+    # A payment through PayPay, which the funding card's statement repeats.
+    CODE_PAYMENT = "code_payment"
+    # A card purchase that later settlements pay off.
+    INSTALMENT = "instalment"
+    # The wording names no known purpose, so the row may be one side of a transfer.
+    UNSPECIFIED = "unspecified"

@@ -1,0 +1,93 @@
+"""Decides what one statement row is, without looking at other rows."""
+
+from collections.abc import Container
+from dataclasses import dataclass
+
+from tsuzuri.accounts.models import AccountType
+from tsuzuri.categories.built_in import CARD_PAYMENT, FEES, UNCATEGORIZED
+from tsuzuri.payees.categorization import PayeeMatch, match_payee
+from tsuzuri.payees.merchant_codes import CATEGORY_IDS_BY_MERCHANT_CODE
+from tsuzuri.payees.movement import Movement
+from tsuzuri.payees.normalization import normalize_payee
+from tsuzuri.rules.queries import CategoryIdsByRuleKey
+from tsuzuri.transactions.kinds import derive_kind
+from tsuzuri.transactions.models import TransactionKind
+from tsuzuri.transfers.accounts import LedgerAccount
+
+
+@dataclass(frozen=True, slots=True)
+class Classification:
+    payee_key: str
+    merchant_name: str | None
+    category_id: str
+    kind: TransactionKind
+    movement: Movement | None
+
+
+def is_refund(match: PayeeMatch, account: LedgerAccount) -> bool:
+    """Tell whether an inflow returns a payment. A bank deposit from a shop may be a salary."""
+    if match.is_refund or match.category_id == FEES or account.type == AccountType.CARD:
+        return True
+    return account.type == AccountType.EMONEY and match.category_id != UNCATEGORIZED
+
+
+def get_movement(match: PayeeMatch, account: LedgerAccount, *, is_inflow: bool) -> Movement | None:
+    # An outflow on a card or e-money account that names a card is a purchase.
+    is_misread = (
+        match.movement == Movement.CARD_SETTLEMENT
+        and not is_inflow
+        and account.type != AccountType.DEPOSIT
+    )
+    if match.movement is not None and not is_misread:
+        return match.movement
+    is_unexplained = match.category_id == UNCATEGORIZED and not match.is_refund
+    if account.type == AccountType.CARD:
+        return Movement.CODE_PAYMENT if account.is_paypay or match.is_via_paypay else None
+    if account.is_paypay and not (is_inflow and is_unexplained):
+        return Movement.CODE_PAYMENT
+    if not is_unexplained:
+        return None
+    # Unlike PayPay, a prepaid card receives nothing but top-ups, in wording such as "VIEW".
+    if account.type == AccountType.EMONEY and not account.is_paypay:
+        return Movement.TOP_UP if is_inflow else None
+    return Movement.UNSPECIFIED
+
+
+def classify_row(
+    *,
+    payee: str,
+    merchant_code: str | None,
+    is_inflow: bool,
+    account: LedgerAccount,
+    rules: CategoryIdsByRuleKey,
+    income_category_ids: Container[str],
+) -> Classification:
+    """Take the category from the learned rule, else the merchant code, else the payee's text."""
+    payee_key = normalize_payee(payee)
+    match = match_payee(payee, is_inflow=is_inflow)
+    movement = get_movement(match, account, is_inflow=is_inflow)
+    code_category_id = CATEGORY_IDS_BY_MERCHANT_CODE.get(merchant_code or "")
+    is_income = is_inflow and match.category_id in income_category_ids
+    is_payment = not is_inflow or (
+        not is_income and (code_category_id is not None or is_refund(match, account))
+    )
+
+    category_id = match.category_id
+    if category_id == CARD_PAYMENT and movement != Movement.CARD_SETTLEMENT:
+        category_id = UNCATEGORIZED
+    if is_payment:
+        category_id = rules.get((payee_key, False)) or code_category_id or category_id
+    elif not is_income and match.movement is None:
+        category_id = UNCATEGORIZED
+    if is_inflow:
+        category_id = rules.get((payee_key, True), category_id)
+
+    kind = derive_kind(
+        is_inflow=is_inflow,
+        category_id=category_id,
+        account_type=account.type,
+        income_category_ids=income_category_ids,
+    )
+    if is_payment and category_id == UNCATEGORIZED:
+        kind = TransactionKind.EXPENSE
+    return Classification(payee_key, match.merchant_name, category_id, kind, movement)

@@ -1,0 +1,94 @@
+from sqlalchemy.orm import Session
+
+from tsuzuri.categories.built_in import UNCATEGORIZED
+from tsuzuri.categories.queries import get_category
+from tsuzuri.categories.schemas import CategoryResponse
+from tsuzuri.clock import get_now
+from tsuzuri.payees.normalization import normalize_payee
+from tsuzuri.rules.service import learn_rule, recategorize_payee
+from tsuzuri.transactions.errors import NotManualError
+from tsuzuri.transactions.kinds import COUNTED_KINDS, get_category_kind, suits_kind
+from tsuzuri.transactions.models import ENTRY_SOURCES, Transaction, TransactionKind
+from tsuzuri.transactions.queries import get_transaction
+from tsuzuri.transactions.recalculation import recalculate_ledger
+from tsuzuri.transactions.schemas import TransactionUpdate
+from tsuzuri.transactions.validation import validate_consistency, validate_fields
+from tsuzuri.transfers.marking import release_counterpart, separate_peer
+from tsuzuri.users.models import User
+
+ENTRY_ONLY_FIELDS = {"account_id", "date", "amount_jpy", "payee"}
+# A change to nothing but these moves no balance, transfer or merge suggestion.
+DESCRIPTIVE_FIELDS = {"memo", "category_id"}
+# An imported row can break the consistency rules; its memo must stay editable.
+UNCHECKED_FIELDS = {"memo", "excluded", "date", "payee"}
+
+
+def align_kind_and_category(
+    transaction: Transaction, update: TransactionUpdate, category: CategoryResponse
+) -> None:
+    """Make whichever of the two `update` omits follow the other."""
+    if update.kind is None and update.category_id and transaction.kind in COUNTED_KINDS:
+        transaction.kind = get_category_kind(category) or transaction.kind
+    if update.kind and update.category_id is None and not suits_kind(category, update.kind):
+        transaction.category_id = UNCATEGORIZED
+
+
+def update_transfer(
+    session: Session, user: User, transaction: Transaction, update: TransactionUpdate
+) -> None:
+    transaction.is_kind_edited = True
+    if transaction.kind == TransactionKind.TRANSFER:
+        if update.transfer_account_id is not None:
+            release_counterpart(session, transaction)
+        return
+    if transaction.transfer_peer_id is not None:
+        separate_peer(session, user, peer_id=transaction.transfer_peer_id)
+    transaction.transfer_peer_id = None
+    transaction.transfer_account_id = update.transfer_account_id
+
+
+def update_transaction(
+    session: Session, user: User, *, transaction_id: str, update: TransactionUpdate
+) -> Transaction:
+    transaction = get_transaction(session, user, transaction_id=transaction_id)
+    changes = update.model_dump(exclude_none=True, exclude={"apply_to_payee"})
+    if transaction.source not in ENTRY_SOURCES and ENTRY_ONLY_FIELDS & changes.keys():
+        raise NotManualError(f"A {transaction.source} row accepts no {sorted(ENTRY_ONLY_FIELDS)}")
+    if not changes:
+        return transaction
+    validate_fields(session, user, update)
+    category = get_category(
+        session, user, category_id=update.category_id or transaction.category_id
+    )
+
+    previous_date = transaction.date
+    for field, value in changes.items():
+        setattr(transaction, field, value)
+    if update.payee is not None:
+        transaction.payee_key = normalize_payee(update.payee)
+    align_kind_and_category(transaction, update, category)
+    if update.kind or update.transfer_account_id:
+        update_transfer(session, user, transaction, update)
+    if changes.keys() - UNCHECKED_FIELDS:
+        validate_consistency(
+            transaction, get_category(session, user, category_id=transaction.category_id)
+        )
+    transaction.is_category_edited |= update.category_id is not None
+    transaction.edited_at = get_now()
+    transaction.revision = user.revision
+
+    if update.category_id or (update.payee and transaction.category_id != UNCATEGORIZED):
+        learn_rule(session, user, transaction)
+    if update.category_id and update.apply_to_payee and transaction.kind in COUNTED_KINDS:
+        recategorize_payee(
+            session,
+            user,
+            payee_key=transaction.payee_key,
+            is_inflow=transaction.amount_jpy > 0,
+            category=category,
+        )
+    if changes.keys() - DESCRIPTIVE_FIELDS:
+        start_date, end_date = sorted([previous_date, transaction.date])
+        recalculate_ledger(session, user, start_date=start_date, end_date=end_date)
+        session.refresh(transaction)
+    return transaction

@@ -1,0 +1,72 @@
+import datetime
+from collections import defaultdict
+from collections.abc import Mapping
+from functools import cached_property
+
+from sqlalchemy import ColumnElement, and_, func, not_, select
+from sqlalchemy.orm import Session
+
+from tsuzuri.payees.movement import Movement
+from tsuzuri.transactions.models import Transaction, TransactionKind
+from tsuzuri.users.models import User
+
+# The longest instalment plan whose settlements are recognized.
+INSTALMENT_TERM = datetime.timedelta(days=730)
+
+DailyTotals = Mapping[str, Mapping[datetime.date, int]]
+
+
+class AccountActivity:
+    """Daily totals of the accounts that transfers can lead to, read only if a rule asks."""
+
+    def __init__(
+        self,
+        session: Session,
+        user: User,
+        *,
+        account_ids: list[str],
+        start_date: datetime.date,
+        end_date: datetime.date,
+    ) -> None:
+        self.session = session
+        self.start_date = start_date
+        self.conditions = (
+            Transaction.user_id == user.id,
+            Transaction.account_id.in_(account_ids),
+            Transaction.date <= end_date,
+            Transaction.kind != TransactionKind.ADJUSTMENT,
+        )
+
+    def load_outflows(self, *conditions: ColumnElement[bool]) -> DailyTotals:
+        query = (
+            select(Transaction.account_id, Transaction.date, func.sum(Transaction.amount_jpy))
+            .where(*self.conditions, *conditions)
+            .group_by(Transaction.account_id, Transaction.date)
+        )
+        totals: defaultdict[str, dict[datetime.date, int]] = defaultdict(dict)
+        for account_id, date, amount_jpy in self.session.execute(query):
+            totals[account_id][date] = -int(amount_jpy)
+        return totals
+
+    @cached_property
+    def charges(self) -> DailyTotals:
+        """Purchases less refunds."""
+        is_payment_received = and_(
+            Transaction.amount_jpy > 0,
+            Transaction.movement.is_not_distinct_from(Movement.CARD_SETTLEMENT),
+        )
+        return self.load_outflows(Transaction.date >= self.start_date, not_(is_payment_received))
+
+    @cached_property
+    def instalments(self) -> DailyTotals:
+        return self.load_outflows(
+            Transaction.date >= self.start_date - INSTALMENT_TERM,
+            Transaction.movement == Movement.INSTALMENT,
+        )
+
+
+def sum_days(
+    totals: Mapping[datetime.date, int], *, after: datetime.date, through: datetime.date
+) -> int:
+    days = map(datetime.date.fromordinal, range(after.toordinal() + 1, through.toordinal() + 1))
+    return sum(totals.get(day, 0) for day in days)

@@ -1,0 +1,40 @@
+import datetime
+from typing import NamedTuple
+
+from sqlalchemy import and_, or_, select
+from sqlalchemy.orm import Session
+
+from tsuzuri.payees.movement import Movement
+from tsuzuri.transactions.models import Transaction, TransactionKind
+from tsuzuri.users.models import User
+
+
+class Candidate(NamedTuple):
+    """A row that is a transfer or may become one. With `is_kind_edited`, it stays one."""
+
+    id: str
+    account_id: str
+    date: datetime.date
+    amount_jpy: int
+    payee: str
+    payee_key: str
+    merchant_name: str | None
+    category_id: str
+    kind: TransactionKind
+    movement: Movement | None
+    is_kind_edited: bool
+    transfer_account_id: str | None
+    transfer_peer_id: str | None
+
+
+def load_candidates(
+    session: Session, user: User, *, start_date: datetime.date, end_date: datetime.date
+) -> list[Candidate]:
+    is_undecided = and_(Transaction.movement.is_not(None), ~Transaction.is_kind_edited)
+    query = select(*(getattr(Transaction, field) for field in Candidate._fields)).where(
+        Transaction.user_id == user.id,
+        Transaction.date.between(start_date, end_date),
+        or_(is_undecided, Transaction.kind == TransactionKind.TRANSFER),
+    )
+    candidates = map(Candidate._make, session.execute(query))
+    return sorted(candidates, key=lambda row: (row.date, row.id))

@@ -1,0 +1,72 @@
+"""Decides whether a row is a transfer when the other account has no row for it."""
+
+import datetime
+from collections.abc import Mapping
+from typing import NamedTuple
+
+from tsuzuri.accounts.models import AccountType
+from tsuzuri.payees.movement import Movement
+from tsuzuri.transfers.accounts import ACCOUNT_TYPES_BY_MOVEMENT, LedgerAccount, names_account
+from tsuzuri.transfers.activity import AccountActivity
+from tsuzuri.transfers.candidates import Candidate
+
+ACTIVITY_RANGE_DAYS = 14
+
+
+class Transfer(NamedTuple):
+    """`account_id` is None if the other account is not in the ledger."""
+
+    account_id: str | None = None
+    peer_id: str | None = None
+
+
+def is_recorded(account: LedgerAccount, date: datetime.date, activity: AccountActivity) -> bool:
+    """Tell whether the ledger records what `account` spent around `date`."""
+    offsets = range(-ACTIVITY_RANGE_DAYS, ACTIVITY_RANGE_DAYS + 1)
+    return date >= account.created_date or any(
+        date + datetime.timedelta(days=offset) in activity.charges[account.id] for offset in offsets
+    )
+
+
+def find_named_account_id(
+    row: Candidate, accounts: Mapping[str, LedgerAccount], activity: AccountActivity
+) -> str | None:
+    account_type = row.movement and ACCOUNT_TYPES_BY_MOVEMENT.get(row.movement)
+    for account in accounts.values():
+        is_named = account.type == account_type and names_account(row.payee_key, account)
+        if is_named and account.id != row.account_id and is_recorded(account, row.date, activity):
+            return account.id
+    return None
+
+
+def find_wallet_id(row: Candidate, accounts: Mapping[str, LedgerAccount]) -> str | None:
+    for account in accounts.values():
+        if account.is_wallet and account.id != row.account_id and row.date >= account.created_date:
+            return account.id
+    return None
+
+
+def find_one_sided_transfer(
+    row: Candidate, accounts: Mapping[str, LedgerAccount], activity: AccountActivity
+) -> Transfer | None:
+    """Return None if the row is all that the ledger knows of the money, so that it counts."""
+    is_inflow = row.amount_jpy > 0
+    account_type = accounts[row.account_id].type
+    # Money that pays off a card or loads e-money is not income, wherever it came from.
+    is_funding = is_inflow and account_type in {AccountType.CARD, AccountType.EMONEY}
+    match row.movement:
+        case Movement.ATM:
+            account_id = find_wallet_id(row, accounts)
+            is_transfer = is_funding
+        case Movement.SWEEP | Movement.OWN_ACCOUNT:
+            account_id = find_named_account_id(row, accounts, activity)
+            is_transfer = True
+        case Movement.TOP_UP:
+            account_id = find_named_account_id(row, accounts, activity)
+            is_transfer = account_type == AccountType.EMONEY and is_inflow
+        case Movement.CARD_SETTLEMENT if is_inflow:
+            account_id = None if is_funding else find_named_account_id(row, accounts, activity)
+            is_transfer = is_funding
+        case _:
+            return None
+    return Transfer(account_id) if account_id or is_transfer else None

@@ -1,0 +1,69 @@
+import pytest
+
+from tsuzuri.payees.categorization import match_payee
+
+
+def get_category_id(payee, *, is_inflow=False):
+    return match_payee(payee, is_inflow=is_inflow).category_id
+
+
+@pytest.mark.parametrize(
+    ("payee", "expected_name"),
+    [
+        ("ｾﾌﾞﾝ-ｲﾚﾌﾞﾝ ｼﾌﾞﾔ", "セブン-イレブン"),
+        ("STARBUCKS COFFEE JAPAN", "スターバックス"),
+        ("ｶﾞｽﾄｼﾝｼﾞﾕｸﾃﾝ", "ガスト"),
+        ("ﾏﾂﾓﾄ ｷﾖｼ", "マツモトキヨシ"),
+        ("ｸﾘｽﾋﾟｰｸﾘｰﾑﾄﾞｰﾅ", "クリスピー・クリーム・ドーナツ"),
+        ("イオンシネマ板橋", "イオンシネマ"),
+        ("電気 ﾄｳｷﾖｳﾃﾞﾝﾘﾖｸ", "東京電力"),
+        ("ﾆﾄﾘﾈﾂﾄ", "ニトリ"),
+        ("ドトール 日本生命ビル店", "ドトールコーヒー"),
+        ("ローソン 東大病院店", "ローソン"),
+    ],
+)
+def test_chain_is_found_under_its_statement_spelling(payee, expected_name):
+    assert match_payee(payee, is_inflow=False).merchant_name == expected_name
+
+
+@pytest.mark.parametrize(
+    ("payee", "expected_id"),
+    [
+        ("ガス トウキヨウガス", "utilities.gas"),
+        ("コクミンネンキン", "tax.pension"),
+        ("トヨタ記念病院", "health.medical"),
+        ("イオン銀行 振込手数料", "fees"),
+        ("ソニー生命保険", "insurance.life"),
+        ("ローソン 水道橋駅前", "food.convenience"),
+        ("さくら動物病院", "daily_goods.pets"),
+        ("ﾐﾄﾞﾘﾔﾂｷﾖｸ", "health.medicine"),
+        ("ﾐﾄﾞﾘｺｳﾂｳ", "transport"),
+        ("ライフ 渋谷東店", "food.groceries"),
+    ],
+)
+def test_wording_brands_and_trades_apply_in_order(payee, expected_id):
+    assert get_category_id(payee) == expected_id
+
+
+@pytest.mark.parametrize(
+    "payee",
+    [
+        "ライフサポート",
+        "セリアルデザイン",
+        "GUESTROOM",
+        "ﾔﾏﾀﾞ ﾀﾛｳ",
+        "FLATMATE",
+        "図書カード",
+        "ｼﾝｼﾞﾕｸ",
+    ],
+)
+def test_part_of_a_word_is_not_taken_for_a_brand(payee):
+    assert get_category_id(payee) == "uncategorized"
+
+
+def test_salary_from_a_carrier_is_not_a_phone_bill():
+    assert get_category_id("給与 ｿﾌﾄﾊﾞﾝｸ(ｶ", is_inflow=True) == "salary"
+
+
+def test_bank_transfer_from_a_company_is_not_its_trade():
+    assert get_category_id("振込 ｶ)ﾕﾆｸﾛ", is_inflow=True) == "uncategorized"

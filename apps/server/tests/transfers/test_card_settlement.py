@@ -1,0 +1,173 @@
+import pytest
+
+from tests.helpers.ledger import (
+    add_row,
+    create_account,
+    edit_row,
+    get_row,
+    get_spending_by_category,
+    get_totals,
+)
+
+RAKUTEN_CARD = "ラクテンカ－ト゛サ－ヒ゛ス"
+
+
+def test_settlement_of_recorded_purchases_is_not_spending(user, bank, card):
+    add_row(user, card, "2025-05-12", -5000, "ﾕﾆｸﾛ")
+
+    add_row(user, bank, "2025-06-27", -5000, RAKUTEN_CARD)
+
+    assert get_totals(user) == (5000, 0)
+
+
+def test_settlement_pays_off_the_card_balance(user, bank, card):
+    add_row(user, card, "2025-05-12", -5000, "ﾕﾆｸﾛ")
+
+    add_row(user, bank, "2025-06-27", -5000, RAKUTEN_CARD)
+
+    assert (user.get_balance(bank), user.get_balance(card)) == (-5000, 0)
+
+
+def test_settlement_of_a_card_outside_the_ledger_is_spending(user, bank):
+    add_row(user, bank, "2025-06-27", -5000, RAKUTEN_CARD)
+
+    assert get_spending_by_category(user) == {"card_payment": 5000}
+
+
+def test_settlement_becomes_a_transfer_when_the_purchases_arrive(user, bank, card):
+    add_row(user, bank, "2025-06-27", -5000, RAKUTEN_CARD)
+
+    add_row(user, card, "2025-05-12", -5000, "ﾕﾆｸﾛ")
+
+    assert get_spending_by_category(user) == {"clothing_beauty.clothes": 5000}
+
+
+def test_purchases_of_a_later_period_do_not_cover_a_settlement(user, bank, card):
+    add_row(user, card, "2025-06-02", -42000, "ﾕﾆｸﾛ")
+
+    add_row(user, bank, "2025-06-27", -30000, RAKUTEN_CARD)
+
+    assert get_totals(user) == (72000, 0)
+
+
+def test_a_fraction_of_the_period_does_not_cover_a_settlement(user, bank, card):
+    add_row(user, card, "2025-05-31", -500, "ﾛｰｿﾝ")
+
+    add_row(user, bank, "2025-06-27", -80000, RAKUTEN_CARD)
+
+    assert get_spending_by_category(user)["card_payment"] == 80000
+
+
+def test_settlement_that_differs_slightly_from_the_period_is_a_transfer(user, bank, card):
+    add_row(user, card, "2025-05-12", -48000, "ﾕﾆｸﾛ")
+
+    add_row(user, bank, "2025-06-27", -50120, RAKUTEN_CARD)
+
+    assert get_totals(user) == (48000, 0)
+
+
+def test_settlement_of_another_issuer_stays_spending_despite_an_equal_amount(user, bank, card):
+    add_row(user, card, "2025-05-12", -5000, "ﾕﾆｸﾛ")
+
+    add_row(user, bank, "2025-06-10", -5000, "シ゛エ－シ－ヒ゛－")
+
+    assert get_totals(user) == (10000, 0)
+
+
+@pytest.mark.parametrize(
+    ("card_name", "payee"),
+    [
+        ("三井住友カード", "ﾐﾂｲｽﾐﾄﾓｶ-ﾄﾞ (ｶ"),
+        ("ビューカード", "口座振替 カ)ビユ-カ-ド"),
+        ("JCBカード", "自払 ｼﾞｪｰｼｰﾋﾞｰ"),
+        ("そらいろカード", "ｿﾗｲﾛｶｰﾄﾞ"),
+        ("そらいろカード", "そらいろカード 引き落とし"),
+    ],
+)
+def test_settlement_finds_its_card_by_name(user, bank, card_name, payee):
+    card_id = create_account(user, card_name, "card")
+    add_row(user, card_id, "2025-05-01", -4800, "ﾕﾆｸﾛ")
+
+    settlement_id = add_row(user, bank, "2025-06-10", -5000, payee)
+
+    assert get_row(user, settlement_id)["transferAccountId"] == card_id
+
+
+def test_settlement_finds_a_nicknamed_card_by_its_bill(user, bank):
+    card_id = create_account(user, "メイン", "card")
+    add_row(user, card_id, "2025-04-20", -3210, "ﾕﾆｸﾛ")
+    add_row(user, card_id, "2025-05-14", -1000, "ﾛｰｿﾝ")
+    add_row(user, card_id, "2025-05-20", -700, "ﾛｰｿﾝ")
+
+    add_row(user, bank, "2025-06-10", -4210, "ﾐﾂｲｽﾐﾄﾓｶ-ﾄﾞ (ｶ")
+
+    assert get_totals(user) == (4910, 0)
+
+
+def test_payment_shown_on_both_statements_moves_the_card_balance_once(user, bank, card):
+    add_row(user, card, "2025-05-12", -5000, "ﾕﾆｸﾛ")
+    add_row(user, bank, "2025-06-27", -5000, RAKUTEN_CARD)
+
+    add_row(user, card, "2025-06-27", 5000, "前回分口座振替金額")
+
+    assert (user.get_balance(card), get_totals(user)) == (0, (5000, 0))
+
+
+def test_payment_shown_only_on_the_card_is_neither_income_nor_a_refund(user, card):
+    add_row(user, card, "2025-06-27", 5000, "前回分口座振替金額")
+
+    assert get_totals(user) == (0, 0)
+
+
+def test_later_settlements_of_an_instalment_purchase_are_transfers(user, bank, card):
+    add_row(user, bank, "2025-10-27", -10000, RAKUTEN_CARD)
+
+    add_row(user, card, "2025-05-12", -120000, "ﾖﾄﾞﾊﾞｼｶﾒﾗ", is_instalment=True)
+
+    assert get_totals(user) == (120000, 0)
+
+
+def test_bill_of_a_carrier_in_the_ledger_counts_once(user, card):
+    carrier = create_account(user, "NTTドコモ", "card")
+    add_row(user, carrier, "2025-05-31", -7315, "基本使用料")
+
+    add_row(user, card, "2025-06-30", -7315, "ドコモご利用料金　６月分")
+
+    assert get_totals(user) == (7315, 0)
+
+
+def test_deleting_the_card_turns_its_settlement_back_into_spending(user, bank, card):
+    add_row(user, card, "2025-05-12", -5000, "ﾕﾆｸﾛ")
+    add_row(user, bank, "2025-06-27", -5000, RAKUTEN_CARD)
+
+    user.delete(f"/accounts/{card}").raise_for_status()
+
+    assert get_spending_by_category(user) == {"card_payment": 5000}
+
+
+def test_deleting_the_purchase_turns_its_settlement_back_into_spending(user, bank, card):
+    entry = user.add_entry(accountId=card, date="2025-05-12", amountJpy=-5000)
+    add_row(user, bank, "2025-06-27", -5000, RAKUTEN_CARD)
+
+    user.delete(f"/transactions/{entry['id']}").raise_for_status()
+
+    assert get_spending_by_category(user) == {"card_payment": 5000}
+
+
+def test_unmarked_settlement_stays_spending_after_more_purchases_arrive(user, bank, card):
+    add_row(user, card, "2025-05-12", -5000, "ﾕﾆｸﾛ")
+    edit_row(user, add_row(user, bank, "2025-06-27", -5000, RAKUTEN_CARD), kind="expense")
+
+    add_row(user, card, "2025-05-13", -100, "ﾛｰｿﾝ")
+
+    assert get_totals(user) == (10100, 0)
+
+
+def test_settlement_that_changes_kind_reaches_a_synced_device(user, bank, card):
+    settlement_id = add_row(user, bank, "2025-06-27", -5000, RAKUTEN_CARD)
+    cursor = user.sync()["cursor"]
+
+    add_row(user, card, "2025-05-12", -5000, "ﾕﾆｸﾛ")
+
+    kinds = {row["id"]: row["kind"] for row in user.sync(cursor)["transactions"]}
+    assert kinds[settlement_id] == "transfer"
