@@ -49,6 +49,19 @@ export function buildAccount(overrides = {}) {
   };
 }
 
+export function buildConnection(overrides = {}) {
+  return {
+    id: 'connection-1',
+    institutionId: '0005',
+    institutionName: '三菱UFJ銀行',
+    status: 'ok',
+    lastSyncAt: `${TODAY}T11:55:00`,
+    nextSyncAt: `${TODAY}T17:55:00`,
+    credentialRef: 'credential-ref',
+    ...overrides,
+  };
+}
+
 export function buildTransaction(overrides = {}) {
   rowCount += 1;
   return {

@@ -84,10 +84,10 @@ def list_direct_debits(day: date) -> list[Purchase]:
     variation_jpy = Random(day.toordinal()).randrange(-400, 400)
     debits_by_day = {
         1: Purchase("家賃 サクラ不動産", 82_000, "6513"),
-        7: Purchase("東京電力", ELECTRICITY_JPY[day.month - 1] + variation_jpy, "4900"),
-        9: Purchase("東京ガス", GAS_JPY[day.month - 1] + variation_jpy, "4900"),
-        18: Purchase("東京都水道局", 2_900 + variation_jpy, "4900"),
+        7: Purchase("東京電力", ELECTRICITY_JPY[day.month - 1] + variation_jpy),
+        9: Purchase("東京ガス", GAS_JPY[day.month - 1] + variation_jpy),
+        18: Purchase("東京都水道局", 2_900 + variation_jpy),
         26: Purchase("日本生命", 8_640, "6300"),
-        28: Purchase("日本学生支援機構", 14_400, "8299"),
+        28: Purchase("日本学生支援機構", 14_400, "8220"),
     }
     return [debits_by_day[day.day]] if day.day in debits_by_day else []

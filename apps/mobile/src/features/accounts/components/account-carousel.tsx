@@ -1,3 +1,88 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useAppSelector } from '@/ledger/hooks';
+import { getAccountLabel } from '@/ledger/names';
+import type { Account } from '@/ledger/types';
+import { AppText, MAX_FONT_SCALE } from '@/shared/components/app-text';
+import { Touchable } from '@/shared/components/touchable';
+import { formatYen } from '@/shared/lib/money';
+import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
+import { useTheme } from '@/shared/theme/theme';
+
+import { selectOrderedAccounts } from '../lib/account-selectors';
+
+const BASE_CARD_WIDTH = 156;
+const CARD_GAP = 10;
+const LONG_AMOUNT_LENGTH = '¥999,999,999'.length;
+
+function AccountCard({ account, width }: { account: Account; width: number }) {
+  const { t } = useTranslation();
+  const label = getAccountLabel(account);
+  const balance = formatYen(account.balanceJpy);
+  return (
+    <Touchable
+      onPress={() => router.push(`/accounts/${account.id}`)}
+      className="overflow-hidden rounded-input px-3.5 py-3"
+      style={{ width }}
+    >
+      <LinearGradient
+        colors={ACCOUNT_TYPE_STYLES[account.type].gradient}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View className="absolute -right-11 -top-11 h-[88px] w-[88px] rounded-full bg-white/15" />
+      <AppText variant="labelStrong" tone="white" numberOfLines={1}>
+        {label}
+      </AppText>
+      <AppText variant="meta" tone="white" numberOfLines={1} className="mb-1.5 opacity-90">
+        {label === account.name ? t(`accounts.types.${account.type}`) : account.name}
+      </AppText>
+      <AppText
+        variant={balance.length < LONG_AMOUNT_LENGTH ? 'section' : 'labelStrong'}
+        tone="white"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {balance}
+      </AppText>
+    </Touchable>
+  );
+}
+
 export function AccountCarousel() {
-  return null;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const accounts = useAppSelector(selectOrderedAccounts);
+  const { fontScale } = useWindowDimensions();
+  const width = BASE_CARD_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  return (
+    <View className="-mx-5 mt-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={width + CARD_GAP}
+        decelerationRate="fast"
+        contentContainerClassName="gap-2.5 px-5"
+      >
+        {accounts.map((account) => (
+          <AccountCard key={account.id} account={account} width={width} />
+        ))}
+        <Touchable
+          onPress={() => router.push('/link')}
+          className="min-h-[88px] items-center justify-center gap-1 rounded-input bg-primaryTint"
+          style={{ width }}
+        >
+          <Plus size={20} color={colors.primary} />
+          <AppText variant="labelStrong" tone="primary">
+            {t('accounts.add')}
+          </AppText>
+        </Touchable>
+      </ScrollView>
+    </View>
+  );
 }

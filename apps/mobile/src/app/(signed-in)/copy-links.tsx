@@ -1,0 +1,1 @@
+export { CopyLinksScreen as default } from '@/features/copy-links/screens/copy-links-screen';

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import type { Account } from '@/ledger/types';
+import type { ConnectionResponse } from '@/shared/api/generated';
+import { AppText } from '@/shared/components/app-text';
+import { ListRow } from '@/shared/components/list-row';
+import { Touchable } from '@/shared/components/touchable';
+import { formatYen } from '@/shared/lib/money';
+
+import { getSyncSummary } from '../lib/connection-text';
+import { ConnectionStatusBadge } from './connection-status-badge';
+import { InstitutionAvatar } from './institution-avatar';
+
+interface ConnectionSectionProps {
+  connection: ConnectionResponse;
+  accounts: Account[];
+}
+
+export function ConnectionSection({ connection, accounts }: ConnectionSectionProps) {
+  const { institutionId, institutionName } = connection;
+  return (
+    <View className="border-b border-divider">
+      <ListRow
+        isLast
+        title={institutionName}
+        subtitle={getSyncSummary(connection)}
+        leading={<InstitutionAvatar institutionId={institutionId} name={institutionName} />}
+        trailing={<ConnectionStatusBadge status={connection.status} />}
+        hasChevron={false}
+        onPress={() => router.push(`/connections/${connection.id}`)}
+      />
+      {accounts.map((account, index) => (
+        <Touchable
+          key={account.id}
+          onPress={() => router.push(`/accounts/${account.id}`)}
+          className={`min-h-11 flex-row items-center gap-3 pl-[52px] ${index === 0 ? '-mt-2' : ''}`}
+        >
+          <AppText tone="secondary" numberOfLines={1} className="flex-1">
+            {account.name}
+          </AppText>
+          <AppText variant="bodyStrong">{formatYen(account.balanceJpy)}</AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

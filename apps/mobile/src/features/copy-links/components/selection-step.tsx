@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InstitutionAvatar } from '@/features/accounts/components/institution-avatar';
+import { SecurityNote } from '@/features/linking/components/security-note';
+import { useAppSelector } from '@/ledger/hooks';
+import { selectIsOffline } from '@/ledger/status-slice';
+import { useServerAction } from '@/ledger/use-server-action';
+import { type LinkCopyResult, useCopyGeneralLedgerLinksMutation } from '@/shared/api/generated';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { CheckRow } from '@/shared/components/check-row';
+import { EmptyState } from '@/shared/components/empty-state';
+import { Screen } from '@/shared/components/screen';
+import { SectionHeader } from '@/shared/components/section-header';
+import { TextButton } from '@/shared/components/text-button';
+import { formatYen } from '@/shared/lib/money';
+
+import type { GeneralLedgerSession } from '../lib/use-sign-in-form';
+
+interface SelectionStepProps extends GeneralLedgerSession {
+  onCopied: (results: LinkCopyResult[]) => void;
+}
+
+export function SelectionStep({ login, links, onCopied }: SelectionStepProps) {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [copyLinks] = useCopyGeneralLedgerLinksMutation();
+  const action = useServerAction();
+  const allIds = links.map(({ id }) => id);
+  const [selectedIds, setSelectedIds] = useState(allIds);
+  const isAllSelected = selectedIds.length === allIds.length;
+
+  const selectLink = (linkId: string, isSelected: boolean) =>
+    setSelectedIds(allIds.filter((id) => (id === linkId ? isSelected : selectedIds.includes(id))));
+  const copySelectedLinks = async () => {
+    const linkCopyRequest = { ...login, linkIds: selectedIds };
+    const result = await action.run(() => copyLinks({ linkCopyRequest }).unwrap());
+    if (result) onCopied(result.value);
+  };
+
+  if (links.length === 0) {
+    return (
+      <Screen title={t('copyLinks.title')}>
+        <EmptyState
+          icon={Unlink}
+          title={t('copyLinks.emptyTitle')}
+          action={{ label: t('accounts.options.link'), onPress: () => router.replace('/link') }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('copyLinks.title')}
+      footer={
+        <>
+          {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
+          <Button
+            label={t('copyLinks.copy', { count: selectedIds.length })}
+            isDisabled={isOffline || selectedIds.length === 0}
+            isLoading={action.isPending}
+            onPress={copySelectedLinks}
+          />
+        </>
+      }
+    >
+      <SectionHeader
+        title={t('copyLinks.selectTitle')}
+        right={
+          <TextButton
+            label={t(isAllSelected ? 'copyLinks.selectNone' : 'copyLinks.selectAll')}
+            onPress={() => setSelectedIds(isAllSelected ? [] : allIds)}
+          />
+        }
+      />
+      {links.map(({ id, institutionId, institutionName, accounts }, index) => (
+        <CheckRow
+          key={id}
+          title={institutionName}
+          subtitle={accounts.map((item) => `${item.name} ${formatYen(item.balanceJpy)}`).join('\n')}
+          leading={<InstitutionAvatar institutionId={institutionId} name={institutionName} />}
+          isChecked={selectedIds.includes(id)}
+          isLast={index === links.length - 1}
+          onChange={(isChecked) => selectLink(id, isChecked)}
+        />
+      ))}
+      <View className="mt-3">
+        <SecurityNote messages={[t('copyLinks.copyNote')]} />
+      </View>
+    </Screen>
+  );
+}

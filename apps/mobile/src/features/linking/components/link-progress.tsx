@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { AccountList } from '@/features/accounts/components/account-list';
+import { InstitutionHero } from '@/features/accounts/components/institution-hero';
+import { showAccountsTab } from '@/features/accounts/lib/account-navigation';
+import type { ConnectionResponse } from '@/shared/api/generated';
+import { AppText } from '@/shared/components/app-text';
+import { Button } from '@/shared/components/button';
+import { Card } from '@/shared/components/card';
+import { Screen } from '@/shared/components/screen';
+import { ListSkeleton } from '@/shared/components/skeleton';
+import { playSuccessHaptic } from '@/shared/lib/haptics';
+import { useTheme } from '@/shared/theme/theme';
+
+interface LinkProgressProps {
+  title: string;
+  connection: ConnectionResponse;
+  status: 'syncing' | 'ok' | 'maintenance';
+}
+
+export function LinkProgress({ title, connection, status }: LinkProgressProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  useEffect(() => {
+    if (status === 'ok') playSuccessHaptic();
+  }, [status]);
+  const statusIcons = {
+    syncing: <ActivityIndicator aria-hidden color={colors.primary} />,
+    ok: <CircleCheck size={24} color={colors.success} />,
+    maintenance: <Wrench size={22} color={colors.warning} />,
+  };
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <Button label={t('accounts.showAccounts')} onPress={showAccountsTab} />
+          <Button
+            variant="plain"
+            label={t('linking.linkAnother')}
+            onPress={() => router.dismissTo('/link')}
+          />
+        </>
+      }
+    >
+      <InstitutionHero institutionId={connection.institutionId} name={connection.institutionName} />
+      <View aria-live="polite" className="items-center gap-2 pb-6 pt-2">
+        <View className="flex-row items-center gap-2">
+          {statusIcons[status]}
+          <AppText role="heading" variant="amount" className="shrink">
+            {t(`linking.progress.${status}.title`)}
+          </AppText>
+        </View>
+        <AppText variant="label" tone="secondary" className="text-center">
+          {t(`linking.progress.${status}.message`)}
+        </AppText>
+      </View>
+      {status !== 'maintenance' && (
+        <Card className="!py-1">
+          {status === 'ok' ? (
+            <AccountList connectionId={connection.id} />
+          ) : (
+            <ListSkeleton rowCount={2} />
+          )}
+        </Card>
+      )}
+    </Screen>
+  );
+}
