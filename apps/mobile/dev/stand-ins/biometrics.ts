@@ -1,3 +1,8 @@
 import type { BiometricsGateway } from '@/shared/gateways/biometrics';
 
-export const browserBiometrics: BiometricsGateway = {};
+/** The browser's confirmation dialog plays the system prompt: OK passes and Cancel fails. */
+export const browserBiometrics: BiometricsGateway = {
+  isAvailable: async () => true,
+  authenticate: async (promptMessage) => window.confirm(promptMessage),
+  setAppSwitcherProtection: async () => {},
+};

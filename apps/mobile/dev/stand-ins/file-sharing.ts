@@ -1,3 +1,18 @@
 import type { FileSharingGateway } from '@/shared/gateways/file-sharing';
 
-export const browserFileSharing: FileSharingGateway = {};
+const objectUrls: string[] = [];
+
+/** A download plays the share sheet. */
+export const browserFileSharing: FileSharingGateway = {
+  async shareFile({ name, mimeType, bytes }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+    link.download = name;
+    link.click();
+    objectUrls.push(link.href);
+  },
+
+  deleteSharedFiles() {
+    objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
+  },
+};

@@ -1,3 +1,3 @@
 export function createFakeFileSharing() {
-  return {};
+  return { shareFile: jest.fn(async () => {}), deleteSharedFiles: jest.fn() };
 }

@@ -1,5 +1,61 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Crown from 'lucide-react-native/icons/crown';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Gift from 'lucide-react-native/icons/gift';
+import Settings from 'lucide-react-native/icons/settings';
+import Tags from 'lucide-react-native/icons/tags';
+import Target from 'lucide-react-native/icons/target';
+import Users from 'lucide-react-native/icons/users';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CloseButton } from '@/shared/components/header';
+import { ListRow } from '@/shared/components/list-row';
 import { Screen } from '@/shared/components/screen';
+import { useGateways } from '@/shared/gateways/gateways';
+
+import { ProfileCard } from '../components/profile-card';
+
+const SECTIONS = [
+  [
+    { name: 'budget', icon: Target, path: '/budget' },
+    { name: 'groups', icon: Users, path: '/groups' },
+    { name: 'offers', icon: Gift, path: '/offers' },
+    { name: 'premium', icon: Crown, path: '/premium' },
+  ],
+  [
+    { name: 'categories', icon: Tags, path: '/categories' },
+    { name: 'rules', icon: WandSparkles, path: '/rules' },
+    { name: 'imports', icon: FileUp, path: '/imports' },
+  ],
+  [
+    { name: 'notifications', icon: Bell, path: '/notifications/settings' },
+    { name: 'settings', icon: Settings, path: '/settings' },
+  ],
+] as const;
 
 export function MenuScreen() {
-  return <Screen title="menu">{null}</Screen>;
+  const { t } = useTranslation();
+  const { MenuExtension } = useGateways();
+  return (
+    <Screen title={t('menu.title')} left={<CloseButton />}>
+      <ProfileCard />
+      {SECTIONS.map((items) => (
+        <View key={items[0].name} className="border-b border-divider py-2">
+          {items.map(({ name, icon, path }) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`menu.${name}`)}
+              onPress={() => router.push(path)}
+              isLast
+            />
+          ))}
+        </View>
+      ))}
+      {MenuExtension && <MenuExtension />}
+    </Screen>
+  );
 }

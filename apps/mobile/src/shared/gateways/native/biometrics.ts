@@ -1,3 +1,28 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
 import type { BiometricsGateway } from '../biometrics';
 
-export const nativeBiometrics: BiometricsGateway = {};
+const MAX_BLUR_INTENSITY = 1;
+
+export const nativeBiometrics: BiometricsGateway = {
+  isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
+
+  authenticate: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
+
+  setAppSwitcherProtection(isEnabled) {
+    if (Platform.OS === 'ios') {
+      return isEnabled
+        ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+        : disableAppSwitcherProtectionAsync();
+    }
+    // Android takes its snapshot before JavaScript learns of it; only FLAG_SECURE blanks it.
+    return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+  },
+};

@@ -1,6 +1,6 @@
 import { defineMessages } from '../define-messages';
 
 export const legal = defineMessages({
-  ja: { errors: {} },
-  en: { errors: {} },
+  ja: { edition: '{{month}}版' },
+  en: { edition: '{{month}} edition' },
 });

@@ -1,0 +1,1 @@
+export { MonthStartScreen as default } from '@/features/settings/screens/month-start-screen';

@@ -1,0 +1,122 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakeBiometrics } from '@test/gateways/biometrics';
+import { renderApp } from '@test/render-app';
+import { AppState } from 'react-native';
+
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+async function setAppStates(...states) {
+  for (const state of states) {
+    await act(async () => appStateListeners.forEach((listener) => listener(state)));
+  }
+}
+
+async function renderWithLock({ isEnabled = true, ...biometricsOptions } = {}) {
+  const biometrics = createFakeBiometrics(biometricsOptions);
+  const preferences = { isAppLockEnabled: isEnabled };
+  const { user } = await renderApp('/settings', { preferences, gateways: { biometrics } });
+  return { user, biometrics };
+}
+
+const isContentVisible = () => screen.queryByRole('heading', { name: '設定' }) !== null;
+const getLockSwitch = () => screen.getByRole('switch', { name: /アプリロック/ });
+
+it('hides the ledger at launch when the prompt is cancelled', async () => {
+  await renderWithLock({ isAccepted: false });
+
+  expect(isContentVisible()).toBe(false);
+});
+
+it('shows the ledger at launch when the prompt is passed', async () => {
+  await renderWithLock();
+
+  expect(isContentVisible()).toBe(true);
+});
+
+it('prompts again from the unlock button', async () => {
+  const { user, biometrics } = await renderWithLock({ isAccepted: false });
+  biometrics.authenticate.mockResolvedValue(true);
+
+  await user.press(screen.getByRole('button', { name: 'ロックを解除する' }));
+
+  expect(isContentVisible()).toBe(true);
+});
+
+it('locks after a stay in the background', async () => {
+  const { biometrics } = await renderWithLock();
+  biometrics.authenticate.mockResolvedValue(false);
+
+  await setAppStates('background', 'active');
+
+  expect(isContentVisible()).toBe(false);
+});
+
+it('covers the ledger in the app switcher', async () => {
+  const { biometrics } = await renderWithLock();
+
+  await setAppStates('inactive');
+
+  expect(isContentVisible()).toBe(false);
+  expect(biometrics.setAppSwitcherProtection).toHaveBeenLastCalledWith(true);
+});
+
+it('does not prompt after a mere interruption', async () => {
+  const { biometrics } = await renderWithLock();
+
+  await setAppStates('inactive', 'active');
+
+  expect(isContentVisible()).toBe(true);
+  expect(biometrics.authenticate).toHaveBeenCalledTimes(1);
+});
+
+it('stays unlocked when its own prompt sent the app to the background', async () => {
+  const { user, biometrics } = await renderWithLock({ isAccepted: false });
+  let resolvePrompt;
+  biometrics.authenticate.mockReturnValueOnce(new Promise((resolve) => (resolvePrompt = resolve)));
+  await user.press(screen.getByRole('button', { name: 'ロックを解除する' }));
+
+  await setAppStates('background');
+  await act(async () => resolvePrompt(true));
+  await setAppStates('active');
+
+  expect(isContentVisible()).toBe(true);
+  expect(biometrics.authenticate).toHaveBeenCalledTimes(2);
+});
+
+it('opens on a phone whose passcode was removed', async () => {
+  await renderWithLock({ isAvailable: false, isAccepted: false });
+
+  expect(isContentVisible()).toBe(true);
+});
+
+it('never prompts while the lock is off', async () => {
+  const { biometrics } = await renderWithLock({ isEnabled: false });
+
+  await setAppStates('background', 'active');
+
+  expect(biometrics.authenticate).not.toHaveBeenCalled();
+});
+
+it.each([true, false])('turns on only if the prompt is passed: %s', async (isAccepted) => {
+  const { user } = await renderWithLock({ isEnabled: false, isAccepted });
+
+  await user.press(getLockSwitch());
+
+  expect(screen.getByRole('switch', { name: /アプリロック/, checked: isAccepted })).toBeVisible();
+});
+
+it('stays off on a phone without a passcode, and says why', async () => {
+  const { user } = await renderWithLock({ isEnabled: false, isAvailable: false });
+
+  await user.press(getLockSwitch());
+
+  expect(getLockSwitch()).not.toBeChecked();
+  expect(screen.getByText(/パスコードか生体認証を登録してください/)).toBeOnTheScreen();
+});

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { useAppDispatch } from '@/ledger/hooks';
+import { startSession } from '@/ledger/session/session-actions';
+import { useLogInMutation } from '@/shared/api/generated';
+
+import { emailSchema, passwordSchema } from './field-schemas';
+import { useServerForm } from './use-server-form';
+
+const schema = z.object({ email: emailSchema, password: passwordSchema });
+
+export function useSignInForm() {
+  const dispatch = useAppDispatch();
+  const [logIn] = useLogInMutation();
+  return useServerForm({
+    schema,
+    defaultValues: { email: '', password: '' },
+    fieldsByErrorCode: { invalid_credentials: 'password' },
+    send: async (loginRequest) => {
+      const { token } = await logIn({ loginRequest }).unwrap();
+      await dispatch(startSession(token));
+    },
+  });
+}

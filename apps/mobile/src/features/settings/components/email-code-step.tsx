@@ -1,0 +1,41 @@
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormIntroduction } from '@/features/auth/components/form-introduction';
+import { ResendCodeButton } from '@/features/auth/components/resend-code-button';
+import { SubmitButton } from '@/features/auth/components/submit-button';
+import { CODE_FIELD_PROPS } from '@/features/auth/lib/field-props';
+import { FormTextField } from '@/shared/components/form-fields';
+import { Screen } from '@/shared/components/screen';
+
+import { useEmailCodeForm } from '../lib/use-email-forms';
+
+interface EmailCodeStepProps {
+  title: string;
+  email: string;
+  successMessage: string;
+  sendCode: () => Promise<unknown>;
+}
+
+/** The second step of both verifying and changing the address. */
+export function EmailCodeStep({ title, email, successMessage, sendCode }: EmailCodeStepProps) {
+  const { t } = useTranslation();
+  const form = useEmailCodeForm(successMessage);
+  return (
+    <Screen title={title} footer={<SubmitButton form={form} label={t('settings.email.confirm')} />}>
+      <FormIntroduction icon={MailCheck} email={email} text={t('settings.email.codeSent')} />
+      <View className="gap-3">
+        <FormTextField
+          autoFocus
+          control={form.control}
+          name="code"
+          label={t('auth.code')}
+          onSubmitEditing={form.submit}
+          {...CODE_FIELD_PROPS}
+        />
+        <ResendCodeButton sendCode={sendCode} />
+      </View>
+    </Screen>
+  );
+}

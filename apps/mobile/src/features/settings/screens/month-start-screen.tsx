@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '@/ledger/hooks';
+import { getPeriodContaining } from '@/ledger/periods';
+import { selectUser } from '@/ledger/selectors/snapshot';
+import { selectToday } from '@/ledger/status-slice';
+import type { BusinessDayShift } from '@/shared/api/generated';
+import { AppText } from '@/shared/components/app-text';
+import { Button } from '@/shared/components/button';
+import { Card } from '@/shared/components/card';
+import { Screen } from '@/shared/components/screen';
+import { SectionHeader } from '@/shared/components/section-header';
+import { SegmentedControl } from '@/shared/components/segmented-control';
+import { showSuccessToast } from '@/shared/components/toast';
+import { formatDate } from '@/shared/i18n/date-format';
+import { goBack } from '@/shared/lib/navigation';
+
+import { DayGrid } from '../components/day-grid';
+import { useProfileUpdate } from '../lib/use-profile-update';
+
+const SHIFTS: BusinessDayShift[] = ['none', 'previous', 'next'];
+const SHORTEST_MONTH_LENGTH = 28;
+
+export function MonthStartScreen() {
+  const { t } = useTranslation();
+  const user = useAppSelector(selectUser);
+  const today = useAppSelector(selectToday);
+  const { saveProfile, isPending } = useProfileUpdate();
+  const [day, setDay] = useState(user.monthStartDay);
+  const [shift, setShift] = useState(user.monthStartShift);
+  const period = getPeriodContaining(today, day, shift);
+
+  async function saveMonthStart(): Promise<void> {
+    if (!(await saveProfile({ monthStartDay: day, monthStartShift: shift }))) return;
+    showSuccessToast(t('settings.monthStart.saved'));
+    goBack();
+  }
+
+  return (
+    <Screen
+      title={t('settings.monthStart.title')}
+      footer={<Button label={t('common.save')} isLoading={isPending} onPress={saveMonthStart} />}
+    >
+      <Card aria-live="polite" className="mt-1 items-center gap-1">
+        <AppText variant="label" tone="secondary">
+          {t('settings.monthStart.currentPeriod', { month: formatDate(period.month, 'month') })}
+        </AppText>
+        <AppText variant="header" className="text-center">
+          {t('settings.monthStart.range', {
+            start: formatDate(period.startDate, 'day'),
+            end: formatDate(period.endDate, 'day'),
+          })}
+        </AppText>
+      </Card>
+      <AppText variant="label" tone="secondary" className="mb-2 mt-4 min-h-9">
+        {day > SHORTEST_MONTH_LENGTH
+          ? t('settings.monthStart.shortMonthNote', { day })
+          : t('settings.monthStart.description')}
+      </AppText>
+      <DayGrid value={day} onChange={setDay} />
+      <SectionHeader title={t('settings.monthStart.shiftTitle')} />
+      <SegmentedControl
+        options={SHIFTS.map((value) => ({
+          value,
+          label: t(`settings.monthStart.shifts.${value}`),
+        }))}
+        value={shift}
+        onChange={setShift}
+      />
+    </Screen>
+  );
+}
