@@ -72,6 +72,22 @@ def test_unlisted_file_takes_the_institution_that_the_user_started_from(user):
     assert preview["accounts"][0]["name"] == "ソニー銀行"
 
 
+def test_unlisted_file_finds_the_account_of_its_previous_import(user):
+    result = import_file(user, build_file("日付,内容,金額", "2025/3/27,水道料,-8400"))
+
+    preview = preview_file(user, build_file("日付,内容,金額", "2025/4/27,水道料,-8100"))
+
+    assert get_account_id(preview) == get_account_id(result)
+
+
+def test_another_unlisted_institution_gets_its_own_account(user):
+    import_file(user, build_file("日付,内容,金額", "2025/3/27,水道料,-8400"))
+
+    preview = preview_file(user, build_file("利用日,利用先,利用額", "2025/3/2,青空書店,1650"))
+
+    assert get_account_id(preview) is None
+
+
 def test_choosing_another_account_recounts_duplicates(premium_user):
     import_file(premium_user, build_bank_file(SALARY_LINE))
     preview = preview_file(premium_user, build_bank_file(SALARY_LINE))

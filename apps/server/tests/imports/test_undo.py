@@ -44,9 +44,8 @@ def test_undo_restores_a_merged_entry(user):
     entry = user.add_entry(date="2025-03-02", amountJpy=-1650, payee="青空書店", memo="辞書")
     result = import_file(user, build_card_file("2025/03/02,青空書店,本人,1回払い,1650,0"))
     card_row = next(row for row in user.list_transactions() if row["source"] == "import")
-    user.post(
-        f"/transactions/{card_row['id']}/merge", json={"entryId": entry["id"]}
-    ).raise_for_status()
+    decision = {"transactionId": card_row["id"], "entryId": entry["id"]}
+    user.post("/merges/accept", json=decision).raise_for_status()
 
     undo_import(user, result)
 

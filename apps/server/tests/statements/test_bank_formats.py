@@ -71,6 +71,11 @@ UNLISTED_FILES = {
         "2025,3,25,給与,,280000",
         "2025,3,27,水道料,8400,",
     ],
+    "signed amount beside a word that cards use": [
+        "取引日,ご利用内容,入出金額",
+        "2025/03/25,給与,280000",
+        "2025/03/27,水道料,-8400",
+    ],
     "English header": [
         "Value Date,Description,Debit,Credit",
         "2025/03/25,給与,,280000",
@@ -98,7 +103,7 @@ def test_closing_balance_comes_from_the_newest_row(format_id):
 def test_unlisted_bank_is_read_by_its_header_words(header_kind):
     statement = parse_file(build_file(*UNLISTED_FILES[header_kind]))
 
-    assert statement.format.id == "unlisted_deposit"
+    assert (statement.format.name, statement.format.account_type) == ("", "deposit")
     assert list_rows(statement) == EXPECTED_ROWS
 
 

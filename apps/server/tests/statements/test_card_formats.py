@@ -36,11 +36,6 @@ CARD_FILES = {
         '2025/03/02,青空書店,"1,650",,"1,650"',
         '2025/03/09,山手靴店,,"4,900","-4,900"',
     ],
-    "unlisted_card": [
-        "お支払日,ご利用店名（海外都市名）,ご利用日,ご利用金額（円）",
-        "2025年4月10日,青空書店,2025年3月2日,1650",
-        "2025年4月10日,山手靴店,2025年3月9日,-4900",
-    ],
 }
 
 
@@ -64,6 +59,7 @@ def test_card_purchase_is_an_outflow_and_its_refund_an_inflow(format_id):
         ("2025/03/02,リボ手数料,,,,132,", -132, "リボ手数料"),
         ("2025/03/02,山手電機,60000,3,2,20000,", -60000, "山手電機"),
         ("2025/3/2,青空書店,ご本人,1回払い,,'25/04,1650,1650,,,,,", -1650, "青空書店"),
+        ("2025/3/2,年会費,ご本人,,,'25/04,1375,1375,,,,,", -1375, "年会費"),
         ("2025/3/2,BLUE SKY,INC.,ご家族,1回払い,,'25/04,1650,1650,,,,,", -1650, "BLUE SKY,INC."),
     ],
 )
@@ -93,3 +89,24 @@ def test_payment_type_marks_instalments(payment_type, expected):
     content = build_card_file(f"2025/03/02,山手電機,本人,{payment_type},60000,0")
 
     assert parse_file(content).rows[0].is_instalment is expected
+
+
+def test_unlisted_card_is_read_by_usage_date_and_amount():
+    content = build_file(
+        "お支払日,ご利用店名（海外都市名）,ご利用日,ご利用金額（円）,今回ご請求金額",
+        "2025年4月10日,青空書店,2025年3月2日,1650,550",
+    )
+
+    assert list_rows(parse_file(content)) == [("2025-03-02", -1650, "青空書店")]
+
+
+def test_later_section_is_read_by_its_own_header():
+    content = build_file(
+        "ご利用日,利用者区分,ご利用先,ご利用金額",
+        "250302,本人,青空書店,1650",
+        "分割・ボーナス払い明細",
+        "ご利用日,ご利用先,ご利用金額,今回ご請求金額,今回回数",
+        "250309,山手電機,60000,20000,1",
+    )
+
+    assert [row.amount_jpy for row in parse_file(content).rows] == [-1650, -60000]

@@ -116,7 +116,10 @@ def suggest_account(
 ) -> Account | None:
     name_key = compact_text(description.name)
     previous = [account for account in accounts if account.id == previous_account_id]
-    same_name = [account for account in accounts if compact_text(account.name) == name_key]
+    has_own_name = description.name not in DEFAULT_NAMES.values()
+    same_name = [
+        account for account in accounts if has_own_name and compact_text(account.name) == name_key
+    ]
     same_type = [account for account in accounts if account.type == description.type]
     same_institution = [
         account

@@ -5,8 +5,11 @@ from collections.abc import Mapping
 from tsuzuri.statements.format import AmountColumns, Sign
 
 MAX_AMOUNT_JPY = 999_999_999_999
-# CP932 encodes the yen sign as a backslash. `="1"` and `'1` keep a spreadsheet from converting.
-DECORATION_PATTERN = re.compile(r"""[¥\\円\s="]|^'|JPY""", re.IGNORECASE)
+# Nearly every cell has this form, which needs no normalization.
+PLAIN_NUMBER_PATTERN = re.compile(r"-?(?:[0-9]{1,12}|[0-9]{1,3}(?:,[0-9]{3}){1,3})")
+# CP932 encodes the yen sign as a backslash, and passbooks pad with asterisks.
+# `="1"` and `'1` keep a spreadsheet from converting.
+DECORATION_PATTERN = re.compile(r"""[¥\\円\s="*]|^'|JPY""", re.IGNORECASE)
 MINUS_SIGNS = str.maketrans("−‐–—―ー▲△", "--------")
 # `1.000` is refused: it is a thousand in some locales and one in others.
 NUMBER_PATTERN = re.compile(r"([0-9]{1,15}|[0-9]{1,3}(?:[,'’][0-9]{3}){1,4})(?:[.,]00?)?")
@@ -17,6 +20,8 @@ def parse_amount(cell: str) -> int | None:
     """Return None for an empty cell. Raise ValueError unless it holds whole yen."""
     if not cell:
         return None
+    if PLAIN_NUMBER_PATTERN.fullmatch(cell):
+        return int(cell.replace(",", ""))
     text = unicodedata.normalize("NFKC", cell).translate(MINUS_SIGNS)
     text = DECORATION_PATTERN.sub("", text)
     if not text.strip("-"):

@@ -5,6 +5,8 @@ import unicodedata
 from functools import lru_cache
 from importlib.resources import files
 
+from tsuzuri.statements.statement import StatementRow
+
 
 def load_category_ids() -> dict[tuple[str, str], str]:
     """An empty subcategory matches any. An empty id leaves the row to automatic classification."""
@@ -25,3 +27,14 @@ def map_category(category: str, subcategory: str) -> str | None:
         unicodedata.normalize("NFKC", name) for name in (category, subcategory)
     )
     return CATEGORY_IDS.get((category, subcategory), CATEGORY_IDS.get((category, "")))
+
+
+def assign_category(row: StatementRow, category: str, subcategory: str) -> None:
+    category_id = map_category(category, subcategory)
+    if category_id is None:
+        row.custom_category_name = category
+    elif category_id == "other_expense" and row.amount_jpy > 0:
+        # Zaim has a その他 for income as well as one for spending.
+        row.category_id = "other_income"
+    else:
+        row.category_id = category_id or None

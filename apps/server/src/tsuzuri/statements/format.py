@@ -56,7 +56,7 @@ class StatementFormat:
     signature_columns: tuple[str, ...] = ()
     memo_columns: tuple[str, ...] = ()
     balance_column: str | None = None
-    fee_column: str | None = None
+    fee_columns: tuple[str, ...] = ()
     # Only for ids that survive a spreadsheet, which rounds long numbers.
     provider_id_column: str | None = None
     # Tells 分割, リボ and ボーナス払い from a single payment.

@@ -45,12 +45,19 @@ def normalize_columns(cells: Sequence[str]) -> list[str]:
     return columns
 
 
+def has_header_columns(columns: Sequence[str], statement_format: StatementFormat) -> bool:
+    required_columns = {
+        *statement_format.date_columns,
+        *statement_format.amounts,
+        *statement_format.signature_columns,
+    }
+    has_payee = any(column in columns for column in statement_format.payee_columns)
+    return not statement_format.line_patterns and has_payee and required_columns <= set(columns)
+
+
 def find_header_format(columns: Sequence[str]) -> StatementFormat | None:
-    names = set(columns)
     for candidate in LISTED_FORMATS:
-        required = {*candidate.date_columns, *candidate.amounts, *candidate.signature_columns}
-        has_payee = not names.isdisjoint(candidate.payee_columns)
-        if not candidate.line_patterns and required <= names and has_payee:
+        if has_header_columns(columns, candidate):
             return candidate
     return describe_unlisted_format(columns)
 

@@ -2,11 +2,11 @@
 
 import re
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
 
 from tsuzuri.statements.dates import DateFields, split_date
-from tsuzuri.statements.recognition import Layout, normalize_columns
+from tsuzuri.statements.recognition import Layout, has_header_columns, normalize_columns
 from tsuzuri.statements.statement import UnreadableCause, UnreadableRow
 from tsuzuri.statements.table import Line
 
@@ -27,26 +27,22 @@ class Record:
     continuation: str = ""
 
 
-def name_cells(line: Line, layout: Layout) -> dict[str, str] | None:
-    """Return None if the cells of `line` do not fit the columns."""
+def name_cells(line: Line, layout: Layout) -> dict[str, str]:
+    """Return nothing if the cells of `line` do not fit the columns."""
     if layout.columns:
         has_surplus_cells = any(line.cells[len(layout.columns) :])
-        return None if has_surplus_cells else dict(zip(layout.columns, line.cells, strict=False))
+        return {} if has_surplus_cells else dict(zip(layout.columns, line.cells, strict=False))
     text = "\t".join(line.cells)
     for pattern in layout.format.line_patterns:
         if match := re.match(pattern, text):
             groups = match.groupdict("").items()
             return {name: value.strip("\t").replace("\t", ",") for name, value in groups}
-    return None
+    return {}
 
 
 def is_damaged_transaction(line: Line, cells: dict[str, str], layout: Layout) -> bool:
     """Tell whether `line`, which has no readable date, is a transaction nonetheless."""
     if any(SUMMARY_PATTERN.search(cell) for cell in line.cells):
-        return False
-    columns = normalize_columns(line.cells)
-    if any(column in columns for column in layout.format.amounts):
-        # A header that is repeated, as in files that were concatenated.
         return False
     identifying_columns = (*layout.format.date_columns, *layout.format.payee_columns)
     has_identity = any(cells.get(column) for column in identifying_columns)
@@ -62,14 +58,16 @@ def read_records(lines: Iterable[Line], layout: Layout) -> tuple[list[Record], l
     is_refund = False
     for line in lines:
         cells = name_cells(line, layout)
-        if cells is None:
-            if split_date(line.cells[0]) or any(map(LEADING_DATE_PATTERN.match, line.cells)):
-                unreadable_rows.append(UnreadableRow(line.number, UnreadableCause.COLUMN_COUNT))
-            continue
         date_cell = "/".join([cells.get(column, "") for column in statement_format.date_columns])
         section_title = statement_format.refund_section_title
         if date_fields := split_cached_date(date_cell):
             records.append(Record(line.number, date_fields, cells, is_refund))
+        elif has_header_columns(columns := normalize_columns(line.cells), statement_format):
+            # Concatenated files and later sections repeat the header, not always in one order.
+            layout = replace(layout, columns=columns)
+        elif not cells:
+            if split_date(line.cells[0]) or any(map(LEADING_DATE_PATTERN.match, line.cells)):
+                unreadable_rows.append(UnreadableRow(line.number, UnreadableCause.COLUMN_COUNT))
         elif section_title and any(section_title in cell for cell in line.cells):
             is_refund = True
         elif is_damaged_transaction(line, cells, layout):

@@ -41,8 +41,10 @@ def decode_file(content: bytes) -> str:
     return unicodedata.normalize("NFC", str(match))
 
 
-def clean_cell(cell: str) -> str:
-    return (cell if cell.isprintable() else INVISIBLE_PATTERN.sub(" ", cell)).strip()
+def clean_cells(cells: list[str]) -> list[str]:
+    if INVISIBLE_PATTERN.search("".join(cells)):
+        cells = [INVISIBLE_PATTERN.sub(" ", cell) for cell in cells]
+    return list(map(str.strip, cells))
 
 
 def read_lines(text: str, *, delimiter: str, is_strict: bool) -> Iterator[Line]:
@@ -53,7 +55,7 @@ def read_lines(text: str, *, delimiter: str, is_strict: bool) -> Iterator[Line]:
     line_number = 1
     try:
         for raw_cells in reader:
-            if any(raw_cells) and any(cells := list(map(clean_cell, raw_cells[:MAX_CELL_COUNT]))):
+            if any(raw_cells) and any(cells := clean_cells(raw_cells[:MAX_CELL_COUNT])):
                 yield Line(line_number, cells)
             line_number = reader.line_num + 1
     except csv.Error as error:

@@ -17,6 +17,9 @@ COMPARED_SOURCES = {
     TransactionSource.IMPORT: [TransactionSource.IMPORT, TransactionSource.SYNC],
 }
 
+# Beyond this, reading all ids of the accounts is faster than binding the incoming ones.
+MAX_BOUND_ID_COUNT = 5_000
+
 RowKey = tuple[str, str]
 
 
@@ -27,9 +30,10 @@ def get_row_key(row: IncomingRow | ComparableRow) -> RowKey:
 def drop_known_ids(session: Session, rows: Sequence[IncomingRow]) -> list[IncomingRow]:
     """Drop the `rows` whose external id is in the ledger or earlier in `rows`."""
     query = select(Transaction.account_id, Transaction.external_id).where(
-        Transaction.account_id.in_({row.account_id for row in rows}),
-        Transaction.external_id.in_({row.external_id for row in rows}),
+        Transaction.account_id.in_({row.account_id for row in rows})
     )
+    if len(rows) <= MAX_BOUND_ID_COUNT:
+        query = query.where(Transaction.external_id.in_({row.external_id for row in rows}))
     known_keys = {(account_id, external_id) for account_id, external_id in session.execute(query)}
     unknown_rows = []
     for row in rows:

@@ -19,7 +19,7 @@ VPASS_SETTLED_LINE = (
 )
 # Store, cardholder, payment type, payment number, billing month, amount used, amount billed.
 VPASS_UNSETTLED_LINE = (
-    rf"{VPASS_START}\t[^\t\d]{{1,30}}\t(?P<type>{CELL}(?:払|リボ|分割|ボーナス){CELL})"
+    rf"{VPASS_START}\t(?=ご?(?:本人|家族)|{CELL}\t{CELL}払)[^\t\d]{{0,30}}\t(?P<type>{CELL})"
     rf"\t{CELL}\t{CELL}\t(?P<used>{CELL})\t(?P<billed>{CELL})"
 )
 VPASS_HOLDER_LINE = rf"{CELL}様\t[\d*＊-]{{16,}}(?:\t|$)"
@@ -36,7 +36,7 @@ CARD_FORMATS = [
         amounts={"利用金額": Sign.INVERTED},
         payee_columns=("利用店名・商品名",),
         signature_columns=("支払方法",),
-        fee_column="支払手数料",
+        fee_columns=("支払手数料", "手数料/利息"),
         payment_type_column="支払方法",
         has_continuation_lines=True,
         refund_section_title="ご利用キャンセル",
@@ -72,7 +72,7 @@ CARD_FORMATS = [
         date_columns=("利用日/キャンセル日",),
         amounts={"利用金額": Sign.INVERTED},
         payee_columns=("利用店名・商品名",),
-        fee_column="手数料",
+        fee_columns=("手数料",),
         payment_type_column="支払区分",
     ),
     StatementFormat(

@@ -1,6 +1,7 @@
 """Describes a file from an unlisted institution by the usual words in its header."""
 
 import re
+import zlib
 from collections.abc import Sequence
 
 from tsuzuri.accounts.models import AccountType
@@ -16,7 +17,7 @@ DATE = (
 )
 PAYEE = (
     r"(利用|加盟)(店|先|場所|箇所).*|店名|店舗名?|店|支払い?先|取引先名?|相手先名?|payee|merchant",
-    r"摘要.*|(取り?引き?|取り?扱い?|利用|入出金先?|明細)?(内容|詳細)\d?|description|details",
+    r"摘要.*|(取り?引き?|取り?扱い?|利用|入出金先?|明細)?の?(内容|詳細)\d?|description|details",
     r"(取り?引き?|利用|入出金)?明細|適用|件名|品名|品目|名称|項目|説明|取引名",
     r"備考|メモ|コメント|memo",
 )
@@ -29,12 +30,13 @@ WITHDRAWAL = (
 DEPOSIT = (
     rf"(入金|預け?入れ?|預か?り|預け|受け?入れ?|受け?取り?|収入){AMOUNT_SUFFIX}|credit|deposits?",
 )
-USAGE_AMOUNT = (r"利用金?額", r"(今回)?ご?(請求|支払い?)金?額")
+USAGE_AMOUNT = r"利用金?額"
+BILLED_AMOUNT = r"(今回)?[おご]?(請求|支払い?)金?額"
 AMOUNT = (r"入出金(金?額)?|(取り?引き?)?金額|取引額|amount",)
 DIRECTION = (r"(入出金|入払|受払|入出|収支|取引)(区分|種別)|取引名|区分|種別|収支",)
 PAYMENT_TYPE = (r"支払い?(区分|方法|回数).*",)
 BALANCE = (r"(差し?引き?|取引後|現在|取引|口座)?(残高|残額)|現在高|balance",)
-OUTFLOW_WORDS = r"出金|支払|引出|引き出|引落|払出|払戻|支出|^出$"
+OUTFLOW_WORDS = r"^(?!.*(入出?金|取消|返金|利息)).*(出金|支払|引き?[出落]|払出|払戻|支出|^出$)"
 
 
 def find_columns(columns: Sequence[str], patterns: Sequence[str]) -> tuple[str, ...]:
@@ -65,8 +67,10 @@ def find_amount_columns(columns: Sequence[str]) -> tuple[AmountColumns, AccountT
     amount = find_column(columns, AMOUNT)
     # Only cards speak of "use". Without that word, a lone column could be half of a pair.
     if any("利用" in column for column in columns):
-        charge = find_column(columns, USAGE_AMOUNT[:1]) or amount
-        if charge := charge or find_column(columns, USAGE_AMOUNT):
+        is_bank_amount = "入出金" in (amount or "") or find_column(columns, BALANCE)
+        # Beside a plain amount, the usage amount is the one in foreign currency.
+        patterns = (*(() if is_bank_amount else AMOUNT), USAGE_AMOUNT, BILLED_AMOUNT)
+        if charge := find_column(columns, patterns):
             return {charge: Sign.INVERTED}, AccountType.CARD
     return ({amount: Sign.AS_WRITTEN} if amount else {}), AccountType.DEPOSIT
 
@@ -87,8 +91,10 @@ def describe_unlisted_format(columns: Sequence[str]) -> StatementFormat | None:
     if len(payee_columns) == 1:
         fallback_columns = find_columns(columns, PAYEE[1:3]) + direction_columns
         rules.append(RowRule(payee_columns[0], "^$", payee_columns=fallback_columns))
+    # The id tells one unlisted institution from another, so each finds its account again.
+    column_names = ",".join([*date_columns, *amounts, *payee_columns])
     return StatementFormat(
-        id=f"unlisted_{account_type}",
+        id=f"unlisted_{zlib.crc32(column_names.encode()):08x}",
         name="",
         account_type=account_type,
         date_columns=date_columns,
