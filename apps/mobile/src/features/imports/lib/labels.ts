@@ -1,0 +1,31 @@
+import type { ImportResponse } from '@/shared/api/generated';
+import { formatDate } from '@/shared/i18n/date-format';
+import { i18n } from '@/shared/i18n/i18n';
+import { formatDigits } from '@/shared/lib/money';
+
+const LEDGER_APP_FORMAT_IDS = ['money_forward', 'zaim'];
+
+/** A ledger app's export covers several accounts; a statement covers one. */
+export function isLedgerAppExport({ formatId }: ImportResponse): boolean {
+  return LEDGER_APP_FORMAT_IDS.includes(formatId);
+}
+
+export function getFormatLabel({ formatName, accounts }: ImportResponse): string {
+  if (formatName) return formatName;
+  return i18n.t(accounts[0]?.type === 'card' ? 'imports.unlistedCard' : 'imports.unlistedBank');
+}
+
+export function formatPeriod({ startDate, endDate }: ImportResponse): string {
+  if (!startDate || !endDate) return '';
+  if (startDate === endDate) return formatDate(startDate, 'date');
+  const isOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  return i18n.t('imports.period', {
+    start: formatDate(startDate, 'date'),
+    end: formatDate(endDate, isOneYear && i18n.language === 'ja' ? 'shortDay' : 'date'),
+  });
+}
+
+/** `count` selects the plural form, and `number` is what the message prints. */
+export function toCountOptions(count: number) {
+  return { count, number: formatDigits(count) };
+}

@@ -1,0 +1,15 @@
+import type { RootState } from '@/ledger/store';
+import { useCachedQuery } from '@/ledger/use-cached-query';
+import { type ImportResponse, useListImportsQuery } from '@/shared/api/generated';
+
+const CACHE_NAME = 'imports';
+
+export function useImportHistory() {
+  return useCachedQuery(CACHE_NAME, useListImportsQuery(), { refetchesOnLedgerChange: true });
+}
+
+/** The import as the history last listed it, which is all there is to show offline. */
+export function selectCachedImport(state: RootState, importId: string): ImportResponse | undefined {
+  const history = state.cache.responses[CACHE_NAME] as ImportResponse[] | undefined;
+  return history?.find(({ id }) => id === importId);
+}

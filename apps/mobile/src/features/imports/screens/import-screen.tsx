@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ErrorState } from '@/shared/components/empty-state';
+import { Screen } from '@/shared/components/screen';
+import { ListSkeleton } from '@/shared/components/skeleton';
+
+import { Destinations } from '../components/destinations';
+import { HiddenRowsBanner } from '../components/hidden-rows-banner';
+import { ImportActions, UndoButton } from '../components/import-actions';
+import { ImportStatus } from '../components/import-status';
+import { ImportSummary } from '../components/import-summary';
+import { isLedgerAppExport } from '../lib/labels';
+import { useImport } from '../lib/use-import';
+
+export function ImportScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { record, error, refetch } = useImport(id);
+  if (!record) {
+    return (
+      <Screen title={t('imports.resultTitle')}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={4} />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('imports.resultTitle')}
+      footer={record.status !== 'running' && <ImportActions record={record} onChange={refetch} />}
+    >
+      <ImportStatus record={record} />
+      <ImportSummary record={record} />
+      {record.status === 'completed' && (
+        <>
+          <HiddenRowsBanner hiddenCount={record.hiddenCount} />
+          <View className="my-1">
+            {!isLedgerAppExport(record) && <Destinations record={record} />}
+          </View>
+          <UndoButton record={record} onChange={refetch} />
+        </>
+      )}
+    </Screen>
+  );
+}
