@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
+import { InstitutionAvatar } from '@/features/accounts/components/institution-avatar';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectAccounts } from '@/ledger/selectors/accounts';
 import { selectIsPremium } from '@/ledger/selectors/snapshot';
@@ -11,10 +12,8 @@ import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
 import { CheckRow } from '@/shared/components/check-row';
 import { EmptyState } from '@/shared/components/empty-state';
-import { IconTile } from '@/shared/components/icon-tile';
 import { Screen } from '@/shared/components/screen';
 import { goBack } from '@/shared/lib/navigation';
-import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
 import { FREE_CONNECTION_LIMIT } from '../lib/plan-limits';
 import { useConnectionChoice } from '../lib/use-connection-choice';
@@ -39,6 +38,11 @@ export function ConnectionChoiceScreen() {
     );
   }
 
+  // Disabled connections come first; otherwise ten checked rows would fill the screen.
+  const orderedConnections = [
+    ...connections.filter(({ status }) => status === 'disabled'),
+    ...connections.filter(({ status }) => status !== 'disabled'),
+  ];
   const counts = { count: selectedIds.length, limit: FREE_CONNECTION_LIMIT };
   const isOverLimit = counts.count > counts.limit;
   return (
@@ -69,14 +73,14 @@ export function ConnectionChoiceScreen() {
       <AppText variant="label" tone="secondary" className="mb-2">
         {t('premium.choice.explanation', counts)}
       </AppText>
-      {connections.map(({ id, institutionName }, index) => {
+      {orderedConnections.map(({ id, institutionId, institutionName }, index) => {
         const ownAccounts = accounts.filter(({ connectionId }) => connectionId === id);
         return (
           <CheckRow
             key={id}
             title={institutionName}
             subtitle={ownAccounts.map(({ name }) => name).join(t('common.separator')) || undefined}
-            leading={<IconTile {...ACCOUNT_TYPE_STYLES[ownAccounts[0]?.type ?? 'deposit']} />}
+            leading={<InstitutionAvatar institutionId={institutionId} name={institutionName} />}
             isChecked={selectedIds.includes(id)}
             onChange={(isChecked) => setSelected(id, isChecked)}
             isLast={index === connections.length - 1}

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { AppLock } from '@/features/app-lock/components/app-lock';
 import { NotificationEffects } from '@/features/notifications/components/notification-effects';
+import { OfferEffects } from '@/features/offers/components/offer-effects';
 import { PremiumPrompt } from '@/features/premium/components/premium-prompt';
 import { usePurchaseRecovery } from '@/features/premium/lib/use-purchase-recovery';
 import { ProfileEffects } from '@/features/settings/components/profile-effects';
@@ -27,6 +28,7 @@ function LedgerStack() {
       </Stack>
       <PremiumPrompt />
       <NotificationEffects />
+      <OfferEffects />
       <ProfileEffects />
     </>
   );

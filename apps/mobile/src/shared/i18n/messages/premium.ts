@@ -18,7 +18,7 @@ export const premium = defineMessages({
     },
     extendedBenefit: '{{name}}。無料は{{free}}、プレミアムは{{premium}}',
     exclusiveBenefit: '{{name}}。プレミアムのみ',
-    renewalTerms: '毎月自動で更新されます。ストアの設定からいつでも解約できます。',
+    renewalTerms: '毎月自動更新。ストアからいつでも解約できます。',
     legal: { terms: '利用規約', privacy: 'プライバシーポリシー' },
     purchase: {
       start: '月額 {{price}} ではじめる',
