@@ -1,5 +1,9 @@
-import { Screen } from '@/shared/components/screen';
+import { useAppSelector } from '@/ledger/hooks';
+import { selectIsPremium } from '@/ledger/selectors/snapshot';
+
+import { FreeAnalysis } from '../components/free-analysis';
+import { PremiumAnalysis } from '../components/premium-analysis';
 
 export function AnalysisScreen() {
-  return <Screen title="analysis">{null}</Screen>;
+  return useAppSelector(selectIsPremium) ? <PremiumAnalysis /> : <FreeAnalysis />;
 }

@@ -1,3 +1,46 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAppSelector } from '@/ledger/hooks';
+import { selectActiveGroup, selectCurrentPeriod } from '@/ledger/selectors/snapshot';
+import { selectPeriodTotals } from '@/ledger/selectors/transactions';
+import { AppText } from '@/shared/components/app-text';
+import { SectionHeader } from '@/shared/components/section-header';
+import { TextButton } from '@/shared/components/text-button';
+import { formatYen } from '@/shared/lib/money';
+
+import { selectMonthBudget } from '../lib/budget';
+import { BudgetSummary } from './budget-summary';
+
 export function HomeBudget() {
-  return null;
+  const { t } = useTranslation();
+  const { month } = useAppSelector(selectCurrentPeriod);
+  const budget = useAppSelector((state) => selectMonthBudget(state, month));
+  const { spendingJpy } = useAppSelector((state) => selectPeriodTotals(state, month));
+  const group = useAppSelector(selectActiveGroup);
+  const hasLimit = budget.limitJpy > 0;
+  return (
+    <View>
+      <SectionHeader
+        title={t('budgets.thisMonthSpending')}
+        right={
+          <TextButton
+            label={t(hasLimit ? 'budgets.title' : 'budgets.setBudget')}
+            onPress={() => router.push('/budget')}
+          />
+        }
+      />
+      {hasLimit && !group ? (
+        <BudgetSummary month={month} spending={budget} />
+      ) : (
+        <AppText variant="amount">{formatYen(spendingJpy)}</AppText>
+      )}
+      {hasLimit && group && (
+        <AppText variant="meta" tone="secondary">
+          {t('budgets.groupOnly', { name: group.name })}
+        </AppText>
+      )}
+    </View>
+  );
 }

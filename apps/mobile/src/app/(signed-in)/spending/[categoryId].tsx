@@ -1,0 +1,1 @@
+export { CategorySpendingScreen as default } from '@/features/analysis/screens/category-spending-screen';

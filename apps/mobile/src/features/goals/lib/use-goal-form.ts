@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useServerAction } from '@/ledger/use-server-action';
+import { useCreateSavingsGoalMutation, useUpdateSavingsGoalMutation } from '@/shared/api/generated';
+import { showSuccessToast } from '@/shared/components/toast';
+import { i18n } from '@/shared/i18n/i18n';
+import { isValidManualAmount } from '@/shared/lib/money';
+import { goBack } from '@/shared/lib/navigation';
+
+import type { Goal } from './goal-progress';
+
+export const MAX_NAME_LENGTH = 30;
+
+const getAmountError = () => i18n.t('errors.amount_out_of_range');
+const amountSchema = z
+  .number()
+  .nullable()
+  .pipe(z.number({ error: getAmountError }).refine(isValidManualAmount, { error: getAmountError }));
+
+const goalSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, { error: () => i18n.t('goals.nameRequired') }),
+  targetJpy: amountSchema,
+  monthlyJpy: amountSchema,
+  accountId: z.string().nullable(),
+});
+
+/** Edits `goal`, or creates one if it is undefined. */
+export function useGoalForm(goal: Goal | undefined) {
+  const [createGoal] = useCreateSavingsGoalMutation();
+  const [updateGoal] = useUpdateSavingsGoalMutation();
+  const action = useServerAction();
+  const isSaved = useRef(false);
+  const form = useForm({
+    resolver: zodResolver(goalSchema),
+    defaultValues: {
+      name: goal?.name ?? '',
+      targetJpy: goal?.targetJpy ?? null,
+      monthlyJpy: goal?.monthlyJpy ?? null,
+      accountId: goal?.accountId ?? null,
+    },
+  });
+  const saveGoal = async (savingsGoalInput: z.output<typeof goalSchema>) => {
+    const result = await action.run(() =>
+      goal
+        ? updateGoal({ goalId: goal.id, savingsGoalInput }).unwrap()
+        : createGoal({ savingsGoalInput }).unwrap(),
+    );
+    if (!result) return;
+    isSaved.current = true;
+    showSuccessToast(i18n.t('goals.saved'));
+    goBack();
+  };
+  return {
+    form,
+    action,
+    submitForm: () => form.handleSubmit(saveGoal)(),
+    isSaved: () => isSaved.current,
+  };
+}

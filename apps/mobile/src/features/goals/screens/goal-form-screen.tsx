@@ -1,0 +1,72 @@
+import { useLocalSearchParams } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAppSelector } from '@/ledger/hooks';
+import { selectAccounts } from '@/ledger/selectors/accounts';
+import { selectCurrentPeriod } from '@/ledger/selectors/snapshot';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { DiscardGuard } from '@/shared/components/discard-guard';
+import { FormAmountField, FormTextField } from '@/shared/components/form-fields';
+import { Screen } from '@/shared/components/screen';
+
+import { ProgressSourceField } from '../components/progress-source-field';
+import { formatForecast, getForecast, getSavedAmount, selectGoal } from '../lib/goal-progress';
+import { MAX_NAME_LENGTH, useGoalForm } from '../lib/use-goal-form';
+
+/** Edits the goal of the `id` parameter, or creates a goal without it. */
+export function GoalFormScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const goal = useAppSelector((state) => selectGoal(state, id));
+  const accounts = useAppSelector(selectAccounts);
+  const { month } = useAppSelector(selectCurrentPeriod);
+  const { form, action, submitForm, isSaved } = useGoalForm(goal);
+  const { control } = form;
+  const { targetJpy, monthlyJpy, accountId = null } = useWatch({ control });
+  const savedJpy = getSavedAmount(
+    { accountId, contributedJpy: goal?.contributedJpy ?? 0 },
+    accounts,
+  );
+  return (
+    <Screen
+      title={t(goal ? 'goals.editGoal' : 'goals.addGoal')}
+      footer={
+        <>
+          {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
+          <Button label={t('common.save')} isLoading={action.isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      <View className="gap-4 pt-2">
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('goals.name')}
+          placeholder={t('goals.namePlaceholder')}
+          maxLength={MAX_NAME_LENGTH}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('targetJpy')}
+        />
+        <FormAmountField control={control} name="targetJpy" label={t('goals.target')} />
+        <FormAmountField control={control} name="monthlyJpy" label={t('goals.monthly')} />
+        <ProgressSourceField
+          accountId={accountId}
+          onChange={(value) => form.setValue('accountId', value, { shouldDirty: true })}
+        />
+        {targetJpy && monthlyJpy ? (
+          <Banner
+            tone="primary"
+            icon={CalendarCheck}
+            message={formatForecast(getForecast(targetJpy - savedJpy, monthlyJpy, month))}
+          />
+        ) : null}
+      </View>
+      <DiscardGuard hasInput={form.formState.isDirty} isSaved={isSaved} />
+    </Screen>
+  );
+}
