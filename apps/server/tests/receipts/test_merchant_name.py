@@ -66,6 +66,10 @@ def test_prefers_logo_to_slogan():
     assert read_name("毎日の食卓に", create_logo("あおば市場"), "緑町店") == "あおば市場"
 
 
+def test_skips_wing_of_building():
+    assert read_name("青葉プラザ北館", "KOHARU TOYS") == "KOHARU TOYS"
+
+
 def test_skips_title_and_greeting():
     assert (
         read_name(create_logo("領 収 書"), "毎度ありがとうございます", "喫茶こはる") == "喫茶こはる"

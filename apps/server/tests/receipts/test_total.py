@@ -70,6 +70,8 @@ CONFIRMED_TOTALS = {
     "english": (["Subtotal ¥1,200", "Tax ¥120", "Total ¥1,320", "Cash ¥1,500"], 1320),
     "full-width": (["小　計　￥１，２３４", "合　計　￥１，２３４"], 1234),
     "period for a comma": (["合計 ¥2.449", "電子マネー ¥2,449"], 2449),
+    "letters for digits": (["合計 ¥l,2O0", "クレジット ¥1,200"], 1200),
+    "colon": (["合計:500円", "現金:500円"], 500),
     "spaced digits": (["合計 ¥1, 2 3 4", "クレジット ¥1,234"], 1234),
     "split kanji": (["合 言十 ¥464", "お預り ¥1,000", "お 釣 ¥536"], 464),
     "chinese glyphs": (["合计 ¥570", "お预り ¥1,000", "お钓り ¥430"], 570),
@@ -109,6 +111,12 @@ def test_marks_unconfirmed_total_as_low_confidence(lines, expected_total):
     receipt = parse_lines(*lines)
 
     assert (receipt.total_jpy, receipt.is_low_confidence) == (expected_total, True)
+
+
+def test_marks_total_below_the_payment_as_low_confidence():
+    receipt = parse_lines("小計 ¥1,000", "合計 ¥1,000", "消費税 ¥100", "お支払額 ¥1,100")
+
+    assert receipt.is_low_confidence
 
 
 def test_reads_large_unlabelled_amount_of_formal_receipt():

@@ -7,6 +7,7 @@ from itertools import zip_longest
 from tsuzuri.receipts.amount_roles import Role, classify_label, clean_label
 from tsuzuri.receipts.text_row import TextRow
 
+# An amount follows a yen sign, has a thousands separator, precedes 円 or ends its row.
 # 半, 羊, 学, 未 and Y are how a yen sign is misread. Wide digits are read with spaces.
 AMOUNT_PATTERN = re.compile(
     r"""
@@ -14,9 +15,12 @@ AMOUNT_PATTERN = re.compile(
     (?:
         (?:¥|(?<![^ (計])[半羊学未Y])\ ?(?P<inner_minus>-)?
         (?P<prefixed>[0-9](?:[0-9,. ]*[0-9])?)(?![0-9]*\ ?[点個%])
-      | (?<![0-9,./:@])(?P<grouped>[0-9]{1,3}(?:[,.]\ ?[0-9]{3})+)(?![0-9,%]|\ ?[A-Za-z点個枚ポ円])
-      | (?<![0-9,./:@])(?P<bare>[0-9]{1,3}(?:\ ?[,.]\ ?[0-9]{3})+|[0-9](?:\ [0-9]){2,}|[0-9]+)
-        (?:\ ?(?P<suffix>円)|(?=[ )*※外内軽.-]*$))
+      | (?<![0-9@])(?<![0-9][,./:])  # Not a unit price or the end of a longer number.
+        (?:
+            (?P<grouped>[0-9]{1,3}(?:[,.]\ ?[0-9]{3})+)(?![0-9,%]|\ ?[A-Za-z点個枚ポ円])
+          | (?P<bare>[0-9]{1,3}(?:\ ?[,.]\ ?[0-9]{3})+|[0-9](?:\ [0-9]){2,}|[0-9]+)
+            (?:\ ?(?P<suffix>円)|(?=[ )*※外内軽.-]*$))
+        )
     )
     """,
     re.VERBOSE,

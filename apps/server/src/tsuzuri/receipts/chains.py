@@ -10,14 +10,14 @@ from tsuzuri.payees.normalization import compact_text, get_payee_words
 
 # Kanji and digits that recognition returns for the kana and letters that they resemble.
 HOMOGLYPHS = str.maketrans("力口二工夕卜八才千三一01", "カロニエタトハオチミーol")
-SIMILAR_KANA = str.maketrans("ソリシ", "ンンツ")
+SIMILAR_KANA = str.maketrans({"ソ": "ン", "リ": "ン", "シ": "ツ", "ル": "イレ"})
 IGNORED_CHARACTER_PATTERN = re.compile("[\u3099\u309aー]")
 # Shorter names collide with other names and with common words.
 MIN_SKELETON_LENGTH = 4
 MIN_FUZZY_LENGTH = 6
 # Required similarity in percent. The lettering of a logo is read with more errors.
 MIN_SIMILARITY = 85
-MIN_STYLIZED_SIMILARITY = 70
+MIN_STYLIZED_SIMILARITY = 78
 
 
 def get_skeleton(text: str) -> str:

@@ -19,7 +19,7 @@ FULL_YEAR = r"(?P<year>20[0-9]{2})"
 YEAR = r"(?:(?P<era>令和|平成|(?<![A-Za-z])[RH])[ .]?)?(?P<year>20[0-9]{2}|(?<![0-9])[0-9]{1,2}|元)"
 MONTH_NAME = rf"(?P<month>(?i:{'|'.join(MONTH_NAMES)}))[A-Za-z]*"
 # Recognition can drop the space between the day and the time.
-END = r"(?:(?![0-9])|(?=[0-9]{2}:))"
+END = r"(?:(?![0-9])|(?=(?:[01]?[0-9]|2[0-3]):))"
 DATE_PATTERNS = [
     re.compile(pattern)
     for pattern in (
@@ -27,6 +27,7 @@ DATE_PATTERNS = [
         # Railway tickets pad a single digit with a hyphen: 2025.-4.-1.
         rf"{YEAR} ?(?P<separator>[/.-])[ -]?{MONTH} ?(?P=separator)[ -]?{DAY}{END}",
         rf"{FULL_YEAR} ?[^0-9] ?{MONTH} ?[^0-9] ?{DAY} ?(?=日|\(| [0-9]{{1,2}}:)",
+        rf"(?<![0-9]){FULL_YEAR}(?P<month>0[1-9]|1[0-2])(?P<day>[0-3][0-9]) (?=[0-9]{{1,2}}:)",
         rf"(?<![0-9]){MONTH}/{DAY}/{FULL_YEAR}",
         rf"{MONTH_NAME}[ .]*{DAY}[ ,]+{FULL_YEAR}",
         rf"(?<![0-9]){DAY}[ -]?{MONTH_NAME}[ ,-]*{FULL_YEAR}",
@@ -50,9 +51,8 @@ def list_possible_years(match: re.Match[str]) -> list[int]:
         return [ERA_OFFSETS[era] + year]
     separator = match.groupdict().get("separator")
     # Street addresses and version numbers have this shape too.
-    if separator and len(match["year"]) == 1:
-        return []
-    if separator == "-" and not TIME_PATTERN.search(match.string):
+    is_ambiguous = separator == "-" or (separator and len(match["year"]) == 1)
+    if is_ambiguous and not TIME_PATTERN.search(match.string):
         return []
     return [2000 + year, REIWA_OFFSET + year, HEISEI_OFFSET + year]
 

@@ -13,8 +13,8 @@ MIN_NAME_CONFIDENCE = 0.6
 MAX_SCORED_HEIGHT = 2
 MAX_FRAGMENT_LENGTH = 3
 MIN_REPETITION_SIMILARITY = 80
-# 商店, 書店 and the like end a name. Any other 店 ends the name of a branch.
-BRANCH_PATTERN = re.compile(r"(?<![商書売飯酒茶門貨肉])店$")
+# 商店, 書店 and the like end a name. Any other 店 ends a branch, as a wing or a floor does.
+BRANCH_PATTERN = re.compile(r"(?<![商書売飯酒茶門貨肉])店$|[東西南北本新別]館$|[0-9][F階]$|モール")
 
 
 def is_japanese_text(text: str) -> bool:

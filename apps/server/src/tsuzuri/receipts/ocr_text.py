@@ -9,12 +9,13 @@ CHARACTER_VARIANTS = str.maketrans(
 DASH_PATTERN = re.compile("[‐‑–—−]")
 # A double-width 計 is read as its two halves.
 SPLIT_KANJI_PATTERN = re.compile(r"[言計訁]\s*[十†]")
-LETTER_IN_NUMBER_PATTERN = re.compile(r"(?<=[0-9,¥年月])[Oo]+(?![A-Za-z])")
+MISREAD_ZERO_PATTERN = re.compile(r"(?<=[0-9,¥年月])[Oo]+(?![A-Za-z])")
+MISREAD_ONE_PATTERN = re.compile(r"(?<=[¥0-9,])[Il|](?=[0-9,])")
 
 
 def normalize_text(text: str) -> str:
     """Undo the character confusions of recognition that do not depend on the field."""
     text = unicodedata.normalize("NFKC", text).translate(CHARACTER_VARIANTS)
     text = SPLIT_KANJI_PATTERN.sub("計", DASH_PATTERN.sub("-", text))
-    text = LETTER_IN_NUMBER_PATTERN.sub(lambda match: "0" * len(match[0]), text)
-    return " ".join(text.split())
+    text = MISREAD_ZERO_PATTERN.sub(lambda match: "0" * len(match[0]), text)
+    return " ".join(MISREAD_ONE_PATTERN.sub("1", text).split())

@@ -69,8 +69,11 @@ def rank_candidate(candidate: Candidate) -> tuple[bool, int, bool, int]:
 
 
 def is_contradiction(other: Candidate, *, best: Candidate) -> bool:
-    if other.has_total_label != best.has_total_label:
-        return other.has_total_label
+    if other.has_total_label and not best.has_total_label:
+        return True
+    if best.has_total_label and not other.has_total_label:
+        # A lower amount is a partial payment. A higher one means that 合計 excludes something.
+        return other.value_jpy > best.value_jpy and other.score >= best.score
     return best.score - other.score < MIN_CONFIDENT_LEAD
 
 
