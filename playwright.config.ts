@@ -1,11 +1,7 @@
-import { execFileSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL, SMTP_PORT } from './e2e/support/addresses';
-
-const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+import { findChromium } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -24,7 +20,7 @@ export default defineConfig({
     timezoneId: 'Asia/Tokyo',
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: findChromium() },
   },
   webServer: [
     {

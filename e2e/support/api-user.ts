@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import { expect } from '@playwright/test';
 import axios, { type AxiosInstance } from 'axios';
@@ -12,6 +13,9 @@ import type {
 } from '@/shared/api/generated';
 
 import { API_URL } from './addresses';
+
+// Node and the server both close an idle socket after 5 s, which would race with the next request.
+axios.defaults.httpAgent = new Agent({ keepAlive: true, timeout: 2_000 });
 
 export const PASSWORD = 'correct-horse-battery';
 export const STAND_IN_LOGIN = { loginId: 'demo', password: 'demo-password' };

@@ -28,5 +28,6 @@ export const test = base.extend<{ user: ApiUser }>({
     await context.routeWebSocket(/./, () => {});
     await use(context);
   },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   user: async ({}, use) => use(await ApiUser.signUp()),
 });

@@ -26,38 +26,28 @@ export const selectSearchIndex = createSelector(selectMonths, (months) =>
   listMonthsNewestFirst(months).map((month) => indexMonth(months[month] ?? [])),
 );
 
-function parseTerm(word: string): { text: string; amountJpy: number } {
+type Matcher = (row: Transaction, rowText: string) => boolean;
+
+/** Accepts a row whose text contains `word` or whose amount it spells, and that `next` accepts. */
+function chainMatcher(next: Matcher, word: string): Matcher {
   const text = foldSearchText(word);
   const digits = /^[ー+]?¥?([\d,]+)円?$/.exec(text)?.[1];
-  return { text, amountJpy: digits ? Number(digits.replaceAll(',', '')) : NaN };
+  const amountJpy = digits ? Number(digits.replaceAll(',', '')) : null;
+  return (row, rowText) =>
+    (rowText.includes(text) || (amountJpy !== null && Math.abs(row.amountJpy) === amountJpy)) &&
+    next(row, rowText);
 }
 
-/** Returns the rows, newest first, in which every word of `query` is in the text or is the amount. */
+/** Returns the visible rows that match every word of `query`, newest first. */
 export function searchRows(
   index: readonly IndexedMonth[],
   query: string,
   isVisible: RowPredicate,
 ): Transaction[] {
-  const terms = query.trim().split(/\s+/).map(parseTerm);
+  const isMatch = query.trim().split(/\s+/).reduce<Matcher>(chainMatcher, isVisible);
   const matches: Transaction[] = [];
   for (const { rows, texts } of index) {
-    let candidates: Iterable<number> = rows.keys();
-    for (const { text, amountJpy } of terms) {
-      const remainingIndexes: number[] = [];
-      for (const rowIndex of candidates) {
-        if (
-          texts[rowIndex]?.includes(text) ||
-          Math.abs(rows[rowIndex]?.amountJpy ?? 0) === amountJpy
-        ) {
-          remainingIndexes.push(rowIndex);
-        }
-      }
-      candidates = remainingIndexes;
-    }
-    for (const rowIndex of candidates) {
-      const row = rows[rowIndex];
-      if (row && isVisible(row)) matches.push(row);
-    }
+    matches.push(...rows.filter((row, rowIndex) => isMatch(row, texts[rowIndex] ?? '')));
   }
   return matches;
 }
