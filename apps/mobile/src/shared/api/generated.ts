@@ -715,6 +715,7 @@ export type AccountCreate = {
   type: AccountType;
   institutionId?: string | null;
   balanceJpy?: number | null;
+  date?: string | null;
 };
 export type AccountUpdate = {
   name: string;

@@ -4,7 +4,6 @@ from concurrent.futures import ThreadPoolExecutor
 from importlib.resources import files
 from typing import cast
 
-import numpy as np
 from PIL import Image
 from rapidocr import RapidOCR
 from rapidocr.ch_ppocr_det import TextDetOutput
@@ -96,6 +95,6 @@ class OcrEngine:
         return [span for span in spans if span.text and span.confidence >= MIN_SPAN_CONFIDENCE]
 
     def _recognize_span(self, image: Image.Image, box: TextBox) -> TextSpan:
-        bgr_pixels = np.asarray(crop_box(image, box))[:, :, ::-1]
-        result = self._recognizer.recognize_txt([bgr_pixels])
+        pixels = self._recognizer.load_img(crop_box(image, box))
+        result = self._recognizer.recognize_txt([pixels])
         return TextSpan(box, "".join(result.txts or ()).strip(), float(result.scores[0]))

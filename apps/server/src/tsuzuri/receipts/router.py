@@ -4,7 +4,7 @@ from fastapi import APIRouter, UploadFile
 from fastapi.concurrency import run_in_threadpool
 
 from tsuzuri.api.dependencies import Context
-from tsuzuri.auth.dependencies import AuthSessionId, get_current_user
+from tsuzuri.auth.dependencies import DetachedUser
 from tsuzuri.categories.built_in import UNCATEGORIZED
 from tsuzuri.context import AppContext
 from tsuzuri.rate_limits.service import RateLimit, enforce_rate_limit
@@ -12,6 +12,7 @@ from tsuzuri.receipts.images import MAX_IMAGE_BYTES, open_image
 from tsuzuri.receipts.read_queue import enqueue_read
 from tsuzuri.receipts.schemas import ReceiptResponse
 from tsuzuri.rules.service import suggest_category
+from tsuzuri.users.models import User
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 READ_LIMIT = RateLimit("receipt_read", max_attempts=60, window=timedelta(minutes=10))
@@ -19,28 +20,18 @@ READ_LIMIT = RateLimit("receipt_read", max_attempts=60, window=timedelta(minutes
 router = APIRouter(tags=["receipts"])
 
 
-# `CurrentUser` would hold a connection during the read, so these two open their own sessions.
-def authorize_read(context: AppContext, auth_session_id: str) -> None:
-    with context.session_factory() as session:
-        user = get_current_user(auth_session_id, session)
-    enforce_rate_limit(context, READ_LIMIT, subject=user.id)
-
-
-def find_category_id(context: AppContext, auth_session_id: str, payee: str | None) -> str | None:
+def find_category_id(context: AppContext, user: User, payee: str | None) -> str | None:
     if payee is None:
         return None
     with context.session_factory() as session:
-        user = get_current_user(auth_session_id, session)
         category_id = suggest_category(session, user, payee=payee)
     return None if category_id == UNCATEGORIZED else category_id
 
 
 @router.post("/receipts/read", max_body_size=MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES)
-async def read_receipt(
-    file: UploadFile, context: Context, auth_session_id: AuthSessionId
-) -> ReceiptResponse:
+async def read_receipt(file: UploadFile, context: Context, user: DetachedUser) -> ReceiptResponse:
     """Read a JPEG, PNG or WebP image of a receipt. Neither the image nor the result is stored."""
-    await run_in_threadpool(authorize_read, context, auth_session_id)
+    await run_in_threadpool(enforce_rate_limit, context, READ_LIMIT, subject=user.id)
     image = await run_in_threadpool(open_image, await file.read())
     receipt = await enqueue_read(image)
     return ReceiptResponse(
@@ -49,6 +40,6 @@ async def read_receipt(
         merchant_name=receipt.merchant_name,
         is_low_confidence=receipt.is_low_confidence,
         suggested_category_id=await run_in_threadpool(
-            find_category_id, context, auth_session_id, receipt.merchant_name
+            find_category_id, context, user, receipt.merchant_name
         ),
     )
