@@ -33,6 +33,19 @@ def test_row_keeps_its_text_and_gains_a_readable_name(user, card):
     assert (row["payee"], row["merchantName"]) == ("ﾌｱﾐﾘ-ﾏ-ﾄ/ID", "ファミリーマート")
 
 
+def test_unknown_half_width_payee_gains_a_readable_name(user, card):
+    row_id = add_row(user, card, TODAY, -300, "ｻﾄｳﾍﾞ-ｶﾘ-  ＮＯ１")
+
+    assert get_row(user, row_id)["merchantName"] == "サトウベーカリー NO1"
+
+
+def test_text_with_quotes_and_emoji_is_stored_unchanged(user, card):
+    row_id = add_row(user, card, TODAY, -300, "null", memo="'\"\\ 100% :rows 🍣\n")
+
+    row = get_row(user, row_id)
+    assert (row["payee"], row["memo"]) == ("null", "'\"\\ 100% :rows 🍣\n")
+
+
 def test_merchant_code_comes_before_the_dictionary(user, card):
     add_row(user, card, TODAY, -4000, "ｺｽﾄｺ", merchant_code="5542")
 

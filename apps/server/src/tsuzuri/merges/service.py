@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from tsuzuri.api.errors import ApiError
 from tsuzuri.categories.built_in import UNCATEGORIZED
 from tsuzuri.merges.models import MergedEntry, MergeDismissal
+from tsuzuri.payees.dictionary import find_merchant
 from tsuzuri.payees.normalization import normalize_payee
 from tsuzuri.transactions.deletion import delete_transactions
 from tsuzuri.transactions.models import MAX_MEMO_LENGTH, Transaction, TransactionKind
@@ -57,7 +58,8 @@ def adopt_entry(transaction: Transaction, entry: Transaction) -> None:
         transaction.is_category_edited = True
     memos = dict.fromkeys(filter(None, (entry.memo, transaction.memo)))
     transaction.memo = "\n".join(memos)[:MAX_MEMO_LENGTH]
-    transaction.merchant_name = transaction.merchant_name or entry.payee or None
+    if entry.payee and find_merchant(transaction.payee) is None:
+        transaction.merchant_name = entry.payee
 
 
 def accept_merge(

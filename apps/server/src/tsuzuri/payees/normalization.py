@@ -5,8 +5,7 @@ import unicodedata
 from functools import lru_cache
 
 from tsuzuri.payees.data_files import read_data_rows
-
-MAX_KEY_LENGTH = 200
+from tsuzuri.transactions.models import MAX_PAYEE_LENGTH
 
 # NFKC would turn a spacing voicing mark into a space and a combining mark.
 VOICING_MARKS = str.maketrans("゛゜", "\u3099\u309a")
@@ -14,14 +13,23 @@ HIRAGANA_TO_KATAKANA = {code: code + 0x60 for code in range(ord("ぁ"), ord("ゖ
 KANA_VARIANTS = str.maketrans(
     "ァィゥェォッャュョヮヵヶ-‐‑–—―−─", "アイウエオツヤユヨワカケーーーーーーーー", "'’"
 )
+LONG_VOWEL_PATTERN = re.compile("(?<=[ァ-ヺ])[-―−]")
 # A dash is a long vowel only after kana; elsewhere it separates words.
 WORD_PATTERN = re.compile(r"[a-z]+|[0-9]+|[ァ-ヺ][ァ-ヺー]*|[^\W_a-z0-9ァ-ヺー]+")
 
 
+def normalize_width(text: str) -> str:
+    return unicodedata.normalize("NFKC", text.translate(VOICING_MARKS))
+
+
+def format_payee(text: str) -> str:
+    """Return `text` as a person would type it: ｻﾄｳﾍﾞ-ｶﾘ- becomes サトウベーカリー."""
+    return LONG_VOWEL_PATTERN.sub("ー", " ".join(normalize_width(text).split()))[:MAX_PAYEE_LENGTH]
+
+
 def fold_characters(text: str) -> str:
     """Unify width, case, hiragana and katakana, small kana and dashes."""
-    text = unicodedata.normalize("NFKC", text.translate(VOICING_MARKS)).casefold()
-    return text.translate(HIRAGANA_TO_KATAKANA).translate(KANA_VARIANTS)
+    return normalize_width(text).casefold().translate(HIRAGANA_TO_KATAKANA).translate(KANA_VARIANTS)
 
 
 def split_words(folded_text: str) -> list[str]:
@@ -62,4 +70,4 @@ def get_payee_words(text: str) -> tuple[str, ...]:
 
 def normalize_payee(text: str) -> str:
     """Return the key that rules and duplicate checks compare. It is empty if `text` has no name."""
-    return "".join(get_payee_words(text))[:MAX_KEY_LENGTH]
+    return "".join(get_payee_words(text))[:MAX_PAYEE_LENGTH]

@@ -8,7 +8,7 @@ from tsuzuri.categories.schemas import CategoryResponse
 from tsuzuri.clock import get_now
 from tsuzuri.database.ownership import get_owned
 from tsuzuri.payees.categorization import match_payee
-from tsuzuri.payees.normalization import normalize_payee
+from tsuzuri.payees.normalization import format_payee, normalize_payee
 from tsuzuri.rules.models import CategoryRule
 from tsuzuri.rules.queries import load_rules
 from tsuzuri.rules.schemas import RuleUpdate
@@ -38,7 +38,7 @@ def learn_rule(session: Session, user: User, transaction: Transaction) -> None:
         session.execute(delete(CategoryRule).filter_by(**key))
         return
     values = {
-        "payee": transaction.payee,
+        "payee": format_payee(transaction.payee),
         "category_id": transaction.category_id,
         "updated_at": get_now(),
     }

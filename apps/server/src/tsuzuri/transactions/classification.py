@@ -8,7 +8,7 @@ from tsuzuri.categories.built_in import CARD_PAYMENT, FEES, UNCATEGORIZED
 from tsuzuri.payees.categorization import PayeeMatch, match_payee
 from tsuzuri.payees.merchant_codes import CATEGORY_IDS_BY_MERCHANT_CODE
 from tsuzuri.payees.movement import Movement
-from tsuzuri.payees.normalization import normalize_payee
+from tsuzuri.payees.normalization import format_payee, normalize_payee
 from tsuzuri.rules.queries import CategoryIdsByRuleKey
 from tsuzuri.transactions.kinds import derive_kind
 from tsuzuri.transactions.models import TransactionKind
@@ -18,6 +18,7 @@ from tsuzuri.transfers.accounts import LedgerAccount
 @dataclass(frozen=True, slots=True)
 class Classification:
     payee_key: str
+    # None if the payee's text is readable as it is.
     merchant_name: str | None
     category_id: str
     kind: TransactionKind
@@ -90,4 +91,5 @@ def classify_row(
     )
     if is_payment and category_id == UNCATEGORIZED:
         kind = TransactionKind.EXPENSE
-    return Classification(payee_key, match.merchant_name, category_id, kind, movement)
+    name = match.merchant_name or format_payee(payee)
+    return Classification(payee_key, None if name == payee else name, category_id, kind, movement)

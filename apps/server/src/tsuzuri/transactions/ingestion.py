@@ -3,7 +3,6 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cache
 
-from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from tsuzuri.categories.built_in import UNCATEGORIZED
@@ -12,9 +11,10 @@ from tsuzuri.clock import get_now
 from tsuzuri.database.base import generate_id
 from tsuzuri.payees.movement import Movement
 from tsuzuri.rules.queries import load_rules
+from tsuzuri.transactions.bulk_insert import insert_transactions
 from tsuzuri.transactions.classification import Classification, classify_row
 from tsuzuri.transactions.kinds import COUNTED_KINDS, derive_kind
-from tsuzuri.transactions.models import Transaction, TransactionKind, TransactionSource
+from tsuzuri.transactions.models import TransactionKind, TransactionSource
 from tsuzuri.transactions.recalculation import recalculate_ledger
 from tsuzuri.transfers.accounts import load_accounts
 from tsuzuri.users.models import User
@@ -65,9 +65,9 @@ def build_values(
         is_inflow = row.amount_jpy > 0
         result = classify(row.account_id, row.payee, row.merchant_code, is_inflow)
         category_id, kind = result.category_id, result.kind
-        has_category = row.category_id not in {None, UNCATEGORIZED}
-        if row.category_id and has_category:
-            category_id = row.category_id
+        given_category_id = None if row.category_id == UNCATEGORIZED else row.category_id
+        if given_category_id is not None:
+            category_id = given_category_id
             kind = derive_kind(
                 is_inflow=is_inflow,
                 category_id=category_id,
@@ -75,6 +75,7 @@ def build_values(
                 income_category_ids=income_category_ids,
             )
         elif row.kind in COUNTED_KINDS and row.kind != kind:
+            # The detected category belongs to the other kind.
             category_id = UNCATEGORIZED
         values.append(
             {
@@ -91,7 +92,7 @@ def build_values(
                 "movement": Movement.INSTALMENT if row.is_instalment else result.movement,
                 "transfer_account_id": row.transfer_account_id,
                 "excluded": row.excluded,
-                "is_category_edited": has_category,
+                "is_category_edited": given_category_id is not None,
                 "is_kind_edited": row.kind is not None,
             }
         )
@@ -107,7 +108,10 @@ def ingest_rows(
     import_id: str | None = None,
     on_progress: Callable[[int], None] = lambda _inserted_count: None,
 ) -> list[str]:
-    """Classify and insert de-duplicated `rows`, and return their ids in the same order."""
+    """Classify and insert de-duplicated `rows`, and return their ids in the same order.
+
+    `on_progress` receives the number of rows inserted so far.
+    """
     if not rows:
         return []
     # InnoDB inserts ascending primary keys faster than random ones.
@@ -120,15 +124,14 @@ def ingest_rows(
         "created_at": get_now(),
     }
     values = [
-        {"id": transaction_id, **shared_values, **row_values}
+        {"id": transaction_id, **row_values}
         for transaction_id, row_values in zip(
             transaction_ids, build_values(session, user, rows), strict=True
         )
     ]
-    # Through the connection, because the ORM starts a new statement whenever the NULLs differ.
     for start in range(0, len(values), INSERT_CHUNK_SIZE):
         chunk = values[start : start + INSERT_CHUNK_SIZE]
-        session.connection().execute(insert(Transaction), chunk)
+        insert_transactions(session, chunk, shared_values=shared_values)
         on_progress(start + len(chunk))
     dates = [row.date for row in rows]
     recalculate_ledger(session, user, start_date=min(dates), end_date=max(dates))

@@ -18,7 +18,6 @@ class Candidate(NamedTuple):
     amount_jpy: int
     payee: str
     payee_key: str
-    merchant_name: str | None
     category_id: str
     kind: TransactionKind
     movement: Movement | None

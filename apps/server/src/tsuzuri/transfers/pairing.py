@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 
 from tsuzuri.accounts.models import AccountType
 from tsuzuri.payees.categorization import PAYPAY_PATTERN
+from tsuzuri.payees.dictionary import find_merchant
 from tsuzuri.payees.movement import Movement
 from tsuzuri.payees.normalization import fold_characters
 from tsuzuri.transactions.matching import list_day_offsets, pair_by_amount
@@ -93,15 +94,19 @@ def find_peers(
     return {row.id: peer for pair in pairs for row, peer in (pair, pair[::-1])}
 
 
+def mentions_paypay(row: Candidate) -> bool:
+    return PAYPAY_PATTERN.search(fold_characters(row.payee)) is not None
+
+
 def is_same_code_payment(card_row: Candidate, paypay_row: Candidate) -> bool:
     if card_row.amount_jpy != paypay_row.amount_jpy:
         return False
-    merchant_names = {card_row.merchant_name, paypay_row.merchant_name}
-    if PAYPAY_PATTERN.search(fold_characters(card_row.payee)):
+    merchants = {find_merchant(card_row.payee), find_merchant(paypay_row.payee)}
+    if mentions_paypay(card_row):
         # One statement may spell a shop in kana and the other in kanji; known names must agree.
-        return len(merchant_names - {None, "PayPay"}) <= 1
+        return len(merchants - {None}) <= 1
     # The PayPay card prints some payments without the prefix, like its ordinary purchases.
-    is_same_merchant = len(merchant_names) == 1 and None not in merchant_names
+    is_same_merchant = len(merchants) == 1 and None not in merchants
     return is_same_merchant or is_same_name(card_row.payee_key, paypay_row.payee_key)
 
 
@@ -114,7 +119,7 @@ def find_funded_accounts(rows: Sequence[Candidate], accounts: Accounts) -> dict[
         row
         for row in rows
         if accounts[row.account_id].type == AccountType.CARD
-        and (row.movement == Movement.CODE_PAYMENT or row.merchant_name == "PayPay")
+        and (row.movement == Movement.CODE_PAYMENT or mentions_paypay(row))
     ]
     paypay_rows = [
         row
