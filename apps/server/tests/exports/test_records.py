@@ -1,7 +1,6 @@
 import re
 
-from tests.helpers.connections import link_institution
-
+from tests.helpers.owned_records import OwnedRecords
 from tests.helpers.schema import list_user_tables
 from tsuzuri.exports.records import EXPORTED_TABLES
 
@@ -10,6 +9,9 @@ INTERNAL_TABLES = {
     "auth_sessions",
     "one_time_codes",
     "pending_connection_choices",
+    "peer_cohort_members",
+    "premium_checks",
+    "push_tokens",
     "queued_emails",
     "transaction_tombstones",
     "vault_entries",
@@ -32,18 +34,24 @@ def test_export_includes_history_hidden_by_the_free_plan(user):
     assert (row["date"], row["amountJpy"]) == ("2010-04-01", -1200)
 
 
+def test_export_includes_rows_that_belong_to_the_user_through_a_parent(user):
+    OwnedRecords(user).create_all()
+
+    records = export_records(user)
+
+    assert [row["body"] for row in records["supportMessages"]] == ["本文"]
+    assert [row["accountId"] for row in records["accountGroupMembers"]] == [user.wallet_id]
+
+
 def test_export_is_unaffected_by_other_users(user, other_user):
     expected = export_records(user) | {"exportedAt": None}
-    link_institution(other_user)
-    other_user.post(
-        "/groups", json={"name": "家族", "accountIds": [other_user.wallet_id]}
-    ).raise_for_status()
+    OwnedRecords(other_user).create_all()
 
     assert export_records(user) | {"exportedAt": None} == expected
 
 
 def test_export_has_no_field_named_like_a_secret(user):
-    link_institution(user)
+    OwnedRecords(user).create_all()
 
     text = user.get("/exports/records.json").text
 

@@ -1,12 +1,12 @@
-from tests.helpers.connections import link_institution
-
 from tests.helpers.api_user import PASSWORD, ApiUser
+from tests.helpers.connections import link_institution
 from tests.helpers.identity import build_headers, get_error, log_in
+from tests.helpers.owned_records import OwnedRecords
 from tests.helpers.schema import count_rows_by_table, is_deleted_with_user
 from tsuzuri.database.migration import load_metadata
 from tsuzuri.users.deletion import purge_deleted_users
 
-TABLES_WITHOUT_USER_DATA = {"offers", "rate_limit_counters", "staff_members"}
+TABLES_WITHOUT_USER_DATA = {"offers", "peer_cohorts", "rate_limit_counters", "staff_members"}
 
 
 def delete_user(user, password=PASSWORD):
@@ -58,11 +58,10 @@ def test_email_can_register_again_with_an_empty_ledger(app, user):
 
 
 def test_purge_deletes_every_row_of_the_user_and_no_other(app, context, other_user):
-    link_institution(other_user)
+    OwnedRecords(other_user).create_all()
     expected_row_counts = count_rows_by_table(context)
     user = ApiUser(app)
-    link_institution(user)
-    user.add_entry(payee="喫茶みどり")
+    OwnedRecords(user).create_all()
     delete_user(user).raise_for_status()
 
     purge_deleted_users(context)

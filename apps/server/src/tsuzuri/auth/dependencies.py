@@ -36,6 +36,15 @@ def get_current_user(auth_session_id: AuthSessionId, session: DatabaseSession) -
 CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
+def get_detached_user(auth_session_id: AuthSessionId, context: Context) -> User:
+    with context.session_factory() as session:
+        return get_current_user(auth_session_id, session)
+
+
+# For a slow route, which must not hold a database connection while it waits.
+DetachedUser = Annotated[User, Depends(get_detached_user)]
+
+
 def lock_current_user(user: CurrentUser, session: DatabaseSession) -> User:
     return begin_revision(session, user_id=user.id)
 

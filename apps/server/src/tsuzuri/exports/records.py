@@ -17,15 +17,19 @@ EXPORTED_TABLES = [
     "consent_records",
     "connections",
     "accounts",
+    "daily_balances",
     "account_groups",
     "account_group_members",
     "transactions",
+    "imports",
+    "import_accounts",
     "merged_entries",
     "merge_dismissals",
     "user_categories",
     "category_rules",
     "budgets",
     "savings_goals",
+    "goal_contributions",
     "notification_preferences",
     "notifications",
     "subscriptions",
@@ -34,7 +38,19 @@ EXPORTED_TABLES = [
     "support_tickets",
     "support_messages",
 ]
-OMITTED_COLUMNS = {"user_id", "revision", "password_hash", "credential_ref", "deleted_at"}
+OMITTED_COLUMNS = {
+    # Secrets.
+    "password_hash",
+    "credential_ref",
+    "purchase_token",
+    # The staff member's address.
+    "granted_by",
+    # Bookkeeping.
+    "user_id",
+    "revision",
+    "deleted_at",
+    "payload",
+}
 
 
 def build_owner_condition(table: Table, user: User) -> ColumnElement[bool]:
