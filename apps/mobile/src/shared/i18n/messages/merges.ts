@@ -1,6 +1,26 @@
 import { defineMessages } from '../define-messages';
 
 export const merges = defineMessages({
-  ja: { errors: {} },
-  en: { errors: {} },
+  ja: {
+    title: '同じ取引ではありませんか？',
+    message: 'まとめると1件になり、入力したカテゴリとメモを引き継ぎます。',
+    sources: { manual: '手入力', receipt: 'レシート', sync: '自動取得', import: 'CSV取り込み' },
+    accept: '1件にまとめる',
+    dismiss: '別の取引です',
+    needsConnection: 'オンラインに戻ると選べます。',
+    merged: '1件にまとめました',
+    dismissed: 'どちらも残しました',
+    errors: { merge_not_suggested: '明細が変更されました。内容を確認してください。' },
+  },
+  en: {
+    title: 'Is this the same transaction?',
+    message: 'Merging counts it once and keeps the category and memo that you entered.',
+    sources: { manual: 'Typed', receipt: 'Receipt', sync: 'Synced', import: 'Imported' },
+    accept: 'Merge',
+    dismiss: 'Keep both',
+    needsConnection: 'You can choose when you’re back online.',
+    merged: 'Merged into one',
+    dismissed: 'Kept both',
+    errors: { merge_not_suggested: 'These transactions have changed. Please check them again.' },
+  },
 });

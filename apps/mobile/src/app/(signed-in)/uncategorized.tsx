@@ -1,0 +1,1 @@
+export { UncategorizedScreen as default } from '@/features/categories/screens/uncategorized-screen';

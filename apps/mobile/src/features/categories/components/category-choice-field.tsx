@@ -1,0 +1,41 @@
+import { type ComponentProps, useState } from 'react';
+
+import { CategoryIcon } from '@/ledger/components/category-icon';
+import { CategoryPicker } from '@/ledger/components/category-picker';
+import { useAppSelector } from '@/ledger/hooks';
+import { selectCategoriesById } from '@/ledger/selectors/snapshot';
+import { FieldRow } from '@/shared/components/field-row';
+
+import { getCategoryPath } from '../lib/category-tree';
+
+interface CategoryChoiceFieldProps extends Pick<
+  ComponentProps<typeof CategoryPicker>,
+  'scope' | 'excludedCategoryId'
+> {
+  label: string;
+  categoryId: string;
+  onChange: (categoryId: string) => void;
+}
+
+export function CategoryChoiceField({ label, onChange, ...pickerProps }: CategoryChoiceFieldProps) {
+  const categories = useAppSelector(selectCategoriesById);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <FieldRow
+        label={label}
+        value={getCategoryPath(pickerProps.categoryId, categories)}
+        valueIcon={<CategoryIcon categoryId={pickerProps.categoryId} size={28} />}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <CategoryPicker
+          {...pickerProps}
+          title={label}
+          onSelect={({ id }) => onChange(id)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useRef, useState } from 'react';
+
+import { useAppDispatch } from '@/ledger/hooks';
+import { editTransaction } from '@/ledger/outbox/outbox-actions';
+import { showErrorToast } from '@/shared/components/toast';
+import { playSelectionHaptic } from '@/shared/lib/haptics';
+
+import { type Choice, listEdits, type PayeeGroup } from './payee-groups';
+
+/** Steps through `initialGroups`, which stay fixed so that an earlier choice can be corrected. */
+export function useTriage(initialGroups: PayeeGroup[]) {
+  const dispatch = useAppDispatch();
+  const [groups] = useState(initialGroups);
+  const [index, setIndex] = useState(0);
+  const [choices, setChoices] = useState<ReadonlyMap<PayeeGroup, Choice>>(new Map());
+  const isSaving = useRef(false);
+  const group = groups.at(index);
+
+  async function saveChoice(choice: Choice): Promise<void> {
+    if (!group || isSaving.current) return;
+    isSaving.current = true;
+    try {
+      for (const [transactionId, changes] of listEdits(group, choice, choices.get(group))) {
+        await dispatch(editTransaction(transactionId, changes));
+      }
+      playSelectionHaptic();
+      setChoices(new Map(choices).set(group, choice));
+      setIndex(index + 1);
+    } catch (error) {
+      showErrorToast(error);
+    } finally {
+      isSaving.current = false;
+    }
+  }
+
+  return {
+    group,
+    index,
+    groupCount: groups.length,
+    choice: group && choices.get(group),
+    sortedRowCount: [...choices.keys()].reduce((count, { rows }) => count + rows.length, 0),
+    saveChoice,
+    showPrevious: () => setIndex(index - 1),
+    showNext: () => setIndex(index + 1),
+  };
+}

@@ -1,0 +1,77 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildTransaction } from '@test/builders';
+import { Refusal } from '@test/fake-server';
+import { renderApp } from '@test/render-app';
+
+const ENTRY = buildTransaction({
+  id: 'entry',
+  payee: 'ローソン',
+  source: 'receipt',
+  date: '2026-12-31',
+});
+const CARD_ROW = buildTransaction({
+  id: 'card-row',
+  payee: 'ﾛｰｿﾝ',
+  source: 'sync',
+  date: '2027-01-02',
+  mergeCandidateId: 'entry',
+});
+const DECISION = { transactionId: 'card-row', entryId: 'entry' };
+
+function renderRow(id, handlers = {}) {
+  return renderApp(`/transactions/${id}`, { transactions: [ENTRY, CARD_ROW], handlers });
+}
+
+it('shows the entry beside the card’s row', async () => {
+  await renderRow('card-row');
+
+  expect(screen.getByText('12月31日・レシート・財布')).toBeVisible();
+});
+
+it('merges the pair when the user accepts', async () => {
+  const { user, server } = await renderRow('card-row', { 'POST /merges/accept': () => ({}) });
+
+  await user.press(screen.getByRole('button', { name: '1件にまとめる' }));
+
+  expect(server.listBodies('POST /merges/accept')).toEqual([DECISION]);
+});
+
+it('moves from a merged entry to the row that remains', async () => {
+  const { user, getPathname } = await renderRow('entry', { 'POST /merges/accept': () => ({}) });
+
+  await user.press(screen.getByRole('button', { name: '1件にまとめる' }));
+
+  expect(getPathname()).toBe('/transactions/card-row');
+});
+
+it('removes the prompt when the user keeps both', async () => {
+  const { user, server } = await renderRow('card-row');
+  server.setHandlers({
+    'POST /merges/dismiss': () => {
+      server.transactions = [ENTRY, { ...CARD_ROW, mergeCandidateId: null }];
+    },
+  });
+
+  await user.press(screen.getByRole('button', { name: '別の取引です' }));
+
+  expect(screen.queryByText('同じ取引ではありませんか？')).toBeNull();
+});
+
+it('explains a suggestion that has been withdrawn', async () => {
+  const refuseMerge = () => Promise.reject(new Refusal(409, 'merge_not_suggested'));
+  const { user } = await renderRow('card-row', { 'POST /merges/accept': refuseMerge });
+
+  await user.press(screen.getByRole('button', { name: '1件にまとめる' }));
+
+  expect(await screen.findByText(/明細が変更されました/)).toBeOnTheScreen();
+});
+
+it('disables merging while offline', async () => {
+  const { server } = await renderRow('card-row');
+
+  server.isOffline = true;
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByRole('button', { name: '1件にまとめる' })).toBeDisabled();
+});
