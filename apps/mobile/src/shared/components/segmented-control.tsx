@@ -31,7 +31,8 @@ export function SegmentedControl<Value extends string | number>(
         >
           <View
             className={clsx(
-              'grow items-center justify-center rounded-chip border px-3',
+              'grow items-center justify-center rounded-chip border',
+              props.options.length > 3 ? 'px-0.5' : 'px-3',
               value === props.value ? 'border-divider bg-raised' : 'border-transparent',
             )}
           >

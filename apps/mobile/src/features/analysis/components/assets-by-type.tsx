@@ -13,7 +13,7 @@ import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
 import { listTimeLabels } from '../lib/asset-labels';
 import { listTypeSeries } from '../lib/asset-series';
-import { getSharePercent, sumPositiveAmounts } from '../lib/shares';
+import { formatShare, sumPositiveAmounts } from '../lib/shares';
 import { type AssetHistoryResult, useScrubbedPoint } from '../lib/use-asset-history';
 import { ShareRow } from './share-row';
 
@@ -70,7 +70,7 @@ export function AssetsByType({ assets }: { assets: AssetHistoryResult }) {
             key={type}
             title={name}
             icon={<IconTile {...ACCOUNT_TYPE_STYLES[type]} />}
-            share={amountJpy < 0 ? t('analysis.debt') : `${getSharePercent(amountJpy, grossJpy)}%`}
+            share={amountJpy < 0 ? t('analysis.debt') : formatShare(amountJpy, grossJpy)}
             amountJpy={amountJpy}
             isLast={index === rows.length - 1}
             onPress={() => router.navigate('/accounts')}

@@ -38,12 +38,12 @@ export function CategoryList({ month, collapsedCount = Infinity }: CategoryListP
   const visibleShares = isExpanded ? shares : shares.slice(0, collapsedCount);
   return (
     <View>
-      {visibleShares.map(({ categoryId, amountJpy, percent }, index) => (
+      {visibleShares.map(({ categoryId, amountJpy, share }, index) => (
         <ShareRow
           key={categoryId}
           title={getCategoryName(categories.get(categoryId))}
           icon={<CategoryIcon categoryId={categoryId} />}
-          share={amountJpy < 0 ? t('analysis.refund') : `${percent}%`}
+          share={amountJpy < 0 ? t('analysis.refund') : share}
           amountJpy={amountJpy}
           isLast={index === visibleShares.length - 1}
           onPress={() => openCategorySpending(categoryId, month)}

@@ -30,9 +30,9 @@ export function SpendingDonut({ month }: { month: string }) {
   );
   const selectedShare = shares.find(({ categoryId }) => categoryId === selectedId);
   const descriptions = new Map(
-    shares.map(({ categoryId, percent }) => [
+    shares.map(({ categoryId, share }) => [
       categoryId,
-      `${getCategoryName(categories.get(categoryId))} ${percent}%`,
+      `${getCategoryName(categories.get(categoryId))} ${share}`,
     ]),
   );
   const details = [formatYen(spendingJpy), ...descriptions.values()].join(', ');
@@ -68,7 +68,9 @@ export function SpendingDonut({ month }: { month: string }) {
               {t('analysis.showTransactions')}
             </AppText>
           ) : (
-            <SpendingChangeText month={month} />
+            <View className="max-w-[124px]">
+              <SpendingChangeText month={month} />
+            </View>
           )}
         </Touchable>
       </View>

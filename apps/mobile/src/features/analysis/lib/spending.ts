@@ -13,15 +13,15 @@ import { isInCategory, sumTotals } from '@/ledger/totals';
 import type { Transaction } from '@/ledger/types';
 import { addDays, addMonths, parseDate } from '@/shared/lib/dates';
 
-import { getSharePercent, sumPositiveAmounts } from './shares';
+import { formatShare, sumPositiveAmounts } from './shares';
 
 const TREND_MONTH_COUNT = 6;
 
 export interface CategoryShare {
   categoryId: string;
   amountJpy: number;
-  /** Of the categories with net spending; 0 where refunds exceed the spending. */
-  percent: number;
+  /** The formatted percentage among the categories with net spending. */
+  share: string;
 }
 
 export interface SpendingChange {
@@ -39,7 +39,7 @@ export const selectCategoryShares = createSelector(
       .map(([categoryId, amountJpy]) => ({
         categoryId,
         amountJpy,
-        percent: getSharePercent(amountJpy, total),
+        share: formatShare(amountJpy, total),
       }))
       .sort((first, second) => second.amountJpy - first.amountJpy);
   },

@@ -9,6 +9,9 @@ import { useSuggestions } from '../lib/use-budget-requests';
 import { CategoryBudgetRow } from './category-budget-row';
 import { LimitSheet } from './limit-sheet';
 
+/** Keeps the list from being empty before the first limit or expense. */
+const MIN_ROW_COUNT = 4;
+
 /** Lists the categories with a limit or with spending, and the rest on request. */
 export function CategoryBudgets({ month, budget }: { month: string; budget: MonthBudget }) {
   const { t } = useTranslation();
@@ -16,7 +19,9 @@ export function CategoryBudgets({ month, budget }: { month: string; budget: Mont
   const [isExpanded, setIsExpanded] = useState(false);
   const [editedId, setEditedId] = useState<string | null>(null);
   const items = [...budget.limitedCategories, ...budget.otherCategories];
-  const activeItems = items.filter(({ limitJpy, spentJpy }) => limitJpy > 0 || spentJpy !== 0);
+  const activeItems = items.filter(
+    ({ limitJpy, spentJpy }, index) => limitJpy > 0 || spentJpy !== 0 || index < MIN_ROW_COUNT,
+  );
   const visibleItems = isExpanded ? items : activeItems;
   const editedItem = items.find(({ categoryId }) => categoryId === editedId);
   const findSuggestion = (id: string) => suggestions?.find(({ categoryId }) => categoryId === id);

@@ -7,10 +7,26 @@ import { getCategoryName } from '@/ledger/names';
 import { selectCategoriesById } from '@/ledger/selectors/snapshot';
 import type { BudgetSuggestion } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
-import { CheckRow } from '@/shared/components/check-row';
+import { CheckIndicator } from '@/shared/components/check-row';
+import { ListRow } from '@/shared/components/list-row';
+import { playSelectionHaptic } from '@/shared/lib/haptics';
 import { formatYen } from '@/shared/lib/money';
 
 import { selectMonthBudget } from '../lib/budget';
+
+function SuggestedAmount({ suggestedJpy, limitJpy }: { suggestedJpy: number; limitJpy?: number }) {
+  const { t } = useTranslation();
+  return (
+    <View className="mr-1 items-end gap-0.5">
+      <AppText variant="bodyStrong">{formatYen(suggestedJpy)}</AppText>
+      {limitJpy !== undefined && (
+        <AppText variant="meta" tone="secondary">
+          {t('budgets.currentLimit', { amount: formatYen(limitJpy) })}
+        </AppText>
+      )}
+    </View>
+  );
+}
 
 interface SuggestionListProps {
   month: string;
@@ -23,37 +39,34 @@ export function SuggestionList({ month, suggestions, skippedIds, onChange }: Sug
   const { t } = useTranslation();
   const categories = useAppSelector(selectCategoriesById);
   const { limitedCategories } = useAppSelector((state) => selectMonthBudget(state, month));
+  const limits = new Map(limitedCategories.map((item) => [item.categoryId, item.limitJpy]));
   const sources = new Set(suggestions.map(({ source }) => source));
-  const describeSuggestion = ({ categoryId, source }: BudgetSuggestion) => {
-    const budget = limitedCategories.find((item) => item.categoryId === categoryId);
-    const currentText = budget && t('budgets.currentLimit', { amount: formatYen(budget.limitJpy) });
-    return [t(`budgets.sources.${source}`), currentText]
-      .filter(Boolean)
-      .join(t('common.separator'));
+  const toggleCategory = (categoryId: string) => {
+    playSelectionHaptic();
+    const otherIds = skippedIds.filter((id) => id !== categoryId);
+    onChange(skippedIds.includes(categoryId) ? otherIds : [...otherIds, categoryId]);
   };
   return (
     <View>
-      {suggestions.map((suggestion, index) => {
-        const { categoryId } = suggestion;
-        return (
-          <CheckRow
-            key={categoryId}
-            title={getCategoryName(categories.get(categoryId))}
-            subtitle={describeSuggestion(suggestion)}
-            leading={<CategoryIcon categoryId={categoryId} />}
-            value={formatYen(suggestion.suggestedJpy)}
-            isLast={index === suggestions.length - 1}
-            isChecked={!skippedIds.includes(categoryId)}
-            onChange={(isChecked) =>
-              onChange(
-                isChecked
-                  ? skippedIds.filter((id) => id !== categoryId)
-                  : [...skippedIds, categoryId],
-              )
-            }
-          />
-        );
-      })}
+      {suggestions.map(({ categoryId, suggestedJpy, source }, index) => (
+        <ListRow
+          key={categoryId}
+          role="checkbox"
+          aria-checked={!skippedIds.includes(categoryId)}
+          title={getCategoryName(categories.get(categoryId))}
+          subtitle={t(`budgets.sources.${source}`)}
+          leading={<CategoryIcon categoryId={categoryId} />}
+          trailing={
+            <>
+              <SuggestedAmount suggestedJpy={suggestedJpy} limitJpy={limits.get(categoryId)} />
+              <CheckIndicator isChecked={!skippedIds.includes(categoryId)} />
+            </>
+          }
+          hasChevron={false}
+          isLast={index === suggestions.length - 1}
+          onPress={() => toggleCategory(categoryId)}
+        />
+      ))}
       <View className="mt-3 gap-2">
         {[...sources].map((source) => (
           <AppText key={source} variant="meta" tone="secondary">

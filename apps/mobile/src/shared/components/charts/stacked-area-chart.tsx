@@ -52,14 +52,8 @@ export function StackedAreaChart({ series, ...props }: StackedAreaChartProps) {
               upperPoints={toPoints(outerEdge)}
               color={color}
               opacity={FILL_OPACITY}
-              curveType="monotoneX"
             />
-            <Line
-              points={toPoints(outerEdge)}
-              color={color}
-              strokeWidth={2}
-              curveType="monotoneX"
-            />
+            <Line points={toPoints(outerEdge)} color={color} strokeWidth={2} strokeJoin="round" />
           </Fragment>
         ))
       }
