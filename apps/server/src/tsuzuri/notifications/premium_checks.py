@@ -2,6 +2,7 @@
 
 from datetime import date, timedelta
 
+import structlog
 from sqlalchemy import func, or_, select
 from sqlalchemy.orm import Session
 
@@ -22,16 +23,22 @@ WARNING_PERCENT = 80
 # The summary waits until this time of day in Tokyo, so that its push wakes nobody.
 SUMMARY_TIME = timedelta(hours=9)
 
+logger = structlog.get_logger()
+
 
 def run_premium_checks(context: AppContext) -> None:
     summary_date = (get_now().astimezone(TOKYO) - SUMMARY_TIME).date()
     with context.session_factory() as session:
         user_ids = list_unchecked_user_ids(session, summary_date=summary_date)
     for user_id in user_ids:
-        with context.session_factory.begin() as session:
-            # A locked user is being written to, and is picked up by the next run.
-            if user := session.get(User, user_id, with_for_update={"skip_locked": True}):
-                check_user(session, user, summary_date=summary_date)
+        try:
+            with context.session_factory.begin() as session:
+                # A locked user is being written to, and is picked up by the next run.
+                if user := session.get(User, user_id, with_for_update={"skip_locked": True}):
+                    check_user(session, user, summary_date=summary_date)
+        except Exception:
+            # One user's failure must not hold back the alerts of the others.
+            logger.exception("premium_check_failed", user_id=user_id)
 
 
 def list_unchecked_user_ids(session: Session, *, summary_date: date) -> list[str]:
