@@ -3,6 +3,7 @@ import pytest
 from tests.helpers.statements import (
     build_bank_file,
     build_card_file,
+    build_file,
     build_money_forward_file,
     build_zaim_file,
     import_file,
@@ -156,3 +157,19 @@ def test_similar_purchase_after_the_end_of_the_file_is_another_row(user):
     import_file(user, build_card_file(COFFEE_LINE))
 
     assert list_amounts(user) == [-480, -480]
+
+
+def test_card_funded_paypay_payment_on_both_statements_is_spent_once(user):
+    paypay_file = build_file(
+        "取引日,出金金額（円）,入金金額（円）,取引内容,取引先,取引方法",
+        "2025/03/02 12:10:00,880,-,支払い,ダイソー 中野店,クレジット VISA 1111",
+    )
+    card_file = build_file(
+        "利用日/キャンセル日,利用店名・商品名,支払区分,利用金額", "2025/3/2,ﾍﾟｲﾍﾟｲ ﾀﾞｲｿｰ,1回,880"
+    )
+
+    import_file(user, paypay_file)
+    import_file(user, card_file)
+
+    rows = user.list_transactions()
+    assert [row["amountJpy"] for row in rows if row["kind"] == "expense"] == [-880]

@@ -5,8 +5,7 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import Account
-from tsuzuri.accounts.service import create_manual_account
-from tsuzuri.api.errors import ApiError
+from tsuzuri.accounts.service import TooManyAccountsError, create_manual_account
 from tsuzuri.balances.service import update_balances
 from tsuzuri.context import AppContext
 from tsuzuri.imports.balances import apply_closing_balance
@@ -106,5 +105,6 @@ def run_import(context: AppContext, *, user_id: str, import_id: str) -> None:
                 write_import(context, session, user, statement_import)
     except Exception as error:
         logger.exception("import_failed", import_id=import_id)
-        error_code = error.code if isinstance(error, ApiError) else "import_failed"
+        is_account_limit = isinstance(error, TooManyAccountsError)
+        error_code = "import_account_limit" if is_account_limit else "import_failed"
         publish_state(context, import_id, status=ImportStatus.FAILED, error_code=error_code)

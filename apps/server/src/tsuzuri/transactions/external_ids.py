@@ -1,10 +1,10 @@
-"""External ids of imported rows: `origin:id`, or else `origin:#digest-occurrence`."""
+"""External ids of imported rows: `origin:id`, or else `origin:#date:amount:hash:occurrence`."""
 
 import datetime
 import hashlib
 import unicodedata
-from collections import Counter
 from enum import StrEnum
+from functools import lru_cache
 
 FINGERPRINT_MARKER = ":#"
 
@@ -17,6 +17,13 @@ class ImportOrigin(StrEnum):
     ZAIM = "zaim"
 
 
+@lru_cache(maxsize=4096)
+def hash_payee(payee: str) -> str:
+    # Not `normalize_payee`: its rules evolve, and stored ids must not change with them.
+    compact_payee = "".join(unicodedata.normalize("NFKC", payee).split())
+    return hashlib.blake2b(compact_payee.encode(), digest_size=6).hexdigest()
+
+
 class ExternalIdGenerator:
     """Assigns the ids of one file.
 
@@ -26,7 +33,7 @@ class ExternalIdGenerator:
 
     def __init__(self, origin: ImportOrigin) -> None:
         self.origin = origin
-        self.occurrence_counts: Counter[tuple[str, str]] = Counter()
+        self.occurrence_counts: dict[tuple[str, str], int] = {}
 
     def format_provider_id(self, provider_id: str) -> str:
         return f"{self.origin}:{provider_id}"
@@ -34,13 +41,10 @@ class ExternalIdGenerator:
     def generate_fingerprint(
         self, *, account_id: str, date: datetime.date, amount_jpy: int, payee: str
     ) -> str:
-        # Not `normalize_payee`: its rules evolve, and stored ids must not change with them.
-        compact_payee = "".join(unicodedata.normalize("NFKC", payee).split())
-        content = f"{date}|{amount_jpy}|{compact_payee}"
-        digest = hashlib.blake2b(content.encode(), digest_size=10).hexdigest()
-        self.occurrence_counts[account_id, digest] += 1
-        occurrence = self.occurrence_counts[account_id, digest]
-        return f"{self.origin}{FINGERPRINT_MARKER}{digest}-{occurrence}"
+        fingerprint = f"{date}:{amount_jpy}:{hash_payee(payee)}"
+        key = (account_id, fingerprint)
+        occurrence = self.occurrence_counts[key] = self.occurrence_counts.get(key, 0) + 1
+        return f"{self.origin}{FINGERPRINT_MARKER}{fingerprint}:{occurrence}"
 
 
 def get_import_origin(external_id: str) -> str:

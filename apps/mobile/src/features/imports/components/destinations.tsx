@@ -48,7 +48,7 @@ export function Destinations({ record, onSelect }: DestinationsProps) {
       <View className="flex-row items-center gap-1">
         <ArrowRight size={13} color={colors.secondary} />
         <AppText variant="meta" tone="secondary" numberOfLines={2} className="shrink">
-          {source.accountId ? getLabel(source) : t('imports.createAccount')}
+          {source.accountId || !onSelect ? getLabel(source) : t('imports.createAccount')}
         </AppText>
       </View>
     );

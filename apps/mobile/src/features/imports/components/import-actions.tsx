@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useAppSelector, useHttpClient } from '@/ledger/hooks';
 import { selectPeriodContaining } from '@/ledger/selectors/snapshot';
-import { selectIsOffline, selectToday } from '@/ledger/status-slice';
+import { selectToday } from '@/ledger/status-slice';
 import { useServerAction } from '@/ledger/use-server-action';
 import { type ImportResponse, useStartImportMutation } from '@/shared/api/generated';
 import { Button } from '@/shared/components/button';
 import { ConfirmSheet } from '@/shared/components/confirm-sheet';
+import { TextButton } from '@/shared/components/text-button';
 
 import { undoImport } from '../lib/requests';
 
@@ -22,7 +24,6 @@ export function UndoButton({ record, onChange }: ActionProps) {
   const { t } = useTranslation();
   const http = useHttpClient();
   const action = useServerAction();
-  const isOffline = useAppSelector(selectIsOffline);
   const [isConfirming, setIsConfirming] = useState(false);
   const confirmUndo = () =>
     action.run(async () => {
@@ -31,12 +32,13 @@ export function UndoButton({ record, onChange }: ActionProps) {
     });
   return (
     <>
-      <Button
-        variant="plain"
-        label={t('imports.undo')}
-        isDisabled={isOffline}
-        onPress={() => setIsConfirming(true)}
-      />
+      <View className="pr-2.5">
+        <TextButton
+          label={t('imports.undoConfirm')}
+          accessibilityLabel={t('imports.undo')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </View>
       {isConfirming && (
         <ConfirmSheet
           isDestructive

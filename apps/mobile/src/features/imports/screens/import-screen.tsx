@@ -11,7 +11,6 @@ import { HiddenRowsBanner } from '../components/hidden-rows-banner';
 import { ImportActions, UndoButton } from '../components/import-actions';
 import { ImportStatus } from '../components/import-status';
 import { ImportSummary } from '../components/import-summary';
-import { isLedgerAppExport } from '../lib/labels';
 import { useImport } from '../lib/use-import';
 
 export function ImportScreen() {
@@ -28,6 +27,7 @@ export function ImportScreen() {
   return (
     <Screen
       title={t('imports.resultTitle')}
+      right={record.status === 'completed' && <UndoButton record={record} onChange={refetch} />}
       footer={record.status !== 'running' && <ImportActions record={record} onChange={refetch} />}
     >
       <ImportStatus record={record} />
@@ -35,10 +35,9 @@ export function ImportScreen() {
       {record.status === 'completed' && (
         <>
           <HiddenRowsBanner hiddenCount={record.hiddenCount} />
-          <View className="my-1">
-            {!isLedgerAppExport(record) && <Destinations record={record} />}
+          <View className="mt-1">
+            <Destinations record={record} />
           </View>
-          <UndoButton record={record} onChange={refetch} />
         </>
       )}
     </Screen>
