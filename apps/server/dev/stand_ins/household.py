@@ -91,7 +91,7 @@ class Household:
         payment_date = day + relativedelta(months=1, day=27)
         self.card_bills_jpy[payment_date] += sum(purchase.amount_jpy for purchase in purchases)
         if bill_jpy := self.card_bills_jpy[day]:
-            self.bank.add_row(day, f"{CARD.name} 引落し", -bill_jpy)
+            self.bank.add_row(day, f"{CARD.name} 引き落とし", -bill_jpy)
             self.card.balance_jpy += bill_jpy
 
     def simulate_transit_card(self, day: date) -> None:

@@ -1,6 +1,9 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.helpers.connections import link_institution, list_linked_accounts
+from tsuzuri.clock import get_today
 
 
 def create_account(user, **overrides):
@@ -21,6 +24,15 @@ def test_entry_on_the_opening_day_moves_the_balance(user):
     account_id = create_account(user, balanceJpy=50_000).json()["id"]
 
     user.add_entry(accountId=account_id, amountJpy=-580)
+
+    assert user.get_balance(account_id) == 49_420
+
+
+def test_opening_day_follows_a_phone_that_is_behind_tokyo(user):
+    phone_date = (get_today() - timedelta(days=1)).isoformat()
+    account_id = create_account(user, balanceJpy=50_000, date=phone_date).json()["id"]
+
+    user.add_entry(accountId=account_id, amountJpy=-580, date=phone_date)
 
     assert user.get_balance(account_id) == 49_420
 

@@ -51,3 +51,13 @@ def test_link_attaches_the_only_manual_account_at_the_institution(user):
 
     [account] = list_linked_accounts(user)
     assert (account["name"], account["balanceJpy"]) == ("給与口座", 842_300)
+
+
+def test_deleting_a_cards_history_turns_its_settlements_into_spending(user):
+    link_institution(user, "komorebi-bank")
+    card_connection_id = link_institution(user, "sorairo-card")
+
+    unlink(user, card_connection_id, deletesHistory=True)
+
+    settlements = [row for row in user.list_transactions() if "そらいろカード" in row["payee"]]
+    assert {(row["kind"], row["transferAccountId"]) for row in settlements} == {("expense", None)}

@@ -192,7 +192,7 @@ describe('new manual account', () => {
     await user.press(getButton('口座をつくる'));
 
     expect(server.listBodies('POST /accounts')).toEqual([
-      { name: '家族カード', type: 'card', balanceJpy: -12_000 },
+      { name: '家族カード', type: 'card', balanceJpy: -12_000, date: TODAY },
     ]);
   });
 

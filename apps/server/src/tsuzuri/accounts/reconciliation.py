@@ -24,6 +24,8 @@ def anchor_balance(
 
     The dated balance is that of the end of yesterday, so an entry made later today still counts.
     """
+    if abs(today - get_today()) > ONE_DAY:
+        raise ApiError(f"date must be within one day of {get_today()}", field="date")
     account.reconciled_date = today
     account.balance_date = today - ONE_DAY
     recalculate_ledger(session, user, start_date=today, end_date=today)
@@ -35,8 +37,6 @@ def reconcile_balance(
     session: Session, user: User, account: Account, update: BalanceUpdate
 ) -> None:
     """Record the difference from the ledger's balance as a row, then anchor the balance."""
-    if abs(update.date - get_today()) > ONE_DAY:
-        raise ApiError(f"date must be within one day of {get_today()}", field="date")
     difference_jpy = update.balance_jpy - account.balance_jpy
     is_spending = (
         update.is_shortfall_spending and difference_jpy < 0 and account.type == AccountType.CASH

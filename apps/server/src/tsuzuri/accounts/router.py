@@ -40,7 +40,8 @@ def create_account(
     # Transfer detection matches payees against account names.
     recalculate_ledger(session, user, start_date=MIN_DATE, end_date=MAX_DATE)
     if body.balance_jpy is not None:
-        anchor_balance(session, user, account, balance_jpy=body.balance_jpy, today=get_today())
+        today = body.date or get_today()
+        anchor_balance(session, user, account, balance_jpy=body.balance_jpy, today=today)
     return AccountResponse.model_validate(account)
 
 

@@ -29,6 +29,8 @@ class AccountCreate(ApiModel):
     institution_id: InstitutionId | None = None
     # The balance at the start of today. Without it, the balance is the sum of the account's rows.
     balance_jpy: BalanceJpy | None = None
+    # Today on the phone. Defaults to the date in Tokyo.
+    date: CalendarDate | None = None
 
 
 class AccountUpdate(ApiModel):

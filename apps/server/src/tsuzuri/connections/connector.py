@@ -37,6 +37,8 @@ class FetchedTransaction(FetchedModel):
     amount_jpy: AmountJpy
     payee: TruncatedPayee
     merchant_code: MerchantCode | None = None
+    # A card purchase paid by 分割, リボ or ボーナス払い, reported once at its full price.
+    is_instalment: bool = False
 
 
 class FetchedAccount(FetchedModel):

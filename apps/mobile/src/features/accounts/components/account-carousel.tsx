@@ -1,13 +1,13 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useAppSelector } from '@/ledger/hooks';
 import { getAccountLabel } from '@/ledger/names';
 import type { Account } from '@/ledger/types';
 import { AppText, MAX_FONT_SCALE } from '@/shared/components/app-text';
+import { GradientCard } from '@/shared/components/gradient-card';
 import { Touchable } from '@/shared/components/touchable';
 import { formatYen } from '@/shared/lib/money';
 import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
@@ -24,32 +24,24 @@ function AccountCard({ account, width }: { account: Account; width: number }) {
   const label = getAccountLabel(account);
   const balance = formatYen(account.balanceJpy);
   return (
-    <Touchable
-      onPress={() => router.push(`/accounts/${account.id}`)}
-      className="overflow-hidden rounded-input px-3.5 py-3"
-      style={{ width }}
-    >
-      <LinearGradient
-        colors={ACCOUNT_TYPE_STYLES[account.type].gradient}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
-      <View className="absolute -right-11 -top-11 h-[88px] w-[88px] rounded-full bg-white/15" />
-      <AppText variant="labelStrong" tone="white" numberOfLines={1}>
-        {label}
-      </AppText>
-      <AppText variant="meta" tone="white" numberOfLines={1} className="mb-1.5 opacity-90">
-        {label === account.name ? t(`accounts.types.${account.type}`) : account.name}
-      </AppText>
-      <AppText
-        variant={balance.length < LONG_AMOUNT_LENGTH ? 'section' : 'labelStrong'}
-        tone="white"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {balance}
-      </AppText>
+    <Touchable onPress={() => router.push(`/accounts/${account.id}`)} style={{ width }}>
+      <GradientCard size="small" colors={ACCOUNT_TYPE_STYLES[account.type].gradient}>
+        <AppText variant="labelStrong" tone="white" numberOfLines={1}>
+          {label}
+        </AppText>
+        <AppText variant="meta" tone="white" numberOfLines={1} className="mb-1.5 opacity-90">
+          {label === account.name ? t(`accounts.types.${account.type}`) : account.name}
+        </AppText>
+        <AppText
+          variant={balance.length < LONG_AMOUNT_LENGTH ? 'section' : 'labelStrong'}
+          tone="white"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="min-h-6"
+        >
+          {balance}
+        </AppText>
+      </GradientCard>
     </Touchable>
   );
 }

@@ -14,6 +14,8 @@ const COLORS = {
 };
 const NO_INSTITUTION_COLOR = '#475569';
 
+// No red, which would read as an error beside an arbitrary institution.
+const HASH_COLORS = [COLORS.green, COLORS.amber, COLORS.blue, COLORS.violet, COLORS.teal];
 const BANK_COLORS: Record<string, string> = {
   '0001': COLORS.blue,
   '0005': COLORS.red,
@@ -24,9 +26,10 @@ const BANK_COLORS: Record<string, string> = {
 };
 
 function getInstitutionColor(institutionId: string): string {
-  const colors = Object.values(COLORS);
   const hash = [...institutionId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return BANK_COLORS[institutionId] ?? colors[hash % colors.length] ?? NO_INSTITUTION_COLOR;
+  return (
+    BANK_COLORS[institutionId] ?? HASH_COLORS[hash % HASH_COLORS.length] ?? NO_INSTITUTION_COLOR
+  );
 }
 
 interface InstitutionAvatarProps {

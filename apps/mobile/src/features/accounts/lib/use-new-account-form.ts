@@ -4,6 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useAppSelector } from '@/ledger/hooks';
+import { selectToday } from '@/ledger/status-slice';
 import { useServerAction } from '@/ledger/use-server-action';
 import { useCreateAccountMutation } from '@/shared/api/generated';
 import { showSuccessToast } from '@/shared/components/toast';
@@ -32,6 +34,7 @@ export type NewAccountParams = { institutionId?: string; name?: string; type?: s
 export function useNewAccountForm({ institutionId, ...defaults }: NewAccountParams) {
   const { t } = useTranslation();
   const [createAccount] = useCreateAccountMutation();
+  const today = useAppSelector(selectToday);
   const action = useServerAction();
   const isSaved = useRef(false);
   const form = useForm({
@@ -45,7 +48,7 @@ export function useNewAccountForm({ institutionId, ...defaults }: NewAccountPara
 
   async function saveAccount({ name, type, amountJpy }: z.output<typeof schema>): Promise<void> {
     const balanceJpy = amountJpy === null ? null : toBalance(type, amountJpy);
-    const accountCreate = { name, type, balanceJpy, institutionId };
+    const accountCreate = { name, type, balanceJpy, institutionId, date: today };
     if (!(await action.run(() => createAccount({ accountCreate }).unwrap()))) return;
     isSaved.current = true;
     showSuccessToast(t('accounts.form.created'));

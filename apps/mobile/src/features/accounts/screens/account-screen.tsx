@@ -60,6 +60,7 @@ export function AccountScreen() {
           <EmptyState
             icon={ReceiptText}
             title={t('accounts.detail.emptyTitle')}
+            message={t(`accounts.detail.${isManual ? 'emptyManualMessage' : 'emptyLinkedMessage'}`)}
             action={account.isWallet ? addEntryAction : undefined}
           />
         }
