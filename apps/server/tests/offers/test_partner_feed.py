@@ -6,6 +6,7 @@ from typer.testing import CliRunner
 
 from tests.helpers.api_user import ApiUser
 from tests.helpers.offers import set_profile
+from tests.helpers.processes import build_environment
 from tsuzuri import cli
 from tsuzuri.accounts.models import Account
 from tsuzuri.clock import get_now
@@ -18,7 +19,10 @@ def export_feed(database_url, tmp_path):
         output_path = tmp_path / "feed.csv"
         arguments = ["offers", "export-feed", str(output_path)]
         CliRunner().invoke(
-            cli.app, arguments, env={"DATABASE_URL": database_url}, catch_exceptions=False
+            cli.app,
+            arguments,
+            env=build_environment(DATABASE_URL=database_url),
+            catch_exceptions=False,
         )
         return list(csv.DictReader(output_path.read_text().splitlines()))
 

@@ -2,9 +2,12 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import select
 
+from tests.helpers.api_user import PASSWORD
 from tests.helpers.billing import run_billing_jobs, set_billing_state
 from tsuzuri.clock import get_now, get_today
+from tsuzuri.connections.models import Connection
 
 
 def post_connection(user, institution_id):
@@ -109,3 +112,15 @@ def test_old_history_is_hidden_and_returns_on_upgrade(user):
     set_billing_state(user, "active")
 
     assert (free_row_count, len(user.list_transactions())) == (0, 1)
+
+
+def test_renewal_does_not_enable_the_connections_of_a_deleted_user(context, user):
+    set_billing_state(user, "active")
+    post_connection(user, "0005")
+    user.post("/me/deletion", json={"password": PASSWORD}).raise_for_status()
+
+    with time_machine.travel(get_now() + timedelta(days=2)):
+        run_billing_jobs(context)
+
+    with context.session_factory() as session:
+        assert session.scalars(select(Connection.status)).all() == ["disabled"]

@@ -44,6 +44,9 @@ def disable_surplus_connections(session: Session, user: User) -> None:
 def refresh_plan(session: Session, user: User) -> None:
     """Recompute `user.premium_until` and apply the resulting upgrade or downgrade."""
     user.premium_until = find_premium_end(session, user)
+    # A deleted user's connections have no credentials and must stay disabled until the purge.
+    if user.deleted_at is not None:
+        return
     if user.plan == Plan.PREMIUM:
         enable_connections(session, user)
         clear_connection_choice(session, user)
