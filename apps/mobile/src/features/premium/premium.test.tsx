@@ -48,7 +48,7 @@ describe('checkout', () => {
 
     await user.press(screen.getByRole('button', PURCHASE_BUTTON));
 
-    expect(screen.getByText('購入をキャンセルしました。料金はかかりません。')).toBeVisible();
+    expect(screen.getByText('キャンセルしました。料金はかかりません。')).toBeVisible();
   });
 
   it('reports a failed payment', async () => {

@@ -75,7 +75,9 @@ export function GroupSwitcher() {
           <AppText variant="labelStrong" tone={tone} numberOfLines={1} className="shrink">
             {name}
           </AppText>
-          <ChevronDown size={15} color={colors[tone]} />
+          <View className="shrink-0">
+            <ChevronDown size={15} color={colors[tone]} />
+          </View>
         </View>
       </Touchable>
       {isOpen && <GroupSheet onClose={() => setIsOpen(false)} />}

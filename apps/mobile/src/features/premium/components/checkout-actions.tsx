@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,28 +7,18 @@ import { selectIsOffline } from '@/ledger/status-slice';
 import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
 import { Skeleton } from '@/shared/components/skeleton';
-import { showErrorToast } from '@/shared/components/toast';
 
 import { useCheckout } from '../lib/use-checkout';
-import { useStoreStatus } from '../lib/use-store-status';
+import type { StoreStatus } from '../lib/use-store-status';
 
-export function ManageSubscriptionButton() {
-  const { t } = useTranslation();
-  const { status } = useStoreStatus();
-  if (typeof status === 'string' || !status.isAvailable) return null;
-  return (
-    <Button
-      variant="secondary"
-      label={t('premium.manage')}
-      onPress={() => openURL(status.managementUrl).catch(showErrorToast)}
-    />
-  );
+interface CheckoutActionsProps {
+  status: StoreStatus;
+  reloadStatus: () => void;
 }
 
-export function CheckoutActions() {
+export function CheckoutActions({ status, reloadStatus }: CheckoutActionsProps) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
-  const { status, reloadStatus } = useStoreStatus();
   const { startFlow, activeFlow, notice } = useCheckout();
 
   if (status === 'loading') {

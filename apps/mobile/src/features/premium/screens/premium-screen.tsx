@@ -1,3 +1,4 @@
+import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +9,17 @@ import { selectSnapshot } from '@/ledger/selectors/snapshot';
 import type { Snapshot } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
 import { CloseButton } from '@/shared/components/header';
 import { Screen } from '@/shared/components/screen';
 import { TextButton } from '@/shared/components/text-button';
+import { showErrorToast } from '@/shared/components/toast';
 import { formatDate } from '@/shared/i18n/date-format';
 
-import { CheckoutActions, ManageSubscriptionButton } from '../components/checkout-actions';
+import { CheckoutActions } from '../components/checkout-actions';
 import { PlanComparison } from '../components/plan-comparison';
 import { PremiumCard } from '../components/premium-card';
+import { useStoreStatus } from '../lib/use-store-status';
 
 function SubscriptionNotice({ user, subscription }: Pick<Snapshot, 'user' | 'subscription'>) {
   const { t } = useTranslation();
@@ -62,17 +66,24 @@ export function PremiumScreen() {
     user.plan === 'premium' && endsAt
       ? t('premium.activeUntil', { date: formatDate(endsAt, 'date') })
       : t('premium.tagline');
-  const footer = isSubscribed ? (
-    <ManageSubscriptionButton />
-  ) : (
-    user.plan === 'free' && <CheckoutActions />
-  );
+  const { status, reloadStatus } = useStoreStatus();
+  const store = typeof status === 'object' && status.isAvailable ? status : null;
+
+  function renderFooter() {
+    if (user.plan === 'free')
+      return <CheckoutActions status={status} reloadStatus={reloadStatus} />;
+    if (!isSubscribed || !store) return null;
+    const openStoreSettings = () => openURL(store.managementUrl).catch(showErrorToast);
+    return <Button variant="secondary" label={t('premium.manage')} onPress={openStoreSettings} />;
+  }
+
+  const footer = renderFooter();
   return (
     <Screen left={<CloseButton />} footer={footer}>
       <PremiumCard title={t('premium.title')} subtitle={subtitle} />
       <SubscriptionNotice user={user} subscription={subscription} />
       <PlanComparison />
-      {footer && <SubscriptionTerms />}
+      {store && footer && <SubscriptionTerms />}
     </Screen>
   );
 }

@@ -2,8 +2,8 @@ import { defineMessages } from '../define-messages';
 
 export const offers = defineMessages({
   ja: {
-    title: 'おすすめ',
-    seeAll: 'おすすめをすべて見る',
+    title: 'おトク情報',
+    seeAll: 'おトク情報をすべて見る',
     kinds: { offer: 'ご案内', campaign: 'キャンペーン' },
     forYou: 'あなた向け',
     until: '{{date}}まで',

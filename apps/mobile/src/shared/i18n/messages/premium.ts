@@ -23,7 +23,7 @@ export const premium = defineMessages({
     purchase: {
       start: '月額 {{price}} ではじめる',
       succeeded: 'プレミアムになりました',
-      empty: '購入をキャンセルしました。料金はかかりません。',
+      empty: 'キャンセルしました。料金はかかりません。',
       failed: '購入できませんでした。ストアのお支払い方法を確認して、もう一度お試しください。',
     },
     restore: {
@@ -109,7 +109,7 @@ export const premium = defineMessages({
       history: { name: 'History', free: '1 year', premium: 'Unlimited' },
       groups: { name: 'Groups', free: '1', premium: 'Unlimited' },
       charts: { name: 'Charts', free: 'Assets', premium: 'All' },
-      alerts: 'Large-amount e-mails',
+      alerts: 'Large-amount alerts',
       reports: 'Budget alerts, recaps',
       support: 'Priority support',
       backup: 'Backup guarantee',
