@@ -1,0 +1,60 @@
+// Writes screenshots/<language>-<theme>-<width>/<state>/<screen>.png. It checks nothing.
+import type { Page } from '@playwright/test';
+
+import { API_URL } from '../support/addresses';
+import type { ApiUser } from '../support/api-user';
+import { openApp, test } from '../support/fixtures';
+import { showScreen, waitForApp } from './navigation';
+import { listSignedInPaths, REMOTE_PATHS, SIGNED_OUT_PATHS } from './routes';
+import { createExtremeUser, logInSeedUser } from './users';
+
+const isScreenRequest = (url: URL) => url.origin === API_URL && url.pathname !== '/sync';
+
+async function captureScreens(page: Page, paths: string[], options = {}): Promise<void> {
+  const { project, title } = test.info();
+  await waitForApp(page);
+  for (const path of paths) {
+    await showScreen(page, path, options);
+    const name = path.replace(/[0-9a-f-]{36}/, 'id').match(/[\w-]+(?<!\?.*)/g) ?? ['home'];
+    await page.screenshot({ path: `screenshots/${project.name}/${title}/${name.join('-')}.png` });
+  }
+}
+
+async function captureUser(page: Page, user: ApiUser): Promise<void> {
+  await openApp(page, user);
+  await captureScreens(page, await listSignedInPaths(user));
+}
+
+test('signed-out', async ({ page }) => {
+  await page.goto('/');
+  await captureScreens(page, SIGNED_OUT_PATHS);
+});
+
+test('empty', ({ page, user }) => captureUser(page, user));
+
+test('filled', async ({ page }) => captureUser(page, await logInSeedUser('premium')));
+
+test('locked', async ({ page }) => captureUser(page, await logInSeedUser('free')));
+
+test('extreme', async ({ page }) => captureUser(page, await createExtremeUser()));
+
+test('offline', async ({ page, context }) => {
+  const user = await logInSeedUser('premium');
+  await openApp(page, user);
+  await waitForApp(page);
+  await context.setOffline(true);
+  await captureScreens(page, await listSignedInPaths(user));
+});
+
+test('loading', async ({ page }) => {
+  await page.route(isScreenRequest, () => {});
+  await openApp(page, await logInSeedUser('premium'));
+  await captureScreens(page, ['/', ...REMOTE_PATHS], { isLoading: true });
+});
+
+test('error', async ({ page }) => {
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route(isScreenRequest, (route) => route.fulfill({ status: 500, headers }));
+  await openApp(page, await logInSeedUser('premium'));
+  await captureScreens(page, ['/', ...REMOTE_PATHS]);
+});
