@@ -62,7 +62,7 @@ test('undo removes the imported rows', async ({ page, user }) => {
   await importFile(page, BANK_LINES);
 
   await page.getByRole('button', { name: '取り込みを取り消す' }).click();
-  await page.getByRole('button', { name: '取り消す', exact: true }).click();
+  await page.getByRole('button', { name: '明細を削除する' }).click();
 
   await expect(getVisibleText(page, '取り込みを取り消しました')).toBeVisible();
   expect((await user.getLedger()).transactions).toEqual([]);

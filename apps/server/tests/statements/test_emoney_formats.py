@@ -63,3 +63,9 @@ def test_latest_year_overrides_the_inferred_year():
     content = build_file(SUICA_HEADER, "01/04,物販,,,,700,-100", "12/30,物販,,,,800,-100")
 
     assert list_dates(parse_file(content, latest_year=2022)) == ["2022-01-04", "2021-12-30"]
+
+
+def test_latest_year_never_puts_a_row_in_the_future():
+    content = build_file(SUICA_HEADER, "12/30,物販,,,,800,-100")
+
+    assert list_dates(parse_file(content, latest_year=2025)) == ["2024-12-30"]

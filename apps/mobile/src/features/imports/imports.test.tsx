@@ -110,7 +110,7 @@ describe('the preview', () => {
   it('tells a free user that old rows are stored but hidden', async () => {
     await pickFile({ preview: { hiddenCount: 1_200 } });
 
-    expect(await screen.findByText(/1年より前の1,200件も保存されますが/)).toBeVisible();
+    expect(await screen.findByText(/1年より前の1,200件も保存します/)).toBeVisible();
   });
 
   it('offers no import when every row is a duplicate', async () => {
@@ -211,7 +211,7 @@ describe('an import', () => {
     server.setHandlers({ 'POST /imports/:id/undo': undoImport });
 
     await user.press(await screen.findByRole('button', { name: '取り込みを取り消す' }));
-    await user.press(getButton('取り消す'));
+    await user.press(getButton('明細を削除する'));
 
     expect(await screen.findByText('編集した2件は残しています。')).toBeVisible();
   });

@@ -113,7 +113,7 @@ def resolve_dates(
 ) -> dict[int, date | None]:
     """Return the date of each line, or None for an impossible one.
 
-    Dates without a year end in `latest_year` if it is given, else on or before `today`.
+    Dates without a year end as late as `today` and `latest_year` allow.
     """
     line_numbers: dict[DateFields, int] = {
         fields: line_number
@@ -128,6 +128,6 @@ def resolve_dates(
         for number, fields in fields_by_line.items()
         if len(fields) == 2 and (day := build_date(LEAP_YEAR, int(fields[0]), int(fields[1])))
     }
-    latest_date = date(latest_year, 12, 31) if latest_year else today
+    latest_date = min(today, date(latest_year or today.year, 12, 31))
     inferred_dates = infer_years(list(yearless_days.values()), latest_date)
     return dates | dict(zip(yearless_days, inferred_dates, strict=True))

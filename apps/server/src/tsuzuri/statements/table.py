@@ -16,7 +16,7 @@ MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 MAX_CELL_COUNT = 200
 # Terminal color codes, control characters, and no-break and zero-width spaces.
 INVISIBLE_PATTERN = re.compile(
-    r"\x1b\[[0-9;]*m|[\x00-\x1f\x7f-\xa0\u200b-\u200f\u2028\u2029\ufeff]"
+    r"\x1b\[[0-9;]*m|[\x00-\x1f\x7f-\xa0\u200b\u200e\u200f\u2028\u2029\ufeff]"
 )
 
 

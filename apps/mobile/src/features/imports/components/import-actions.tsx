@@ -34,7 +34,7 @@ export function UndoButton({ record, onChange }: ActionProps) {
     <>
       <View className="pr-2.5">
         <TextButton
-          label={t('imports.undoConfirm')}
+          label={t('imports.undoShort')}
           accessibilityLabel={t('imports.undo')}
           onPress={() => setIsConfirming(true)}
         />

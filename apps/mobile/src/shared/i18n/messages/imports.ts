@@ -42,7 +42,7 @@ export const imports = defineMessages({
     yearValue: '{{year}}年',
     yearHint: 'このファイルの日付には年がありません。違っていたら選び直してください。',
     nothingNew: 'このファイルの明細は、すべて登録済みです。',
-    hiddenRows: '1年より前の{{number}}件も保存されますが、無料プランでは表示されません。',
+    hiddenRows: '1年より前の{{number}}件も保存します。無料プランでは表示されません。',
     learnMore: '詳しく',
     unreadableTitle: '読み取れない行',
     unreadableHint:
@@ -74,7 +74,8 @@ export const imports = defineMessages({
     undoTitle: 'この取り込みを取り消しますか？',
     undoMessage:
       '追加した明細を削除します。あとから編集した明細は残り、統合した手入力の明細は元に戻ります。',
-    undoConfirm: '取り消す',
+    undoShort: '取り消す',
+    undoConfirm: '明細を削除する',
     historyTitle: '取り込み履歴',
     emptyTitle: 'まだ取り込んでいません',
     emptyMessage: '銀行やカードの明細を取り込むと、\nここから確認や取り消しができます。',
@@ -173,7 +174,8 @@ export const imports = defineMessages({
     undo: 'Undo this import',
     undoTitle: 'Undo this import?',
     undoMessage: 'Its rows are removed. Rows that you edited stay, and merged entries come back.',
-    undoConfirm: 'Undo',
+    undoShort: 'Undo',
+    undoConfirm: 'Remove the rows',
     historyTitle: 'Past imports',
     emptyTitle: 'No imports yet',
     emptyMessage: 'Statements that you import appear here, where you can undo them.',
