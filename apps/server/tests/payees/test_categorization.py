@@ -35,6 +35,8 @@ def test_chain_is_found_under_its_statement_spelling(payee, expected_name):
         ("イオン銀行 振込手数料", "fees"),
         ("ソニー生命保険", "insurance.life"),
         ("ローソン 水道橋駅前", "food.convenience"),
+        ("ローソン 野村証券ビル店", "food.convenience"),
+        ("ＡＴＭ振込 ﾔﾏﾀﾞ ﾀﾛｳ", "uncategorized"),
         ("さくら動物病院", "daily_goods.pets"),
         ("ﾐﾄﾞﾘﾔﾂｷﾖｸ", "health.medicine"),
         ("ﾐﾄﾞﾘｺｳﾂｳ", "transport"),

@@ -117,6 +117,12 @@ def test_bank_deposit_from_a_shop_is_income(user, bank):
     assert get_totals(user) == (0, 180000)
 
 
+def test_card_payment_wording_on_a_bank_deposit_is_income(user, bank):
+    add_row(user, bank, TODAY, 5000, "ご入金")
+
+    assert get_totals(user) == (0, 5000)
+
+
 def test_cashback_on_a_card_is_income(user, card):
     add_row(user, card, TODAY, 500, "キャッシュバック")
 

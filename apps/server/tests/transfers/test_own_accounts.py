@@ -61,6 +61,15 @@ def test_sweep_to_an_account_outside_the_ledger_is_not_spending(user, savings):
     assert get_totals(user) == (0, 0)
 
 
+def test_payee_that_the_user_counted_as_spending_is_no_longer_a_sweep(user, bank):
+    row_id = add_row(user, bank, "2025-05-06", -10000, "ﾉﾑﾗｼﾖｳｹﾝ")
+    edit_row(user, row_id, kind="expense", categoryId="other_expense")
+
+    add_row(user, bank, "2025-06-06", -10000, "ﾉﾑﾗｼﾖｳｹﾝ")
+
+    assert get_totals(user) == (20000, 0)
+
+
 def test_sweep_is_not_paired_with_an_unrelated_deposit(user, bank, savings):
     add_row(user, savings, "2025-06-06", -10000, "振替　ＳＢＩ証券")
 

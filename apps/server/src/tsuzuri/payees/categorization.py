@@ -58,12 +58,16 @@ def match_merchant(words: tuple[str, ...]) -> PayeeMatch:
     return PayeeMatch(spelling.merchant.category_id, merchant_name)
 
 
+def is_storefront(merchant: PayeeMatch) -> bool:
+    """Wording after such a merchant is part of a branch's name: ドトール 日本生命ビル店."""
+    return merchant.merchant_name is not None and merchant.category_id in STOREFRONT_CATEGORY_IDS
+
+
 def is_refinement(merchant: PayeeMatch, rule: WordingRule, *, is_inflow: bool) -> bool:
     """Tell whether a known merchant overrides the wording: 電話 ドコモ, but not 給与 ドコモ."""
     if merchant.merchant_name is None:
         return False
-    # The wording is then part of a branch's name: ドトール 日本生命ビル店.
-    if merchant.category_id in STOREFRONT_CATEGORY_IDS and not is_inflow:
+    if is_storefront(merchant) and not is_inflow:
         return rule.category_id != FEES
     return merchant.category_id.partition(".")[0] == rule.category_id.partition(".")[0]
 
@@ -77,6 +81,8 @@ def match_words(words: tuple[str, ...], all_words: tuple[str, ...], is_inflow: b
     merchant = match_merchant(words)
     if rule and rule.movement is None and not is_refinement(merchant, rule, is_inflow=is_inflow):
         return PayeeMatch(rule.category_id)
+    if rule and rule.movement == Movement.SWEEP and is_storefront(merchant):
+        return merchant
 
     party = find_counterparty(payee_key)
     # A carrier's other businesses, such as ドコモ・バイクシェア, are not on its bill.

@@ -17,3 +17,8 @@ class Movement(StrEnum):
     INSTALMENT = "instalment"
     # The wording names no known purpose, so the row may be one side of a transfer.
     UNSPECIFIED = "unspecified"
+
+
+INTERNAL_MOVEMENTS = {Movement.SWEEP, Movement.OWN_ACCOUNT}
+SETTLEMENT_MOVEMENTS = {Movement.CARD_SETTLEMENT, Movement.BILL_PAYMENT}
+PURCHASE_MOVEMENTS = {Movement.CODE_PAYMENT, Movement.INSTALMENT}

@@ -4,10 +4,10 @@ from collections.abc import Container
 from dataclasses import dataclass
 
 from tsuzuri.accounts.models import AccountType
-from tsuzuri.categories.built_in import CARD_PAYMENT, FEES, UNCATEGORIZED
+from tsuzuri.categories.built_in import FEES, UNCATEGORIZED
 from tsuzuri.payees.categorization import PayeeMatch, match_payee
 from tsuzuri.payees.merchant_codes import CATEGORY_IDS_BY_MERCHANT_CODE
-from tsuzuri.payees.movement import Movement
+from tsuzuri.payees.movement import INTERNAL_MOVEMENTS, Movement
 from tsuzuri.payees.normalization import format_payee, normalize_payee
 from tsuzuri.rules.queries import CategoryIdsByRuleKey
 from tsuzuri.transactions.kinds import derive_kind
@@ -32,14 +32,17 @@ def is_refund(match: PayeeMatch, account: LedgerAccount) -> bool:
     return account.type == AccountType.EMONEY and match.category_id != UNCATEGORIZED
 
 
+def is_false_settlement(match: PayeeMatch, account: LedgerAccount, *, is_inflow: bool) -> bool:
+    """A settlement leaves a bank and enters a card. A known issuer may also pay a bank back."""
+    if match.movement != Movement.CARD_SETTLEMENT:
+        return False
+    if account.type == AccountType.DEPOSIT:
+        return is_inflow and match.merchant_name is None
+    return not (is_inflow and account.type == AccountType.CARD)
+
+
 def get_movement(match: PayeeMatch, account: LedgerAccount, *, is_inflow: bool) -> Movement | None:
-    # An outflow on a card or e-money account that names a card is a purchase.
-    is_misread = (
-        match.movement == Movement.CARD_SETTLEMENT
-        and not is_inflow
-        and account.type != AccountType.DEPOSIT
-    )
-    if match.movement is not None and not is_misread:
+    if match.movement is not None:
         return match.movement
     is_unexplained = match.category_id == UNCATEGORIZED and not match.is_refund
     if account.type == AccountType.CARD:
@@ -66,7 +69,12 @@ def classify_row(
     """Take the category from the learned rule, else the merchant code, else the payee's text."""
     payee_key = normalize_payee(payee)
     match = match_payee(payee, is_inflow=is_inflow)
+    if is_false_settlement(match, account, is_inflow=is_inflow):
+        match = PayeeMatch()
     movement = get_movement(match, account, is_inflow=is_inflow)
+    # A rule for such a payee exists only if the user has counted one of its rows before.
+    if movement in INTERNAL_MOVEMENTS and (payee_key, is_inflow) in rules:
+        movement = Movement.UNSPECIFIED
     code_category_id = CATEGORY_IDS_BY_MERCHANT_CODE.get(merchant_code or "")
     is_income = is_inflow and match.category_id in income_category_ids
     is_payment = not is_inflow or (
@@ -74,8 +82,6 @@ def classify_row(
     )
 
     category_id = match.category_id
-    if category_id == CARD_PAYMENT and movement != Movement.CARD_SETTLEMENT:
-        category_id = UNCATEGORIZED
     if is_payment:
         category_id = rules.get((payee_key, False)) or code_category_id or category_id
     elif not is_income and match.movement is None:

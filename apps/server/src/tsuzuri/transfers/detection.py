@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import AccountType
 from tsuzuri.categories.queries import list_income_category_ids
+from tsuzuri.payees.movement import SETTLEMENT_MOVEMENTS
 from tsuzuri.transactions.bulk_update import update_transactions
 from tsuzuri.transactions.kinds import derive_kind
 from tsuzuri.transactions.models import TransactionKind
@@ -16,7 +17,6 @@ from tsuzuri.transfers.candidates import Candidate, load_candidates
 from tsuzuri.transfers.destinations import ACTIVITY_RANGE_DAYS, Transfer, find_one_sided_transfer
 from tsuzuri.transfers.pairing import (
     MAX_PAIR_GAP_DAYS,
-    SETTLEMENT_MOVEMENTS,
     find_funded_accounts,
     find_peers,
 )

@@ -5,7 +5,12 @@ from collections.abc import Mapping, Sequence
 from tsuzuri.accounts.models import AccountType
 from tsuzuri.payees.categorization import PAYPAY_PATTERN
 from tsuzuri.payees.dictionary import find_merchant
-from tsuzuri.payees.movement import Movement
+from tsuzuri.payees.movement import (
+    INTERNAL_MOVEMENTS,
+    PURCHASE_MOVEMENTS,
+    SETTLEMENT_MOVEMENTS,
+    Movement,
+)
 from tsuzuri.payees.normalization import fold_characters
 from tsuzuri.transactions.matching import list_day_offsets, pair_by_amount
 from tsuzuri.transfers.accounts import LedgerAccount, is_same_name, may_name_account, names_account
@@ -16,9 +21,6 @@ MAX_PAIR_GAP_DAYS = 7
 # A name alone is weaker evidence than transfer wording.
 MAX_UNSPECIFIED_GAP_DAYS = 4
 MAX_CODE_PAYMENT_GAP_DAYS = 3
-INTERNAL_MOVEMENTS = {Movement.SWEEP, Movement.OWN_ACCOUNT}
-SETTLEMENT_MOVEMENTS = {Movement.CARD_SETTLEMENT, Movement.BILL_PAYMENT}
-PURCHASE_MOVEMENTS = {Movement.CODE_PAYMENT, Movement.INSTALMENT}
 
 Accounts = Mapping[str, LedgerAccount]
 

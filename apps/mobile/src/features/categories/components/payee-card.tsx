@@ -34,7 +34,7 @@ export function PayeeCard({ group: { rows, totalJpy } }: { group: PayeeGroup }) 
   const [newestRow] = rows;
   return (
     // The minimum height keeps the tiles below in place from one payee to the next.
-    <Card className="min-h-[178px] gap-1.5">
+    <Card className="min-h-[182px] gap-1.5">
       <AppText role="heading" aria-live="polite" variant="header" numberOfLines={2}>
         {newestRow.merchantName || newestRow.payee || t('categories.triage.noPayee')}
       </AppText>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -76,7 +76,7 @@ export function CategoriesScreen() {
       />
       <ListRow
         isLast
-        icon={Sparkles}
+        icon={WandSparkles}
         title={t('categories.rules.title')}
         onPress={() => router.push('/rules')}
       />

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -92,7 +92,7 @@ export function RulesScreen() {
     return (
       <Screen title={title}>
         <EmptyState
-          icon={Sparkles}
+          icon={WandSparkles}
           title={t('categories.rules.empty')}
           message={t('categories.rules.emptyMessage')}
           action={{
