@@ -71,3 +71,17 @@ def test_each_change_of_bank_data_consent_is_recorded(user):
         update_profile(user, bankDataConsent=is_granted)
 
     assert list_bank_data_grants(user) == [True, False, True]
+
+
+def test_wallet_name_follows_the_language(user):
+    user.patch("/me", json={"language": "en"})
+
+    assert user.get_snapshot()["accounts"][0]["name"] == "Wallet"
+
+
+def test_renamed_wallet_keeps_its_name_in_another_language(user):
+    user.patch(f"/accounts/{user.wallet_id}", json={"name": "がま口"})
+
+    user.patch("/me", json={"language": "en"})
+
+    assert user.get_snapshot()["accounts"][0]["name"] == "がま口"

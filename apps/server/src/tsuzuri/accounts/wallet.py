@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import Account, AccountType
@@ -19,4 +20,14 @@ def create_wallet(session: Session, user: User) -> None:
             is_wallet=True,
             balance_date=get_today() - timedelta(days=1),
         )
+    )
+
+
+def translate_wallet_name(session: Session, user: User) -> None:
+    """Give the wallet its name in the user's language, unless the user has renamed it."""
+    session.execute(
+        update(Account)
+        .where(Account.user_id == user.id, Account.is_wallet)
+        .where(Account.name.in_(WALLET_NAMES.values()))
+        .values(name=WALLET_NAMES[user.language])
     )

@@ -1,5 +1,6 @@
 from sqlalchemy.orm import Session
 
+from tsuzuri.accounts.wallet import translate_wallet_name
 from tsuzuri.users.consents import record_consent
 from tsuzuri.users.models import ConsentKind, User
 from tsuzuri.users.schemas import ProfileUpdate
@@ -12,5 +13,7 @@ def update_profile(session: Session, user: User, update: ProfileUpdate) -> None:
     for field, value in update.model_dump(exclude_unset=True).items():
         if value is not None or field in NULLABLE_FIELDS:
             setattr(user, field, value)
+    if update.language is not None:
+        translate_wallet_name(session, user)
     if user.bank_data_consent != had_bank_data_consent:
         record_consent(session, user, kind=ConsentKind.BANK_DATA, is_granted=user.bank_data_consent)
