@@ -73,5 +73,15 @@ def test_file_over_the_row_limit_is_refused():
     assert get_error(build_file(HEADER, *[VALID_LINE] * 100_001)).code == "statement_too_many_rows"
 
 
+def test_file_of_endless_empty_lines_is_refused():
+    assert get_error(build_file(HEADER) + b"\n" * 2_000_000).code == "statement_too_many_rows"
+
+
+def test_file_of_mostly_undated_lines_is_refused():
+    assert (
+        get_error(build_file(HEADER, *["#####,ガス料,8400,"] * 2_001)).code == "statement_undated"
+    )
+
+
 def test_file_over_the_size_limit_is_refused():
     assert get_error(b"0" * (20 * 1024 * 1024 + 1)).code == "statement_too_large"

@@ -33,3 +33,7 @@ class EmptyStatementError(StatementError):
 
 class AmbiguousDateError(StatementError):
     code = "statement_date_ambiguous"
+
+
+class UndatedLinesError(StatementError):
+    code = "statement_undated"

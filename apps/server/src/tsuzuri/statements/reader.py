@@ -11,6 +11,8 @@ from tsuzuri.statements.statement import Statement, UnreadableCause, UnreadableR
 from tsuzuri.statements.table import Line, decode_file, read_lines
 
 MAX_ROW_COUNT = 100_000
+# A spreadsheet can pad a file with empty rows up to its own limit of 1,048,576.
+MAX_LINE_COUNT = 1_100_000
 
 
 def read_body_lines(text: str, layout: Layout) -> list[Line]:
@@ -18,7 +20,7 @@ def read_body_lines(text: str, layout: Layout) -> list[Line]:
     body_lines = (line for line in lines if line.number > layout.header_line_number)
     first_lines = list(islice(body_lines, MAX_ROW_COUNT + 1))
     if len(first_lines) > MAX_ROW_COUNT:
-        raise TooManyRowsError(f"The file exceeds {MAX_ROW_COUNT} rows", maxRowCount=MAX_ROW_COUNT)
+        raise TooManyRowsError(f"The file exceeds {MAX_ROW_COUNT} rows")
     return first_lines
 
 
@@ -27,6 +29,8 @@ def parse_statement(
 ) -> Statement:
     """Read a CSV file, or raise a `StatementError`. `latest_year` applies to dates without one."""
     text = decode_file(content)
+    if max(text.count("\n"), text.count("\r")) > MAX_LINE_COUNT:
+        raise TooManyRowsError(f"The file exceeds {MAX_LINE_COUNT} lines, empty ones included")
     layout = recognize_layout(text)
     records, unreadable_rows = read_records(read_body_lines(text, layout), layout)
     if not records and not unreadable_rows:

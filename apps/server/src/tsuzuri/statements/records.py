@@ -6,10 +6,13 @@ from dataclasses import dataclass, replace
 from functools import cache
 
 from tsuzuri.statements.dates import DateFields, split_date
+from tsuzuri.statements.errors import UndatedLinesError
 from tsuzuri.statements.recognition import Layout, has_header_columns, normalize_columns
 from tsuzuri.statements.statement import UnreadableCause, UnreadableRow
 from tsuzuri.statements.table import Line
 
+# Telling what an undated line is costs far more than reading a row.
+MAX_UNDATED_LINES = 2_000
 SUMMARY_PATTERN = re.compile(
     r"合\s*計|小\s*計|総\s*[計額]|^計$|繰越|^残高$|^※|^total", re.IGNORECASE
 )
@@ -56,12 +59,16 @@ def read_records(lines: Iterable[Line], layout: Layout) -> tuple[list[Record], l
     records: list[Record] = []
     unreadable_rows = []
     is_refund = False
-    for line in lines:
+    for index, line in enumerate(lines):
         cells = name_cells(line, layout)
         date_cell = "/".join([cells.get(column, "") for column in statement_format.date_columns])
         section_title = statement_format.refund_section_title
         if date_fields := split_cached_date(date_cell):
             records.append(Record(line.number, date_fields, cells, is_refund))
+        elif index - len(records) >= MAX_UNDATED_LINES:
+            raise UndatedLinesError(
+                f"By line {line.number}, over {MAX_UNDATED_LINES} lines have no readable date"
+            )
         elif has_header_columns(columns := normalize_columns(line.cells), statement_format):
             # Concatenated files and later sections repeat the header, not always in one order.
             layout = replace(layout, columns=columns)

@@ -93,6 +93,8 @@ export const imports = defineMessages({
       statement_empty: 'ファイルに明細がありません。期間を確認して、ダウンロードし直してください。',
       statement_date_ambiguous:
         '{{line}}行目の日付は、月と日を区別できません。「年/月/日」の形で保存してください。',
+      statement_undated:
+        '日付を読み取れない行が多すぎます。日付を「年/月/日」の形で保存してください。',
       import_account_limit: '口座の数が上限に達しています。使っていない口座を削除してください。',
       import_failed: '途中で問題が起きました。もう一度お試しください。',
       import_state_conflict: 'この取り込みは、ほかの端末で操作されました。履歴を確認してください。',
@@ -191,6 +193,7 @@ export const imports = defineMessages({
       statement_empty: 'The file has no transactions. Check the period and download it again.',
       statement_date_ambiguous:
         'The date on line {{line}} could be day or month first. Save dates as year/month/day.',
+      statement_undated: 'Too many lines have no readable date. Save dates as year/month/day.',
       import_account_limit: 'You have too many accounts. Delete one that you don’t use.',
       import_failed: 'Something went wrong on the way. Please try again.',
       import_state_conflict: 'This import was changed on another device. Check your past imports.',

@@ -1048,18 +1048,16 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_transactions_user_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("id"),
+        sa.PrimaryKeyConstraint("user_id", "date", "id"),
         sa.UniqueConstraint(
             "account_id", "external_id", name=op.f("uq_transactions_account_id_external_id")
         ),
+        sa.UniqueConstraint("id", name=op.f("uq_transactions_id")),
     )
     op.create_index(
-        op.f("ix_transactions_user_id_date"), "transactions", ["user_id", "date"], unique=False
-    )
-    op.create_index(
-        op.f("ix_transactions_user_id_revision_date"),
+        "ix_transactions_sync_order",
         "transactions",
-        ["user_id", "revision", "date"],
+        ["user_id", "revision", "date", "id"],
         unique=False,
     )
     op.create_table(
