@@ -61,6 +61,12 @@ describe('the list', () => {
     expect(store.getState().status.premiumPromptLimit).toBe('history');
   });
 
+  it('says when the free plan hides part of the month', async () => {
+    await renderLedger('/transactions', { historyStartDate: '2027-01-10' });
+
+    expect(screen.getByText('2027年1月10日からの入出金だけを集計しています')).toBeVisible();
+  });
+
   it('shows daily totals in the calendar', async () => {
     const { user } = await renderLedger('/transactions');
 

@@ -13,7 +13,6 @@ import { playSelectionHaptic } from '@/shared/lib/haptics';
 
 import { useAppDispatch, useAppSelector } from '../hooks';
 import {
-  selectCurrentPeriod,
   selectHistoryStartDate,
   selectPeriod,
   selectPeriodContaining,
@@ -21,13 +20,6 @@ import {
 import { premiumPromptOpened } from '../status-slice';
 import type { RootState } from '../store';
 import { MonthSheet } from './month-sheet';
-
-/** A month that follows the current one, also past midnight, until the user picks another. */
-export function useSelectedMonth(): [month: string, setMonth: (month: string) => void] {
-  const currentMonth = useAppSelector(selectCurrentPeriod).month;
-  const [month, setMonth] = useState<string | null>(null);
-  return [month ?? currentMonth, (value) => setMonth(value === currentMonth ? null : value)];
-}
 
 function selectFirstViewableMonth(state: RootState): string {
   const startDate = selectHistoryStartDate(state);

@@ -23,7 +23,3 @@ export function addMonths(month: string, monthCount: number): string {
   const index = Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1 + monthCount;
   return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`;
 }
-
-export function isMonth(text: string | undefined): text is string {
-  return /^[12]\d{3}-(0[1-9]|1[0-2])$/.test(text ?? '');
-}

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MonthSwitcher, useSelectedMonth } from '@/ledger/components/month-switcher';
+import { HistoryLimitBanner } from '@/ledger/components/history-limit-banner';
+import { MonthSwitcher } from '@/ledger/components/month-switcher';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectPeriodTotals } from '@/ledger/selectors/transactions';
+import { useMonthParam } from '@/ledger/use-month-param';
 import { AppText } from '@/shared/components/app-text';
 import { SectionHeader } from '@/shared/components/section-header';
 import { formatYen } from '@/shared/lib/money';
@@ -16,7 +18,7 @@ import { SpendingChangeText } from './spending-change-text';
 
 export function FreeAnalysis() {
   const { t } = useTranslation();
-  const [month, setMonth] = useSelectedMonth();
+  const [month, setMonth] = useMonthParam();
   const { spendingJpy } = useAppSelector((state) => selectPeriodTotals(state, month));
   return (
     <AnalysisFrame>
@@ -32,6 +34,7 @@ export function FreeAnalysis() {
           <SpendingChangeText month={month} />
         </View>
       </View>
+      <HistoryLimitBanner month={month} />
       <CategoryList month={month} />
     </AnalysisFrame>
   );

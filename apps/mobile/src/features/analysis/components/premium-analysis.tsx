@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MonthSwitcher, useSelectedMonth } from '@/ledger/components/month-switcher';
+import { MonthSwitcher } from '@/ledger/components/month-switcher';
+import { useMonthParam } from '@/ledger/use-month-param';
 import { SegmentedControl } from '@/shared/components/segmented-control';
 
 import { AnalysisFrame } from './analysis-frame';
@@ -17,7 +18,7 @@ const COLLAPSED_CATEGORY_COUNT = 3;
 export function PremiumAnalysis() {
   const { t } = useTranslation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('cashFlow');
-  const [month, setMonth] = useSelectedMonth();
+  const [month, setMonth] = useMonthParam();
   const isCashFlow = view === 'cashFlow';
   return (
     <AnalysisFrame

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GoalList } from '@/features/goals/components/goal-list';
-import { MonthSwitcher, useSelectedMonth } from '@/ledger/components/month-switcher';
+import { MonthSwitcher } from '@/ledger/components/month-switcher';
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { useAppSelector } from '@/ledger/hooks';
+import { useMonthParam } from '@/ledger/use-month-param';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
 import { Card } from '@/shared/components/card';
@@ -42,7 +43,7 @@ function EmptyBudget({ onSuggest }: { onSuggest: () => void }) {
 
 export function BudgetScreen() {
   const { t } = useTranslation();
-  const [month, setMonth] = useSelectedMonth();
+  const [month, setMonth] = useMonthParam();
   const budget = useAppSelector((state) => selectMonthBudget(state, month));
   const hasLimit = budget.limitJpy > 0;
   const openSuggestions = () => router.push({ pathname: '/budget/suggestions', params: { month } });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
@@ -10,8 +10,12 @@ import { HeroAmount } from '@/shared/components/hero-amount';
 
 import { CardsIllustration } from './cards-illustration';
 
+/** Below this height the illustration would push the buttons under the tab bar. */
+const MIN_ILLUSTRATED_HEIGHT = 660;
+
 export function EmptyHome() {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < MIN_ILLUSTRATED_HEIGHT;
   return (
     <>
       <View className="items-center">
@@ -22,7 +26,7 @@ export function EmptyHome() {
       </View>
       <View className="grow justify-center gap-7 py-6">
         <View className="items-center gap-2">
-          <CardsIllustration />
+          {!isCompact && <CardsIllustration />}
           <AppText variant="header" className="mt-5 text-center">
             {t('home.emptyTitle')}
           </AppText>

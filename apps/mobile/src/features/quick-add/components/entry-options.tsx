@@ -30,12 +30,15 @@ export function EntryOptions({ values, onChange }: EntryOptionsProps) {
   const [openField, setOpenField] = useState<'date' | 'account' | 'details' | null>(null);
   const closeField = () => setOpenField(null);
   return (
-    <View className="flex-row justify-center gap-2">
-      <Chip
-        icon={Calendar}
-        label={values.date === today ? t('common.today') : formatDate(values.date, 'shortDay')}
-        onPress={() => setOpenField('date')}
-      />
+    <View className="flex-row justify-center gap-1.5">
+      {/* The wrapper keeps the date whole while the longer chips shrink. */}
+      <View>
+        <Chip
+          icon={Calendar}
+          label={values.date === today ? t('common.today') : formatDate(values.date, 'shortDay')}
+          onPress={() => setOpenField('date')}
+        />
+      </View>
       {values.kind !== 'transfer' && (
         <Chip
           icon={Wallet}

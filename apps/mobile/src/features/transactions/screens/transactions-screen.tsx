@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import List from 'lucide-react-native/icons/list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
@@ -9,22 +9,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GroupSwitcher } from '@/features/groups/components/group-switcher';
+import { HistoryLimitBanner } from '@/ledger/components/history-limit-banner';
 import { MonthSwitcher } from '@/ledger/components/month-switcher';
 import { TransactionList } from '@/ledger/components/transaction-list';
 import { useAppSelector } from '@/ledger/hooks';
 import { UNCATEGORIZED } from '@/ledger/names';
-import {
-  selectActiveGroup,
-  selectCategoriesById,
-  selectCurrentPeriod,
-} from '@/ledger/selectors/snapshot';
+import { selectActiveGroup, selectCategoriesById } from '@/ledger/selectors/snapshot';
 import { selectPeriodRows } from '@/ledger/selectors/transactions';
 import { isInCategory, sumTotals } from '@/ledger/totals';
+import { useMonthParam } from '@/ledger/use-month-param';
 import { Chip, ChipRow } from '@/shared/components/chip';
 import { EmptyState } from '@/shared/components/empty-state';
 import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
-import { isMonth } from '@/shared/lib/dates';
 
 import { CalendarView } from '../components/calendar-view';
 import { FilterChips } from '../components/filter-chips';
@@ -33,11 +30,7 @@ import { filterRows, hasFilters, NO_FILTERS } from '../lib/filters';
 
 export function TransactionsScreen() {
   const { t } = useTranslation();
-  const currentMonth = useAppSelector(selectCurrentPeriod).month;
-  const params = useLocalSearchParams<{ month?: string }>();
-  const month = isMonth(params.month) ? params.month : currentMonth;
-  const setMonth = (value: string) =>
-    router.setParams({ month: value === currentMonth ? '' : value });
+  const [month, setMonth] = useMonthParam();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isCalendar, setIsCalendar] = useState(false);
   const activeGroup = useAppSelector(selectActiveGroup);
@@ -96,6 +89,7 @@ export function TransactionsScreen() {
             />
           )}
         </ChipRow>
+        <HistoryLimitBanner month={month} />
       </View>
       {isCalendar ? (
         <CalendarView month={month} rows={rows} />

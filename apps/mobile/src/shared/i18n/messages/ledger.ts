@@ -27,6 +27,7 @@ export const ledger = defineMessages({
     year: '{{year}}年',
     chooseMonth: '月を選ぶ',
     thisMonth: '今月を表示',
+    historyLimit: '{{date}}からの入出金だけを集計しています',
     searchCategories: 'カテゴリを検索',
     noCategoryFound: '一致するカテゴリがありません',
     errors: {
@@ -60,6 +61,7 @@ export const ledger = defineMessages({
     year: '{{year}}',
     chooseMonth: 'Choose a month',
     thisMonth: 'Show this month',
+    historyLimit: 'Only transactions from {{date}} are counted',
     searchCategories: 'Search categories',
     noCategoryFound: 'No matching category',
     errors: {

@@ -13,7 +13,7 @@ export const quickAdd = defineMessages({
   },
   en: {
     scanReceipt: 'Scan a receipt',
-    details: 'Payee, memo',
+    details: 'Note',
     allCategories: 'All',
     toAccountRequired: 'Choose the account that receives the money.',
     needsSecondAccount: 'A transfer needs two accounts.',
