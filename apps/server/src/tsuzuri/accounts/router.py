@@ -37,8 +37,8 @@ def create_account(
     account = service.create_manual_account(
         session, user, name=body.name, type=body.type, institution=institution
     )
-    # Transfer detection matches payees against account names.
-    recalculate_ledger(session, user, start_date=MIN_DATE, end_date=MAX_DATE)
+    # An account without rows can be the other side only of rows dated from its creation on.
+    recalculate_ledger(session, user, start_date=get_today(), end_date=MAX_DATE)
     if body.balance_jpy is not None:
         today = body.date or get_today()
         anchor_balance(session, user, account, balance_jpy=body.balance_jpy, today=today)
@@ -50,6 +50,7 @@ def rename_account(
     body: AccountUpdate, account: OwnAccount, user: LockedUser, session: DatabaseSession
 ) -> None:
     account.name = body.name
+    # Transfer detection matches payees against account names.
     recalculate_ledger(session, user, start_date=MIN_DATE, end_date=MAX_DATE)
 
 

@@ -10,7 +10,12 @@ from tsuzuri.accounts.models import Account, AccountType
 from tsuzuri.api.schema import MIN_DATE
 from tsuzuri.balances.calculation import DayBalance
 from tsuzuri.balances.models import DailyBalance
-from tsuzuri.balances.queries import IS_REPORTED, get_row_by_account, list_rows_by_account
+from tsuzuri.balances.queries import (
+    get_report_by_account,
+    get_row_by_account,
+    list_month_ends_by_account,
+    list_rows_by_account,
+)
 from tsuzuri.balances.schemas import AssetSnapshot
 from tsuzuri.clock import get_today
 from tsuzuri.groups.queries import list_group_account_ids
@@ -39,19 +44,35 @@ def get_displayed_balance(account: Account, row: DayBalance, *, first_report_dat
     return row.balance_jpy
 
 
+def load_history_rows(
+    session: Session, accounts: Sequence[Account], *, start_date: date, daily_start_date: date
+) -> dict[str, list[DayBalance]]:
+    """Return each account's balance on `start_date`, first change, month ends and daily rows."""
+    is_change = DailyBalance.date > start_date
+    is_daily = DailyBalance.date >= daily_start_date
+    opening_rows = get_row_by_account(session, accounts, ~is_change, newest=True)
+    first_changes = get_row_by_account(session, accounts, is_change, newest=False)
+    month_ends = list_month_ends_by_account(session, accounts, is_change & ~is_daily)
+    daily_rows = list_rows_by_account(session, accounts, is_change & is_daily)
+    rows_by_account = {}
+    for account in accounts:
+        first_rows = filter(None, (opening_rows.get(account.id), first_changes.get(account.id)))
+        rows = {*first_rows, *month_ends[account.id], *daily_rows[account.id]}
+        rows_by_account[account.id] = sorted(rows)
+    return rows_by_account
+
+
 def collect_balances_by_date(
-    session: Session, accounts: Sequence[Account], *, start_date: date
+    session: Session, accounts: Sequence[Account], *, start_date: date, daily_start_date: date
 ) -> dict[date, dict[str, int]]:
     """Return the new balance of each account that changed, per date from `start_date`."""
-    previous_rows = get_row_by_account(
-        session, accounts, DailyBalance.date < start_date, newest=True
+    first_reports = get_report_by_account(session, accounts, newest=False)
+    rows_by_account = load_history_rows(
+        session, accounts, start_date=start_date, daily_start_date=daily_start_date
     )
-    first_reports = get_row_by_account(session, accounts, IS_REPORTED, newest=False)
-    rows_by_account = list_rows_by_account(session, accounts, start_date=start_date)
     balances_by_date: dict[date, dict[str, int]] = defaultdict(dict)
     for account in accounts:
-        previous_row = previous_rows.get(account.id)
-        rows = ([previous_row] if previous_row else []) + rows_by_account[account.id]
+        rows = rows_by_account[account.id]
         for index, row in enumerate(rows):
             day = max(row.date, start_date)
             if row.date == MIN_DATE and index + 1 < len(rows):
@@ -82,8 +103,10 @@ def list_asset_snapshots(
     """Return a snapshot for each viewable day on which a balance changed, and one for today."""
     today = get_today()
     accounts = list_group_accounts(session, user, group_id=group_id)
+    start_date = get_history_start_date(user) or MIN_DATE
+    daily_start_date = today - DAILY_RESOLUTION_PERIOD
     balances_by_date = collect_balances_by_date(
-        session, accounts, start_date=get_history_start_date(user) or MIN_DATE
+        session, accounts, start_date=start_date, daily_start_date=daily_start_date
     )
     current_balances = {account.id: account.balance_jpy for account in accounts}
     dates = sorted(balances_by_date)
@@ -92,7 +115,6 @@ def list_asset_snapshots(
     for day in reversed(dates):
         balances |= balances_by_date[day]
 
-    daily_start_date = today - DAILY_RESOLUTION_PERIOD
     snapshots: list[AssetSnapshot] = []
     for day, next_day in zip(dates, [*dates[1:], today], strict=False):
         balances |= balances_by_date[day]

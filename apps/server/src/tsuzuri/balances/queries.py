@@ -2,51 +2,77 @@ from collections import Counter, defaultdict
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import ColumnElement, Select, case, func, select, true, union_all
+from sqlalchemy import ColumnElement, Select, asc, case, desc, func, or_, select, true, tuple_
 from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import Account
 from tsuzuri.balances.calculation import DayBalance
 from tsuzuri.balances.models import DailyBalance
+from tsuzuri.transactions.date_range import select_date_range
 from tsuzuri.transactions.models import Transaction
 from tsuzuri.users.models import User
 
-IS_REPORTED = DailyBalance.is_reported == true()
+# The queries name their index, because MySQL scans whole accounts while its statistics are stale,
+# as they are after an import.
+REPORT_INDEX = "ix_daily_balances_account_id_is_reported_date"
 
 
-def select_rows(*conditions: ColumnElement[bool]) -> Select[str, date, int, bool]:
-    return select(
+def select_rows(
+    *conditions: ColumnElement[bool], index_name: str = "PRIMARY"
+) -> Select[str, date, int, bool]:
+    columns = (
         DailyBalance.account_id,
         DailyBalance.date,
         DailyBalance.balance_jpy,
         DailyBalance.is_reported,
-    ).where(*conditions)
+    )
+    return (
+        select(*columns).where(*conditions).with_hint(DailyBalance, f"FORCE INDEX ({index_name})")
+    )
 
 
 def get_row_by_account(
-    session: Session, accounts: Sequence[Account], condition: ColumnElement[bool], *, newest: bool
+    session: Session,
+    accounts: Sequence[Account],
+    condition: ColumnElement[bool],
+    *,
+    newest: bool,
+    index_name: str = "PRIMARY",
 ) -> dict[str, DayBalance]:
     """Return the newest or oldest row of each account among those that match `condition`."""
-    if not accounts:
-        return {}
-    order = DailyBalance.date.desc() if newest else DailyBalance.date.asc()
-    # Each branch is one index lookup; MySQL sorts all rows for the equivalent correlated subquery.
-    branches = [
-        select_rows(DailyBalance.account_id == account.id, condition).order_by(order).limit(1)
-        for account in accounts
-    ]
+    direction = desc if newest else asc
+    first_row = (
+        select_rows(DailyBalance.account_id == Account.id, condition, index_name=index_name)
+        # Without `account_id` in the order, MySQL sorts the account's rows instead of reading one.
+        .order_by(direction(DailyBalance.account_id), direction(DailyBalance.date))
+        .limit(1)
+        .lateral()
+    )
+    query = (
+        select(first_row)
+        .join_from(Account, first_row, true())
+        .where(Account.id.in_([account.id for account in accounts]))
+    )
     return {
         account_id: DayBalance(day, balance_jpy, is_reported)
-        for account_id, day, balance_jpy, is_reported in session.execute(union_all(*branches))
+        for account_id, day, balance_jpy, is_reported in session.execute(query)
     }
 
 
+def get_report_by_account(
+    session: Session, accounts: Sequence[Account], *, newest: bool
+) -> dict[str, DayBalance]:
+    is_reported = DailyBalance.is_reported == true()
+    return get_row_by_account(
+        session, accounts, is_reported, newest=newest, index_name=REPORT_INDEX
+    )
+
+
 def list_rows_by_account(
-    session: Session, accounts: Sequence[Account], *, start_date: date
+    session: Session, accounts: Sequence[Account], condition: ColumnElement[bool]
 ) -> dict[str, list[DayBalance]]:
     query = select_rows(
-        DailyBalance.account_id.in_([account.id for account in accounts]),
-        DailyBalance.date >= start_date,
+        DailyBalance.account_id.in_([account.id for account in accounts]), condition
     ).order_by(DailyBalance.account_id, DailyBalance.date)
     rows_by_account = defaultdict(list)
     for account_id, day, balance_jpy, is_reported in session.execute(query):
@@ -54,17 +80,32 @@ def list_rows_by_account(
     return rows_by_account
 
 
+def list_month_ends_by_account(
+    session: Session, accounts: Sequence[Account], condition: ColumnElement[bool]
+) -> dict[str, list[DayBalance]]:
+    """Return each account's last row of each calendar month among those that match `condition`."""
+    last_keys = (
+        select(DailyBalance.account_id, func.max(DailyBalance.date))
+        .where(DailyBalance.account_id.in_([account.id for account in accounts]), condition)
+        .group_by(DailyBalance.account_id, func.last_day(DailyBalance.date))
+        .subquery()
+    )
+    key = tuple_(DailyBalance.account_id, DailyBalance.date)
+    return list_rows_by_account(session, accounts, key == tuple_(*last_keys.c))
+
+
 def sum_movements_by_account(
-    session: Session, user: User, *, start_date: date
+    session: Session, user: User, accounts: Sequence[Account], *, start_date: date
 ) -> dict[str, Counter[date]]:
-    """Return the net yen that entered each account on each day from `start_date`."""
+    """Return the net yen that entered each of `accounts` on each day from `start_date`."""
+    account_ids = [account.id for account in accounts]
     unpaired_account_id = case(
         (Transaction.transfer_peer_id.is_(None), Transaction.transfer_account_id)
     ).label("unpaired_account_id")
     keys = (Transaction.account_id, unpaired_account_id, Transaction.date)
     query = (
-        select(*keys, func.sum(Transaction.amount_jpy))
-        .where(Transaction.user_id == user.id, Transaction.date >= start_date)
+        select_date_range(user, *keys, func.sum(Transaction.amount_jpy), start_date=start_date)
+        .where(or_(Transaction.account_id.in_(account_ids), unpaired_account_id.in_(account_ids)))
         .group_by(*keys)
     )
     movements: dict[str, Counter[date]] = defaultdict(Counter)

@@ -15,8 +15,8 @@ from tsuzuri.balances.calculation import (
 from tsuzuri.balances.changes import BalanceChanges
 from tsuzuri.balances.models import DailyBalance
 from tsuzuri.balances.queries import (
-    IS_REPORTED,
     find_earliest_changed_date,
+    get_report_by_account,
     get_row_by_account,
     list_rows_by_account,
     sum_movements_by_account,
@@ -24,16 +24,16 @@ from tsuzuri.balances.queries import (
 from tsuzuri.users.models import User
 
 
-def find_earliest_report_change(session: Session, accounts: Sequence[Account]) -> date | None:
-    """Return the earliest date affected by a dated balance that is not stored yet."""
-    newest_reports = get_row_by_account(session, accounts, IS_REPORTED, newest=True)
-    dates = []
+def get_report_change_dates(session: Session, accounts: Sequence[Account]) -> dict[str, date]:
+    """Return, per account id, the earliest date affected by a dated balance not stored yet."""
+    newest_reports = get_report_by_account(session, accounts, newest=True)
+    dates = {}
     for account in accounts:
         report = DayBalance(account.balance_date, account.dated_balance_jpy, True)
         stored_report = newest_reports.get(account.id)
         if report != stored_report:
-            dates.append(min(report.date, (stored_report or report).date))
-    return min(dates, default=None)
+            dates[account.id] = min(report.date, (stored_report or report).date)
+    return dates
 
 
 def collect_reports(
@@ -89,24 +89,15 @@ def update_account(
         account.balance_jpy = account.dated_balance_jpy
 
 
-def update_balances(session: Session, user: User, *, start_date: date) -> None:
-    """Update `Account.balance_jpy` and the daily balances after a change to rows or accounts.
-
-    Only days from the earliest change are read. Written transactions and new dated balances are
-    detected, but `start_date` must cover the former date of any deleted or re-dated transaction.
-    """
-    accounts = session.scalars(select(Account).where(Account.user_id == user.id)).all()
-    start_date = min(
-        start_date,
-        find_earliest_changed_date(session, user) or start_date,
-        find_earliest_report_change(session, accounts) or start_date,
-    )
-    first_reports = get_row_by_account(session, accounts, IS_REPORTED, newest=False)
+def update_accounts(
+    session: Session, user: User, accounts: Sequence[Account], *, start_date: date
+) -> None:
+    first_reports = get_report_by_account(session, accounts, newest=False)
     previous_rows = get_row_by_account(
         session, accounts, DailyBalance.date < start_date, newest=True
     )
-    stored_rows = list_rows_by_account(session, accounts, start_date=start_date)
-    movements = sum_movements_by_account(session, user, start_date=start_date)
+    stored_rows = list_rows_by_account(session, accounts, DailyBalance.date >= start_date)
+    movements = sum_movements_by_account(session, user, accounts, start_date=start_date)
 
     changes = BalanceChanges(start_date=start_date)
     for account in accounts:
@@ -120,3 +111,23 @@ def update_balances(session: Session, user: User, *, start_date: date) -> None:
             movements=movements[account.id],
         )
     changes.save(session)
+
+
+def update_balances(session: Session, user: User, *, start_date: date) -> None:
+    """Update `Account.balance_jpy` and the daily balances after a change to rows or accounts.
+
+    Only days from the earliest change are read. Written transactions and new dated balances are
+    detected, but `start_date` must cover the former date of any deleted or re-dated transaction.
+    """
+    accounts = session.scalars(select(Account).where(Account.user_id == user.id)).all()
+    start_date = min(start_date, find_earliest_changed_date(session, user) or start_date)
+    earlier_dates = {
+        account_id: change_date
+        for account_id, change_date in get_report_change_dates(session, accounts).items()
+        if change_date < start_date
+    }
+    if other_accounts := [account for account in accounts if account.id not in earlier_dates]:
+        update_accounts(session, user, other_accounts, start_date=start_date)
+    # A new dated balance can reach back by years, but only in its own account.
+    if backdated_accounts := [account for account in accounts if account.id in earlier_dates]:
+        update_accounts(session, user, backdated_accounts, start_date=min(earlier_dates.values()))

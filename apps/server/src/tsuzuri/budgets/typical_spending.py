@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from statistics import median
 
-from sqlalchemy import case, func, select
+from sqlalchemy import case, select
 from sqlalchemy.orm import Session
 
 from tsuzuri.budgets.spending import IS_SPENDING, select_category_spending
@@ -44,12 +44,16 @@ def get_median_spending(
     session: Session, *, user_ids: Sequence[str], periods: Sequence[Period]
 ) -> dict[str, CategoryAmounts]:
     is_user_row = Transaction.user_id.in_(user_ids)
+    # Unlike MIN(date), this stops at each user's first matching row.
+    first_date = (
+        select(Transaction.date)
+        .where(Transaction.user_id == User.id, IS_SPENDING)
+        .order_by(Transaction.user_id, Transaction.date)
+        .limit(1)
+        .scalar_subquery()
+    )
     first_dates = dict(
-        session.execute(
-            select(Transaction.user_id, func.min(Transaction.date))
-            .where(is_user_row, IS_SPENDING)
-            .group_by(Transaction.user_id)
-        ).all()
+        session.execute(select(User.id, first_date).where(User.id.in_(user_ids))).all()
     )
     period_index = case(
         *[(Transaction.date <= period.end_date, index) for index, period in enumerate(periods)]

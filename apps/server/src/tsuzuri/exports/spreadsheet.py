@@ -12,6 +12,18 @@ from tsuzuri.transactions.models import Transaction, TransactionKind
 from tsuzuri.users.models import Language, User
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "−")
+COLUMNS = (
+    Transaction.id,
+    Transaction.date,
+    Transaction.payee,
+    Transaction.amount_jpy,
+    Transaction.kind,
+    Transaction.category_id,
+    Transaction.account_id,
+    Transaction.transfer_account_id,
+    Transaction.memo,
+    Transaction.excluded,
+)
 
 
 @dataclass(frozen=True)
@@ -86,7 +98,7 @@ def build_transactions_csv(session: Session, user: User) -> bytes:
         account.id: escape_formula(account.institution_name or "") for account in accounts
     }
     rows = session.execute(
-        select(Transaction.__table__)
+        select(*COLUMNS)
         .where(Transaction.user_id == user.id)
         .order_by(Transaction.date, Transaction.created_at, Transaction.id)
     )

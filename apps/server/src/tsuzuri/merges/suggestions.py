@@ -10,6 +10,7 @@ from tsuzuri.accounts.models import Account
 from tsuzuri.merges.models import MergedEntry, MergeDismissal
 from tsuzuri.payees.dictionary import find_merchant
 from tsuzuri.transactions.bulk_update import update_transactions
+from tsuzuri.transactions.date_range import select_date_range
 from tsuzuri.transactions.matching import list_day_offsets, pair_by_amount
 from tsuzuri.transactions.models import ENTRY_SOURCES, Transaction, TransactionKind
 from tsuzuri.users.models import User
@@ -29,11 +30,17 @@ class MergeRow(NamedTuple):
     merge_candidate_id: str | None
 
 
-def load_rows(session: Session, user: User, *conditions: ColumnElement[bool]) -> list[MergeRow]:
+def load_rows(
+    session: Session,
+    user: User,
+    *conditions: ColumnElement[bool],
+    start_date: datetime.date,
+    end_date: datetime.date,
+) -> list[MergeRow]:
     columns = (getattr(Transaction, field) for field in MergeRow._fields)
     query = (
-        select(*columns)
-        .where(Transaction.user_id == user.id, *conditions)
+        select_date_range(user, *columns, start_date=start_date, end_date=end_date)
+        .where(*conditions)
         .order_by(Transaction.date, Transaction.id)
     )
     return [MergeRow._make(row) for row in session.execute(query)]
@@ -60,9 +67,10 @@ def suggest_merges(
     entries = load_rows(
         session,
         user,
-        Transaction.date.between(start_date - MAX_GAP, end_date + MAX_GAP),
         Transaction.source.in_(ENTRY_SOURCES),
         is_countable & ~Transaction.excluded,
+        start_date=start_date - MAX_GAP,
+        end_date=end_date + MAX_GAP,
     )
     is_possible_match = (
         Transaction.amount_jpy.in_({entry.amount_jpy for entry in entries})
@@ -72,9 +80,10 @@ def suggest_merges(
     nearby_rows = load_rows(
         session,
         user,
-        Transaction.date.between(start_date - 2 * MAX_GAP, end_date + 2 * MAX_GAP),
         Transaction.source.not_in(ENTRY_SOURCES),
         or_(is_possible_match, Transaction.merge_candidate_id.is_not(None)),
+        start_date=start_date - 2 * MAX_GAP,
+        end_date=end_date + 2 * MAX_GAP,
     )
     rows = [row for row in nearby_rows if start_date <= row.date <= end_date]
     if not rows:

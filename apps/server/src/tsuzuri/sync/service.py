@@ -1,6 +1,7 @@
 from datetime import date
+from typing import Any
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 from sqlalchemy.orm import Session
 
 from tsuzuri.adapters import Adapters
@@ -8,15 +9,17 @@ from tsuzuri.plans.limits import get_history_start_date
 from tsuzuri.sync.cursor import SyncCursor, format_cursor
 from tsuzuri.sync.schemas import SyncResponse
 from tsuzuri.sync.snapshot import build_snapshot
-from tsuzuri.transactions.models import Transaction, TransactionTombstone
+from tsuzuri.transactions.models import SYNC_INDEX_NAME, Transaction, TransactionTombstone
 from tsuzuri.transactions.schemas import TransactionResponse
 from tsuzuri.users.models import User
 
 PAGE_SIZE = 2_000
-RESPONSE_COLUMNS = [getattr(Transaction, field) for field in TransactionResponse.model_fields]
+PAGE_COLUMNS = Transaction.__table__.c[*TransactionResponse.model_fields, "revision"]
 
 
-def build_unsent_condition(user: User, cursor: SyncCursor) -> ColumnElement[bool]:
+def select_unsent(
+    user: User, cursor: SyncCursor, *columns: ColumnElement[Any]
+) -> Select[*tuple[Any, ...]]:
     is_after_cursor = Transaction.revision > cursor.revision
     if cursor.last_row is not None:
         last_date, last_id = cursor.last_row
@@ -26,9 +29,13 @@ def build_unsent_condition(user: User, cursor: SyncCursor) -> ColumnElement[bool
             and_(is_same_revision, Transaction.date > last_date),
             and_(is_same_revision, Transaction.date == last_date, Transaction.id > last_id),
         )
-    # A revision that commits while this request runs is left to the next request.
-    return and_(
-        Transaction.user_id == user.id, is_after_cursor, Transaction.revision <= user.revision
+    return (
+        select(*columns)
+        .where(Transaction.user_id == user.id, is_after_cursor)
+        # A revision that commits while this request runs is left to the next request.
+        .where(Transaction.revision <= user.revision)
+        # Without the hint, MySQL reads all of the user's rows when most of them are unsent.
+        .with_hint(Transaction, f"FORCE INDEX ({SYNC_INDEX_NAME})")
     )
 
 
@@ -56,15 +63,14 @@ def get_changes(
         cursor = SyncCursor(end_cursor.plan, revision=0)
 
     rows = session.execute(
-        select(*RESPONSE_COLUMNS, Transaction.revision)
-        .where(build_unsent_condition(user, cursor))
+        select_unsent(user, cursor, *PAGE_COLUMNS)
         .order_by(Transaction.revision, Transaction.date, Transaction.id)
         .limit(PAGE_SIZE)
     ).all()
     if len(rows) == PAGE_SIZE:
         page_cursor = SyncCursor(end_cursor.plan, rows[-1].revision, (rows[-1].date, rows[-1].id))
         response.remaining_count = session.execute(
-            select(func.count()).where(build_unsent_condition(user, page_cursor))
+            select_unsent(user, page_cursor, func.count())
         ).scalar_one()
         if response.remaining_count:
             end_cursor = page_cursor
@@ -72,7 +78,7 @@ def get_changes(
 
     first_visible_date = history_start_date or date.min
     response.transactions = [
-        TransactionResponse.model_validate(row._mapping)
+        TransactionResponse.model_validate(row._asdict())
         for row in rows
         if row.date >= first_visible_date
     ]

@@ -1,10 +1,12 @@
+from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Row, bindparam, select, update
+from sqlalchemy import ColumnElement, Row, bindparam, false, or_, select, update
 from sqlalchemy.orm import Session
 
 from tsuzuri.payees.normalization import normalize_payee
+from tsuzuri.transactions.date_range import select_date_range
 from tsuzuri.transactions.external_ids import get_import_origin, is_fingerprint
 from tsuzuri.transactions.ingestion import IncomingRow
 from tsuzuri.transactions.models import Transaction, TransactionSource
@@ -27,13 +29,24 @@ def get_row_key(row: IncomingRow | ComparableRow) -> RowKey:
     return row.account_id, row.external_id
 
 
+def build_key_condition(rows: Sequence[IncomingRow]) -> ColumnElement[bool]:
+    """Select at least the stored rows with the account and the external id of one of `rows`."""
+    if len(rows) > MAX_BOUND_ID_COUNT:
+        return Transaction.account_id.in_({row.account_id for row in rows})
+    ids_by_account = defaultdict(list)
+    for row in rows:
+        ids_by_account[row.account_id].append(row.external_id)
+    # Two independent IN lists would make MySQL look up every id in every account.
+    account_conditions = (
+        (Transaction.account_id == account_id) & Transaction.external_id.in_(external_ids)
+        for account_id, external_ids in ids_by_account.items()
+    )
+    return or_(false(), *account_conditions)
+
+
 def drop_known_ids(session: Session, rows: Sequence[IncomingRow]) -> list[IncomingRow]:
     """Drop the `rows` whose external id is in the ledger or earlier in `rows`."""
-    query = select(Transaction.account_id, Transaction.external_id).where(
-        Transaction.account_id.in_({row.account_id for row in rows})
-    )
-    if len(rows) <= MAX_BOUND_ID_COUNT:
-        query = query.where(Transaction.external_id.in_({row.external_id for row in rows}))
+    query = select(Transaction.account_id, Transaction.external_id).where(build_key_condition(rows))
     known_keys = {(account_id, external_id) for account_id, external_id in session.execute(query)}
     unknown_rows = []
     for row in rows:
@@ -67,16 +80,15 @@ def load_candidates(
     holds other transactions, however similar they are.
     """
     dates = [row.date for row in rows]
-    query = select(
+    columns = (
         Transaction.source,
         Transaction.payee_key,
         Transaction.account_id,
         Transaction.external_id,
         Transaction.date,
         Transaction.amount_jpy,
-    ).where(
-        Transaction.user_id == user.id,
-        Transaction.date.between(min(dates), max(dates)),
+    )
+    query = select_date_range(user, *columns, start_date=min(dates), end_date=max(dates)).where(
         Transaction.account_id.in_({row.account_id for row in rows}),
         Transaction.source.in_(COMPARED_SOURCES[source]),
         Transaction.external_id.is_not(None),

@@ -1,7 +1,7 @@
 import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, PrimaryKeyConstraint, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tsuzuri.categories.models import CATEGORY_ID_TYPE
@@ -12,11 +12,13 @@ from tsuzuri.database.base import (
     PrimaryKey,
     UserForeignKey,
     create_binary_string_type,
+    generate_id,
 )
 from tsuzuri.payees.movement import Movement
 
 MAX_PAYEE_LENGTH = 200
 MAX_MEMO_LENGTH = 500
+SYNC_INDEX_NAME = "ix_transactions_sync_order"
 
 
 class TransactionKind(StrEnum):
@@ -42,12 +44,14 @@ ENTRY_SOURCES = (TransactionSource.MANUAL, TransactionSource.RECEIPT)
 class Transaction(Base):
     __tablename__ = "transactions"
     __table_args__ = (
+        # InnoDB stores rows in primary key order, so a user's date range is one sequential read.
+        PrimaryKeyConstraint("user_id", "date", "id"),
         UniqueConstraint("account_id", "external_id"),
-        Index(None, "user_id", "revision", "date"),
-        Index(None, "user_id", "date"),
+        Index(SYNC_INDEX_NAME, "user_id", "revision", "date", "id"),
     )
+    __mapper_args__ = {"primary_key": ["id"]}
 
-    id: Mapped[PrimaryKey]
+    id: Mapped[str] = mapped_column(UUID_TYPE, unique=True, default=generate_id)
     user_id: Mapped[UserForeignKey]
     account_id: Mapped[str] = mapped_column(
         UUID_TYPE, ForeignKey("accounts.id", ondelete="CASCADE")

@@ -3,18 +3,18 @@
 import datetime
 from collections import defaultdict
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tsuzuri.categories.built_in import UNCATEGORIZED
 from tsuzuri.transactions.bulk_update import update_transactions
+from tsuzuri.transactions.date_range import select_date_range
 from tsuzuri.transactions.kinds import COUNTED_KINDS
 from tsuzuri.transactions.models import Transaction, TransactionKind
 from tsuzuri.users.models import User
 
 REFUND_PERIOD = datetime.timedelta(days=90)
 
-SELECT_ROWS = select(
+COLUMNS = (
     Transaction.id,
     Transaction.account_id,
     Transaction.date,
@@ -32,10 +32,9 @@ def categorize_refunds(
 
     An inflow that is not already known to be a refund must also equal the purchase's amount.
     """
+    end_date += REFUND_PERIOD
     inflows = session.execute(
-        SELECT_ROWS.where(
-            Transaction.user_id == user.id,
-            Transaction.date.between(start_date, end_date + REFUND_PERIOD),
+        select_date_range(user, *COLUMNS, start_date=start_date, end_date=end_date).where(
             Transaction.amount_jpy > 0,
             Transaction.payee_key != "",
             Transaction.category_id == UNCATEGORIZED,
@@ -46,10 +45,9 @@ def categorize_refunds(
     ).all()
     if not inflows:
         return
+    start_date -= REFUND_PERIOD
     purchases = session.execute(
-        SELECT_ROWS.where(
-            Transaction.user_id == user.id,
-            Transaction.date.between(start_date - REFUND_PERIOD, end_date + REFUND_PERIOD),
+        select_date_range(user, *COLUMNS, start_date=start_date, end_date=end_date).where(
             Transaction.amount_jpy < 0,
             Transaction.payee_key.in_({inflow.payee_key for inflow in inflows}),
             Transaction.category_id != UNCATEGORIZED,

@@ -3,10 +3,11 @@ from collections import defaultdict
 from collections.abc import Mapping
 from functools import cached_property
 
-from sqlalchemy import ColumnElement, and_, func, not_, select
+from sqlalchemy import ColumnElement, and_, func, not_
 from sqlalchemy.orm import Session
 
 from tsuzuri.payees.movement import Movement
+from tsuzuri.transactions.date_range import select_date_range
 from tsuzuri.transactions.models import Transaction, TransactionKind
 from tsuzuri.users.models import User
 
@@ -29,19 +30,21 @@ class AccountActivity:
         end_date: datetime.date,
     ) -> None:
         self.session = session
+        self.user = user
+        self.account_ids = account_ids
         self.start_date = start_date
-        self.conditions = (
-            Transaction.user_id == user.id,
-            Transaction.account_id.in_(account_ids),
-            Transaction.date <= end_date,
-            Transaction.kind != TransactionKind.ADJUSTMENT,
-        )
+        self.end_date = end_date
 
-    def load_outflows(self, *conditions: ColumnElement[bool]) -> DailyTotals:
+    def load_outflows(
+        self, condition: ColumnElement[bool], *, start_date: datetime.date
+    ) -> DailyTotals:
+        keys = (Transaction.account_id, Transaction.date)
+        columns = (*keys, func.sum(Transaction.amount_jpy))
         query = (
-            select(Transaction.account_id, Transaction.date, func.sum(Transaction.amount_jpy))
-            .where(*self.conditions, *conditions)
-            .group_by(Transaction.account_id, Transaction.date)
+            select_date_range(self.user, *columns, start_date=start_date, end_date=self.end_date)
+            .where(Transaction.account_id.in_(self.account_ids))
+            .where(Transaction.kind != TransactionKind.ADJUSTMENT, condition)
+            .group_by(*keys)
         )
         totals: defaultdict[str, dict[datetime.date, int]] = defaultdict(dict)
         for account_id, date, amount_jpy in self.session.execute(query):
@@ -55,13 +58,13 @@ class AccountActivity:
             Transaction.amount_jpy > 0,
             Transaction.movement.is_not_distinct_from(Movement.CARD_SETTLEMENT),
         )
-        return self.load_outflows(Transaction.date >= self.start_date, not_(is_payment_received))
+        return self.load_outflows(not_(is_payment_received), start_date=self.start_date)
 
     @cached_property
     def instalments(self) -> DailyTotals:
         return self.load_outflows(
-            Transaction.date >= self.start_date - INSTALMENT_TERM,
             Transaction.movement == Movement.INSTALMENT,
+            start_date=self.start_date - INSTALMENT_TERM,
         )
 
 

@@ -1,10 +1,11 @@
 import datetime
 from typing import NamedTuple
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import and_, or_
 from sqlalchemy.orm import Session
 
 from tsuzuri.payees.movement import Movement
+from tsuzuri.transactions.date_range import select_date_range
 from tsuzuri.transactions.models import Transaction, TransactionKind
 from tsuzuri.users.models import User
 
@@ -30,10 +31,10 @@ def load_candidates(
     session: Session, user: User, *, start_date: datetime.date, end_date: datetime.date
 ) -> list[Candidate]:
     is_undecided = and_(Transaction.movement.is_not(None), ~Transaction.is_kind_edited)
-    query = select(*(getattr(Transaction, field) for field in Candidate._fields)).where(
-        Transaction.user_id == user.id,
-        Transaction.date.between(start_date, end_date),
-        or_(is_undecided, Transaction.kind == TransactionKind.TRANSFER),
+    columns = (getattr(Transaction, field) for field in Candidate._fields)
+    query = (
+        select_date_range(user, *columns, start_date=start_date, end_date=end_date)
+        .where(or_(is_undecided, Transaction.kind == TransactionKind.TRANSFER))
+        .order_by(Transaction.date, Transaction.id)
     )
-    candidates = map(Candidate._make, session.execute(query))
-    return sorted(candidates, key=lambda row: (row.date, row.id))
+    return [Candidate._make(row) for row in session.execute(query)]
