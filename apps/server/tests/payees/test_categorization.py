@@ -69,3 +69,41 @@ def test_salary_from_a_carrier_is_not_a_phone_bill():
 
 def test_bank_transfer_from_a_company_is_not_its_trade():
     assert get_category_id("振込 ｶ)ﾕﾆｸﾛ", is_inflow=True) == "uncategorized"
+
+
+@pytest.mark.parametrize(
+    "payee",
+    [
+        "振込 マツヤ ケンジ",
+        "振込 ﾖｼﾉ ﾔｽｵ",
+        "振込ＩＢ１ ｺｼﾞﾏ ﾖｼｶ",
+        "セブン銀行 マーガレット支店 普通預金 1234567 スズキ イチロウ",
+    ],
+)
+def test_bank_transfer_to_a_person_is_uncategorized(payee):
+    assert get_category_id(payee) == "uncategorized"
+
+
+@pytest.mark.parametrize(
+    ("payee", "expected_id"),
+    [("振込 ﾏﾂﾓﾄ ｷﾖｼ", "daily_goods.drugstore"), ("振込 ｶ)ﾆﾄﾘ ﾂｳﾊﾝ", "daily_goods.furniture")],
+)
+def test_bank_transfer_to_a_company_keeps_its_category(payee, expected_id):
+    assert get_category_id(payee) == expected_id
+
+
+@pytest.mark.parametrize(
+    ("payee", "expected_id"),
+    [
+        ("ﾊﾞｲﾃﾞﾝ ﾄｳｷﾖｳﾃﾞﾝﾘﾖｸ", "other_income.business"),
+        ("ﾜﾘﾓﾄﾞｼｷﾝ ｹﾝﾐﾝｷﾖｳｻｲ", "other_income.benefits"),
+        ("ｷﾏﾂﾃｱﾃ ﾖｺﾊﾏｼ", "salary.bonus"),
+        ("振込 ｼﾖｳﾖｳｶｲ", "uncategorized"),
+    ],
+)
+def test_inflow_follows_its_wording_before_its_payer(payee, expected_id):
+    assert get_category_id(payee, is_inflow=True) == expected_id
+
+
+def test_taiyaki_shop_is_not_a_tyre_shop():
+    assert get_category_id("たいやき わかば") == "food.groceries"

@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 from functools import lru_cache
 
 from tsuzuri.categories.built_in import BUILT_IN_CATEGORIES, CARD_PAYMENT, FEES, UNCATEGORIZED
-from tsuzuri.payees.dictionary import find_spelling
+from tsuzuri.payees.dictionary import MIN_DISTINCTIVE_LENGTH, Spelling, find_spelling
 from tsuzuri.payees.movement import Movement
 from tsuzuri.payees.normalization import (
     compile_folded_pattern,
@@ -28,10 +28,14 @@ UNLISTED_ISSUER_PATTERN = compile_folded_pattern(
 )
 
 REFUND_PATTERN = compile_folded_pattern(
-    "返金|返品|取消|払戻|キャンセル|ヘンキン|トリケシ|デビット|debit|refund"
+    "返金|返品|取消|払戻|組戻|キャンセル|ヘンキン|トリケシ|デビット|debit|refund"
 )
 PAYPAY_PATTERN = compile_folded_pattern("paypay|ペイペイ")
 BANK_TRANSFER_PATTERN = compile_folded_pattern(r"振込|フリコミ|送金|カ\)|\(カ")
+# A bank puts a mark such as カ) on the name of every company.
+PERSONAL_TRANSFER_PATTERN = compile_folded_pattern(
+    "^(?!.*[()]).*(振込|フリコミ|送金|ソウキン)|依頼人名"
+)
 
 
 @dataclass(frozen=True)
@@ -44,9 +48,16 @@ class PayeeMatch:
     is_via_paypay: bool = False
 
 
-def match_merchant(words: tuple[str, ...]) -> PayeeMatch:
+def is_full_name(spelling: Spelling, words: tuple[str, ...]) -> bool:
+    return spelling.text == "".join(words) or len(spelling.text) >= MIN_DISTINCTIVE_LENGTH
+
+
+def match_merchant(words: tuple[str, ...], *, may_be_person: bool) -> PayeeMatch:
     """Try brand names, then trade words, then the brand names that are also common words."""
     spelling = find_spelling(words)
+    # Many brands are surnames: マツヤ ケンジ.
+    if may_be_person and spelling and not is_full_name(spelling, words):
+        spelling = None
     if spelling is None or spelling.is_ambiguous:
         trade_rule = find_rule(TRADE_RULES, build_search_text(words))
         if trade_rule is not None:
@@ -73,12 +84,14 @@ def is_refinement(merchant: PayeeMatch, rule: WordingRule, *, is_inflow: bool) -
 
 
 @lru_cache(maxsize=4096)
-def match_words(words: tuple[str, ...], all_words: tuple[str, ...], is_inflow: bool) -> PayeeMatch:
+def match_words(
+    words: tuple[str, ...], all_words: tuple[str, ...], *, is_inflow: bool, may_be_person: bool
+) -> PayeeMatch:
     """`words` name the payee; `all_words` also hold the payment method and the company mark."""
     payee_key = "".join(words)
     rules = INFLOW_RULES if is_inflow else OUTFLOW_RULES
     rule = find_rule(rules, build_search_text(words, all_words))
-    merchant = match_merchant(words)
+    merchant = match_merchant(words, may_be_person=may_be_person)
     if rule and rule.movement is None and not is_refinement(merchant, rule, is_inflow=is_inflow):
         return PayeeMatch(rule.category_id)
     if rule and rule.movement == Movement.SWEEP and is_storefront(merchant):
@@ -105,7 +118,9 @@ def match_payee(text: str, *, is_inflow: bool) -> PayeeMatch:
     """Match statement wording first, so that ガス トウキヨウガス never becomes ガスト."""
     folded_text = fold_characters(text)
     all_words = tuple(word for word in split_words(folded_text) if not word.isdigit())
-    match = match_words(get_payee_words(text), all_words, is_inflow)
+    words = get_payee_words(text)
+    may_be_person = len(words) == 2 and PERSONAL_TRANSFER_PATTERN.search(folded_text) is not None
+    match = match_words(words, all_words, is_inflow=is_inflow, may_be_person=may_be_person)
     if PAYPAY_PATTERN.search(folded_text):
         match = replace(match, is_via_paypay=True)
     if not is_inflow or BUILT_IN_CATEGORIES[match.category_id].is_income:
