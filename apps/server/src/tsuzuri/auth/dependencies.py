@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tsuzuri.api.dependencies import Context, DatabaseSession
 from tsuzuri.api.errors import UnauthorizedError
@@ -12,6 +12,9 @@ from tsuzuri.sync.revisions import begin_revision
 from tsuzuri.users.models import User
 
 bearer_scheme = HTTPBearer(auto_error=False)
+
+# Built once, because every request runs it.
+USER_QUERY = select(User).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
 
 
 async def get_auth_session_id(
@@ -27,7 +30,7 @@ AuthSessionId = Annotated[str, Depends(get_auth_session_id)]
 
 
 def get_current_user(auth_session_id: AuthSessionId, session: DatabaseSession) -> User:
-    user = session.scalar(select(User).join(AuthSession).where(AuthSession.id == auth_session_id))
+    user = session.scalar(USER_QUERY, {"auth_session_id": auth_session_id})
     if user is None:
         raise UnauthorizedError("The session has been revoked")
     return user
@@ -46,7 +49,11 @@ DetachedUser = Annotated[User, Depends(get_detached_user)]
 
 
 def lock_current_user(user: CurrentUser, session: DatabaseSession) -> User:
-    return begin_revision(session, user_id=user.id)
+    locked_user = begin_revision(session, user_id=user.id)
+    # The account can be deleted while this request waits for the lock.
+    if locked_user.deleted_at is not None:
+        raise UnauthorizedError("The session has been revoked")
+    return locked_user
 
 
 # For every route that changes what `GET /sync` returns.

@@ -13,7 +13,6 @@ from tsuzuri.users.models import User
 router = APIRouter(prefix="/exports", tags=["exports"])
 
 EXPORT_LIMIT = RateLimit("export", max_attempts=20, window=timedelta(hours=1))
-NO_STORE_HEADERS = {"Cache-Control": "no-store"}
 
 
 def begin_export(user: CurrentUser, session: DatabaseSession, context: Context) -> User:
@@ -34,11 +33,11 @@ ExportingUser = Annotated[User, Depends(begin_export)]
 def export_transactions(user: ExportingUser, session: DatabaseSession) -> Response:
     """Every transaction, including history that the free plan hides."""
     content = build_transactions_csv(session, user)
-    return Response(content, media_type="text/csv", headers=NO_STORE_HEADERS)
+    return Response(content, media_type="text/csv")
 
 
 @router.get("/records.json")
 def export_records(user: ExportingUser, session: DatabaseSession) -> Response:
     """Every record of the user except secrets, as one array per table."""
     content = build_records_json(session, user)
-    return Response(content, media_type="application/json", headers=NO_STORE_HEADERS)
+    return Response(content, media_type="application/json")

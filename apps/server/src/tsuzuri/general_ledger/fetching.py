@@ -6,7 +6,6 @@ from pydantic import TypeAdapter
 from starlette.concurrency import run_in_threadpool
 
 from tsuzuri.api.errors import ApiError, NotFoundError
-from tsuzuri.auth.dependencies import get_current_user
 from tsuzuri.context import AppContext
 from tsuzuri.general_ledger.client import GeneralLedgerLink, GeneralLedgerLoginError
 from tsuzuri.general_ledger.schemas import GeneralLedgerLogin
@@ -32,17 +31,11 @@ class GeneralLedgerUnavailableError(ApiError):
     code = "general_ledger_unavailable"
 
 
-def authorize_login_attempt(context: AppContext, *, auth_session_id: str) -> None:
-    with context.session_factory() as session:
-        user_id = get_current_user(auth_session_id, session).id
-    enforce_rate_limit(context, LOGIN_RATE_LIMIT, subject=user_id)
-
-
 async def fetch_links(
-    context: AppContext, login: GeneralLedgerLogin, *, auth_session_id: str
+    context: AppContext, login: GeneralLedgerLogin, *, user_id: str
 ) -> list[GeneralLedgerLink]:
     """Wait for the general ledger app without holding a database session or a thread."""
-    await run_in_threadpool(authorize_login_attempt, context, auth_session_id=auth_session_id)
+    await run_in_threadpool(enforce_rate_limit, context, LOGIN_RATE_LIMIT, subject=user_id)
     client = context.adapters.general_ledger_client
     if client is None:
         raise NotFoundError("adapters.general_ledger_client is None")

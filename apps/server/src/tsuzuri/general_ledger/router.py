@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 
 from tsuzuri.api.dependencies import Context, DatabaseSession
-from tsuzuri.auth.dependencies import AuthSessionId, LockedUser
+from tsuzuri.auth.dependencies import DetachedUser, LockedUser
 from tsuzuri.general_ledger.client import GeneralLedgerLink
 from tsuzuri.general_ledger.fetching import fetch_links
 from tsuzuri.general_ledger.schemas import (
@@ -22,7 +22,7 @@ router = APIRouter(prefix="/general-ledger", tags=["general_ledger"])
 
 @router.post("/links")
 async def list_general_ledger_links(
-    body: GeneralLedgerLogin, auth_session_id: AuthSessionId, context: Context
+    body: GeneralLedgerLogin, user: DetachedUser, context: Context
 ) -> list[GeneralLedgerLinkResponse]:
     """A POST, so that the password travels in the body. Changes nothing."""
     directory = get_directory(context.adapters)
@@ -38,14 +38,14 @@ async def list_general_ledger_links(
                 for account in link.accounts
             ],
         )
-        for link in await fetch_links(context, body, auth_session_id=auth_session_id)
+        for link in await fetch_links(context, body, user_id=user.id)
     ]
 
 
 async def fetch_selected_links(
-    body: LinkCopyRequest, auth_session_id: AuthSessionId, context: Context
+    body: LinkCopyRequest, user: DetachedUser, context: Context
 ) -> dict[str, GeneralLedgerLink | None]:
-    links = await fetch_links(context, body, auth_session_id=auth_session_id)
+    links = await fetch_links(context, body, user_id=user.id)
     links_by_id = {link.id: link for link in links}
     return {link_id: links_by_id.get(link_id) for link_id in body.link_ids}
 
