@@ -3,7 +3,7 @@ import schemathesis
 from hypothesis import HealthCheck, Phase, given, settings, strategies
 from schemathesis import GenerationMode
 
-from tests.helpers.openapi import DOCUMENT, OPERATIONS, list_id_fields
+from tests.helpers.openapi import DOCUMENT, OPERATIONS
 from tests.helpers.owned_records import OwnedRecords
 from tests.security.valid_requests import VALID_REQUEST_BUILDERS
 
@@ -22,11 +22,14 @@ FUZZ_SETTINGS = settings(
 )
 
 
-def insert_valid_values(case, valid_values, fields):
-    """Generated ids name no record, so on their own they would all end in a 404."""
-    for container in (case.path_parameters, case.query, case.body):
+def insert_valid_values(case, operation, valid_values):
+    """Without real ids and consistent values, nearly every case would end in a 404 or a 422."""
+    containers = {"path": case.path_parameters, "query": case.query}
+    for name, value in valid_values.items():
+        parameter = operation.parameters.get(name)
+        container = containers[parameter["in"]] if parameter else case.body
         if isinstance(container, dict):
-            container.update({name: valid_values[name] for name in fields if name in container})
+            container[name] = value
 
 
 @pytest.mark.parametrize("operation_id", FUZZED_OPERATION_IDS)
@@ -34,12 +37,17 @@ def test_generated_requests_cause_no_server_error(app, premium_user, operation_i
     operation = SCHEMA.find_operation_by_id(operation_id)
     build_values = VALID_REQUEST_BUILDERS.get(operation_id, lambda _records: {})
     valid_values = build_values(OwnedRecords(premium_user))
-    id_fields = list_id_fields(OPERATIONS[operation_id])
 
     @FUZZ_SETTINGS
-    @given(case=strategies.one_of([operation.as_strategy(mode) for mode in GenerationMode]))
-    def send_case(case):
-        insert_valid_values(case, valid_values, id_fields)
+    @given(
+        case=strategies.one_of([operation.as_strategy(mode) for mode in GenerationMode]),
+        generated_field=strategies.sampled_from([None, *valid_values]),
+    )
+    def send_case(case, generated_field):
+        # A repeated `id` would make each later case a retry of the first.
+        generated_fields = {generated_field, "id"}
+        values = {name: valid_values[name] for name in valid_values.keys() - generated_fields}
+        insert_valid_values(case, OPERATIONS[operation_id], values)
         response = case.call(app=app, headers=dict(premium_user.headers))
         assert response.status_code < 500, response.text
 
