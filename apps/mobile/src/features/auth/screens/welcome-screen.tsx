@@ -3,7 +3,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAppDispatch } from '@/ledger/hooks';
 import { updatePreferences } from '@/ledger/preferences/preferences-slice';
@@ -17,6 +17,9 @@ import { useTheme } from '@/shared/theme/theme';
 import { BrandHeading } from '../components/brand-heading';
 import { LedgerIllustration } from '../components/ledger-illustration';
 
+/** A shorter window fits the illustration or the benefits, not both. */
+const MIN_HEIGHT_FOR_BOTH = 760;
+
 const BENEFITS = [
   { name: 'linking', icon: Landmark },
   { name: 'categorization', icon: Tags },
@@ -26,6 +29,7 @@ const BENEFITS = [
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { height } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const switchLanguage = () =>
     dispatch(updatePreferences({ language: getLanguage() === 'ja' ? 'en' : 'ja' }));
@@ -50,7 +54,7 @@ export function WelcomeScreen() {
     >
       <BrandHeading />
       <View className="grow justify-evenly gap-6 pt-6">
-        <LedgerIllustration />
+        {height >= MIN_HEIGHT_FOR_BOTH && <LedgerIllustration />}
         <View className="max-w-full gap-3 self-center">
           {BENEFITS.map(({ name, icon: Icon }) => (
             <View key={name} className="flex-row items-center gap-3">

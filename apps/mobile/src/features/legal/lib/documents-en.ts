@@ -66,7 +66,7 @@ export const documentsEn: LegalDocuments = {
   'bank-data': {
     title: 'Partner bank sharing',
     summary:
-      'We give the partner bank a coarse profile so that its offers suit you. It never receives your transactions or balances.',
+      'We give the partner bank a broad profile so that its offers suit you. It never receives your transactions or balances.',
     sections: [
       {
         heading: 'What is shared',

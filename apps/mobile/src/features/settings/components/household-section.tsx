@@ -7,17 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectUser } from '@/ledger/selectors/snapshot';
 import { selectIsOffline } from '@/ledger/status-slice';
-import type { AgeBand } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { ListRow } from '@/shared/components/list-row';
 import { SectionHeader } from '@/shared/components/section-header';
+import {
+  AGE_BANDS,
+  formatAgeBand,
+  formatHouseholdSize,
+  HOUSEHOLD_SIZES,
+} from '@/shared/i18n/household';
 
 import { useProfileUpdate } from '../lib/use-profile-update';
 import { OptionRow } from './option-row';
-
-const MAX_HOUSEHOLD_SIZE = 6;
-const HOUSEHOLD_SIZES = Array.from({ length: MAX_HOUSEHOLD_SIZE }, (_, index) => index + 1);
-const AGE_BANDS: AgeBand[] = ['under_30', '30s', '40s', '50s', '60s', '70_plus'];
 
 export function HouseholdSection() {
   const { t } = useTranslation();
@@ -27,16 +28,11 @@ export function HouseholdSection() {
   const isDisabled = useAppSelector(selectIsOffline) || isPending;
 
   const emptyOption = { value: null, label: t('settings.profile.notSet') };
-  const sizeOptions = HOUSEHOLD_SIZES.map((count) => ({
-    value: count,
-    label: t(`settings.profile.${count < MAX_HOUSEHOLD_SIZE ? 'people' : 'peopleOrMore'}`, {
-      count,
-    }),
-  }));
-  const ageOptions = AGE_BANDS.map((value) => ({
+  const sizeOptions = HOUSEHOLD_SIZES.map((value) => ({
     value,
-    label: t(`settings.profile.ageBands.${value}`),
+    label: formatHouseholdSize(value),
   }));
+  const ageOptions = AGE_BANDS.map((value) => ({ value, label: formatAgeBand(value) }));
   const purpose = (
     <AppText variant="meta" tone="secondary">
       {t('settings.profile.purpose')}

@@ -153,7 +153,7 @@ export const settings = defineMessages({
     },
     bankData: {
       title: 'Share with partner bank',
-      description: 'Offers are chosen from a coarse profile',
+      description: 'Offers are chosen from your age and asset band',
     },
     email: {
       banner: 'Verify your e-mail so that you can reset a forgotten password.',
@@ -168,7 +168,7 @@ export const settings = defineMessages({
       changeIntroduction: 'Your address changes when you enter the code we send to the new one.',
       newAddress: 'New e-mail address',
       changed: 'E-mail address changed',
-      codeSent: 'We sent a code to this address. It lasts 15 minutes.',
+      codeSent: 'We sent a code to this address.\nIt lasts 15 minutes.',
       confirm: 'Confirm',
     },
     password: {
