@@ -1,6 +1,7 @@
 import { getLanguage, i18n } from '@/shared/i18n/i18n';
 
 import { hasCategory } from './row-kinds';
+import type { CategoriesById } from './totals';
 import type { Account, Category, Transaction } from './types';
 
 export const UNCATEGORIZED = 'uncategorized';
@@ -9,6 +10,13 @@ export const UNCATEGORIZED = 'uncategorized';
 export function getCategoryName(category: Category | undefined): string {
   if (!category) return i18n.t('ledger.uncategorized');
   return (getLanguage() === 'en' && category.nameEn) || category.name;
+}
+
+/** `食費 › カフェ`, or the name alone for a top-level category. */
+export function getCategoryPath(categoryId: string, categories: CategoriesById): string {
+  const category = categories.get(categoryId);
+  const parent = categories.get(category?.parentId ?? '');
+  return [...(parent ? [parent] : []), category].map(getCategoryName).join(' › ');
 }
 
 /** The short name that rows and chips show: the institution, or a manual account's own name. */

@@ -41,15 +41,28 @@ describe('Accounts tab', () => {
   });
 
   it.each([
-    ['ok', /11:55に更新.*正常/],
+    ['ok', /5分前に更新.*正常/],
     ['syncing', /取得しています….*更新中/],
-    ['login_error', /11:55に更新.*ログインエラー/],
+    ['login_error', /5分前に更新.*ログインエラー/],
     ['maintenance', /17:55ごろ再開.*メンテナンス中/],
-    ['disabled', /11:55に更新.*停止中/],
+    ['disabled', /5分前に更新.*停止中/],
   ])('shows a connection with status %s', async (status, expectedText) => {
     await renderAccounts('/accounts', { connections: [buildConnection({ status })] });
 
     expect(getButton(/三菱UFJ銀行/)).toHaveTextContent(expectedText);
+  });
+
+  it.each([
+    ['2027-01-24T11:59:30', 'たった今更新'],
+    ['2027-01-24T09:00:00', '3時間前に更新'],
+    ['2027-01-22T09:00:00', '1月22日に更新'],
+    ['2026-12-30T09:00:00', '2026年12月30日に更新'],
+  ])('shows a sync at %s as %s', async (lastSyncAt, expectedText) => {
+    const connections = [buildConnection({ lastSyncAt })];
+
+    await renderAccounts('/accounts', { connections, now: '2027-01-24T12:00:00' });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it('opens the relink form from the banner', async () => {
@@ -151,7 +164,7 @@ describe('account detail', () => {
     const refuse = () => Promise.reject(new Refusal(503, 'service_unavailable'));
     const handlers = { 'PATCH /accounts/:id': refuse };
     const { user } = await renderAccounts('/accounts/envelope', { handlers });
-    await user.press(getButton('名前変更'));
+    await user.press(getButton('名前を変更'));
     await user.paste(screen.getByLabelText('口座の名前'), '旅行用');
 
     await user.press(getButton('保存する'));

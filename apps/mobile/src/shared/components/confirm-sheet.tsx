@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from './app-text';
@@ -15,6 +16,8 @@ interface ConfirmSheetProps {
   isDestructive?: boolean;
   isLoading?: boolean;
   errorMessage?: string | null;
+  /** Shown below `message`. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps) {
@@ -41,6 +44,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
       }
     >
       {props.message !== undefined && <AppText tone="secondary">{props.message}</AppText>}
+      {props.children}
     </Sheet>
   );
 }

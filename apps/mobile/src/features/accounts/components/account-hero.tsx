@@ -15,7 +15,8 @@ import { IconTile } from '@/shared/components/icon-tile';
 import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
 import { selectConnection } from '../lib/account-selectors';
-import { getSyncSummary } from '../lib/connection-text';
+import { getSyncSummary } from '../lib/sync-summary';
+import { useCurrentTime } from '../lib/use-current-time';
 import { ConnectionStatusBadge } from './connection-status-badge';
 
 interface AccountHeroProps {
@@ -27,6 +28,7 @@ interface AccountHeroProps {
 export function AccountHero({ account, onRename, onSetBalance }: AccountHeroProps) {
   const { t } = useTranslation();
   const connection = useAppSelector((state) => selectConnection(state, account.connectionId));
+  const now = useCurrentTime();
   const openImport = () =>
     router.push({ pathname: '/imports/new', params: { accountId: account.id } });
   return (
@@ -39,7 +41,7 @@ export function AccountHero({ account, onRename, onSetBalance }: AccountHeroProp
       <View className="flex-row flex-wrap items-center justify-center gap-2">
         {connection && <ConnectionStatusBadge status={connection.status} />}
         <AppText variant="meta" tone="secondary">
-          {connection ? getSyncSummary(connection) : t('accounts.manual')}
+          {connection ? getSyncSummary(connection, now) : t('accounts.manual')}
         </AppText>
       </View>
       <View className="mt-2 flex-row flex-wrap justify-center gap-x-2">

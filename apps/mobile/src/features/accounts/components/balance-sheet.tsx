@@ -1,10 +1,9 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import type { Account } from '@/ledger/types';
 import { AppText } from '@/shared/components/app-text';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
 import { FieldRow } from '@/shared/components/field-row';
 import { FormAmountField } from '@/shared/components/form-fields';
 import { Sheet } from '@/shared/components/sheet';
@@ -17,7 +16,7 @@ import { useBalanceForm } from '../lib/use-balance-form';
 
 export function BalanceSheet({ account, onClose }: { account: Account; onClose: () => void }) {
   const { t } = useTranslation();
-  const { control, action, differenceJpy, submitForm } = useBalanceForm(account, () => {
+  const { form, differenceJpy } = useBalanceForm(account, () => {
     onClose();
     showSuccessToast(t('accounts.balance.saved'));
   });
@@ -26,16 +25,11 @@ export function BalanceSheet({ account, onClose }: { account: Account; onClose: 
     <Sheet
       title={t('accounts.detail.setBalance')}
       onClose={onClose}
-      footer={
-        <>
-          {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
-          <Button label={t('common.save')} isLoading={action.isPending} onPress={submitForm} />
-        </>
-      }
+      footer={<SubmitButton label={t('common.save')} action={form} onPress={form.submit} />}
     >
       <FormAmountField
         autoFocus
-        control={control}
+        control={form.control}
         name="amountJpy"
         label={getBalanceLabel(account.type)}
       />
@@ -47,7 +41,7 @@ export function BalanceSheet({ account, onClose }: { account: Account; onClose: 
       />
       {isCashShortfall ? (
         <Controller
-          control={control}
+          control={form.control}
           name="isShortfallSpending"
           render={({ field }) => (
             <SwitchRow

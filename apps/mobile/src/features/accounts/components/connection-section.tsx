@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
@@ -8,7 +9,8 @@ import { ListRow } from '@/shared/components/list-row';
 import { Touchable } from '@/shared/components/touchable';
 import { formatYen } from '@/shared/lib/money';
 
-import { getSyncSummary } from '../lib/connection-text';
+import { getSyncSummary } from '../lib/sync-summary';
+import { useCurrentTime } from '../lib/use-current-time';
 import { ConnectionStatusBadge } from './connection-status-badge';
 import { InstitutionAvatar } from './institution-avatar';
 
@@ -19,12 +21,13 @@ interface ConnectionSectionProps {
 
 export function ConnectionSection({ connection, accounts }: ConnectionSectionProps) {
   const { institutionId, institutionName } = connection;
+  const now = useCurrentTime();
   return (
     <View className="border-b border-divider">
       <ListRow
         isLast
         title={institutionName}
-        subtitle={getSyncSummary(connection)}
+        subtitle={getSyncSummary(connection, now)}
         leading={<InstitutionAvatar institutionId={institutionId} name={institutionName} />}
         trailing={<ConnectionStatusBadge status={connection.status} />}
         hasChevron={false}
@@ -34,7 +37,7 @@ export function ConnectionSection({ connection, accounts }: ConnectionSectionPro
         <Touchable
           key={account.id}
           onPress={() => router.push(`/accounts/${account.id}`)}
-          className={`min-h-11 flex-row items-center gap-3 pl-[52px] ${index === 0 ? '-mt-2' : ''}`}
+          className={clsx('min-h-11 flex-row items-center gap-3 pl-[52px]', index === 0 && '-mt-2')}
         >
           <AppText tone="secondary" numberOfLines={1} className="flex-1">
             {account.name}

@@ -8,7 +8,10 @@ export const MAX_ACCOUNT_NAME_LENGTH = 30;
 export const accountNameSchema = z
   .string()
   .trim()
-  .min(1, { error: () => i18n.t('accounts.form.nameRequired') });
+  .min(1, { error: () => i18n.t('accounts.form.nameRequired') })
+  .max(MAX_ACCOUNT_NAME_LENGTH, {
+    error: () => i18n.t('accounts.form.nameTooLong', { max: MAX_ACCOUNT_NAME_LENGTH }),
+  });
 
 /** The keypad has no minus key, so a card's balance is typed as the amount owed. */
 export function toBalance(type: AccountType, typedAmountJpy: number): number {

@@ -1,12 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useAppSelector } from '@/ledger/hooks';
 import { selectToday } from '@/ledger/status-slice';
-import { useServerAction } from '@/ledger/use-server-action';
+import { useServerForm } from '@/ledger/use-server-form';
 import { useCreateAccountMutation } from '@/shared/api/generated';
 import { showSuccessToast } from '@/shared/components/toast';
 
@@ -35,30 +32,21 @@ export function useNewAccountForm({ institutionId, ...defaults }: NewAccountPara
   const { t } = useTranslation();
   const [createAccount] = useCreateAccountMutation();
   const today = useAppSelector(selectToday);
-  const action = useServerAction();
-  const isSaved = useRef(false);
-  const form = useForm({
-    resolver: zodResolver(schema),
+  return useServerForm({
+    schema,
     defaultValues: {
       name: defaults.name?.slice(0, MAX_ACCOUNT_NAME_LENGTH) ?? '',
       type: accountTypeSchema.catch('cash').parse(defaults.type),
       amountJpy: null,
     },
+    send: ({ name, type, amountJpy }) => {
+      const balanceJpy = amountJpy === null ? null : toBalance(type, amountJpy);
+      const accountCreate = { name, type, balanceJpy, institutionId, date: today };
+      return createAccount({ accountCreate }).unwrap();
+    },
+    onSuccess: () => {
+      showSuccessToast(t('accounts.form.created'));
+      showAccountsTab();
+    },
   });
-
-  async function saveAccount({ name, type, amountJpy }: z.output<typeof schema>): Promise<void> {
-    const balanceJpy = amountJpy === null ? null : toBalance(type, amountJpy);
-    const accountCreate = { name, type, balanceJpy, institutionId, date: today };
-    if (!(await action.run(() => createAccount({ accountCreate }).unwrap()))) return;
-    isSaved.current = true;
-    showSuccessToast(t('accounts.form.created'));
-    showAccountsTab();
-  }
-
-  return {
-    form,
-    action,
-    isSaved: () => isSaved.current,
-    submitForm: () => form.handleSubmit(saveAccount)(),
-  };
 }

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,7 +34,7 @@ export function AccountScreen() {
   };
   const deleteButton = (
     <IconButton
-      icon={Trash2}
+      icon={Trash}
       label={t('accounts.delete.action')}
       size={22}
       onPress={() => setOpenSheet('delete')}

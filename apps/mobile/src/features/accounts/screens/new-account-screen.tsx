@@ -3,11 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAppSelector } from '@/ledger/hooks';
-import { selectIsOffline } from '@/ledger/status-slice';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { AppText } from '@/shared/components/app-text';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
 import { Chip } from '@/shared/components/chip';
 import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormAmountField, FormTextField } from '@/shared/components/form-fields';
@@ -23,23 +20,14 @@ import {
 
 export function NewAccountScreen() {
   const { t } = useTranslation();
-  const isOffline = useAppSelector(selectIsOffline);
   const params = useLocalSearchParams<NewAccountParams>();
-  const { form, action, isSaved, submitForm } = useNewAccountForm(params);
+  const form = useNewAccountForm(params);
   const { field: typeField } = useController({ control: form.control, name: 'type' });
   return (
     <Screen
       title={t('accounts.form.title')}
       footer={
-        <>
-          {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
-          <Button
-            label={t('accounts.form.submit')}
-            isDisabled={isOffline}
-            isLoading={action.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton label={t('accounts.form.submit')} action={form} onPress={form.submit} />
       }
     >
       <View className="gap-5 pt-2">
@@ -49,8 +37,7 @@ export function NewAccountScreen() {
           label={t('accounts.form.name')}
           placeholder={t('accounts.form.namePlaceholder')}
           maxLength={MAX_ACCOUNT_NAME_LENGTH}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('amountJpy')}
+          {...form.getNextFieldProps('amountJpy')}
         />
         <View className="gap-1">
           <AppText variant="label" tone="secondary">
@@ -81,7 +68,7 @@ export function NewAccountScreen() {
           hint={t('accounts.form.balanceHint')}
         />
       </View>
-      <DiscardGuard hasInput={form.formState.isDirty} isSaved={isSaved} />
+      <DiscardGuard hasInput={form.isDirty} isSaved={form.isSaved} />
     </Screen>
   );
 }

@@ -3,10 +3,9 @@ import { type ComponentProps, useState } from 'react';
 import { CategoryIcon } from '@/ledger/components/category-icon';
 import { CategoryPicker } from '@/ledger/components/category-picker';
 import { useAppSelector } from '@/ledger/hooks';
+import { getCategoryPath } from '@/ledger/names';
 import { selectCategoriesById } from '@/ledger/selectors/snapshot';
 import { FieldRow } from '@/shared/components/field-row';
-
-import { getCategoryPath } from '../lib/category-tree';
 
 interface CategoryChoiceFieldProps extends Pick<
   ComponentProps<typeof CategoryPicker>,

@@ -1,14 +1,14 @@
-import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
-import { ConfirmSheet } from '@/shared/components/confirm-sheet';
-import { FormTextField } from '@/shared/components/form-fields';
-import { Sheet } from '@/shared/components/sheet';
+import { NameSheet } from '@/ledger/components/name-sheet';
+import type { Category } from '@/ledger/types';
+import { useCreateCategoryMutation, useRenameCategoryMutation } from '@/shared/api/generated';
 
-import { type CategoryTarget, useCategoryNameForm } from '../lib/use-category-name-form';
+const MAX_NAME_LENGTH = 30;
+
+/** The category to rename, or the position of a new one. */
+export type CategoryTarget = Category | Pick<Category, 'parentId' | 'isIncome'>;
 
 interface CategoryNameSheetProps {
   target: CategoryTarget;
@@ -17,38 +17,24 @@ interface CategoryNameSheetProps {
 
 export function CategoryNameSheet({ target, onClose }: CategoryNameSheetProps) {
   const { t } = useTranslation();
-  const { form, action, submitForm } = useCategoryNameForm(target, onClose);
-  const { isDirty } = useFormState({ control: form.control });
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [createCategory] = useCreateCategoryMutation();
+  const [renameCategory] = useRenameCategoryMutation();
+  const isRenaming = 'id' in target;
   const creationTitle = t(target.parentId ? 'categories.addSubcategory' : 'categories.add');
+  const nameError = t('categories.nameInvalid', { max: MAX_NAME_LENGTH });
+  const sendName = (name: string) =>
+    isRenaming
+      ? renameCategory({ categoryId: target.id, categoryUpdate: { name } }).unwrap()
+      : createCategory({ categoryCreate: { ...target, name } }).unwrap();
   return (
-    <Sheet
-      title={'id' in target ? t('categories.rename') : creationTitle}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
-      footer={
-        <>
-          {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
-          <Button label={t('common.save')} isLoading={action.isPending} onPress={submitForm} />
-        </>
-      }
-    >
-      <FormTextField
-        autoFocus
-        control={form.control}
-        name="name"
-        label={t('categories.name')}
-        enterKeyHint="done"
-        onSubmitEditing={submitForm}
-      />
-      {isDiscarding && (
-        <ConfirmSheet
-          isDestructive
-          title={t('common.discardTitle')}
-          confirmLabel={t('common.discard')}
-          onConfirm={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
-    </Sheet>
+    <NameSheet
+      title={isRenaming ? t('categories.rename') : creationTitle}
+      label={t('categories.name')}
+      name={isRenaming ? target.name : ''}
+      schema={z.string().trim().min(1, nameError).max(MAX_NAME_LENGTH, nameError)}
+      successMessage={t('categories.saved')}
+      sendName={sendName}
+      onClose={onClose}
+    />
   );
 }

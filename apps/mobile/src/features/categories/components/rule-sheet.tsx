@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteSheet } from '@/ledger/components/delete-sheet';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { UNCATEGORIZED } from '@/ledger/names';
 import { useServerAction } from '@/ledger/use-server-action';
 import {
@@ -8,9 +10,7 @@ import {
   useDeleteRuleMutation,
   useUpdateRuleMutation,
 } from '@/shared/api/generated';
-import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
-import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { Sheet } from '@/shared/components/sheet';
 import { SwitchRow } from '@/shared/components/switch-row';
 import { showSuccessToast } from '@/shared/components/toast';
@@ -26,23 +26,16 @@ export function RuleSheet({ rule, onClose }: RuleSheetProps) {
   const { t } = useTranslation();
   const [updateRule] = useUpdateRuleMutation();
   const [deleteRule] = useDeleteRuleMutation();
-  const saveAction = useServerAction();
-  const deleteAction = useServerAction();
+  const action = useServerAction();
   const [categoryId, setCategoryId] = useState(rule.categoryId);
   const [applyToPayee, setApplyToPayee] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function saveRule(): Promise<void> {
     const ruleUpdate = { categoryId, applyToPayee };
-    if (!(await saveAction.run(() => updateRule({ ruleId: rule.id, ruleUpdate }).unwrap()))) return;
+    if (!(await action.run(() => updateRule({ ruleId: rule.id, ruleUpdate }).unwrap()))) return;
     onClose();
     showSuccessToast(t('categories.rules.saved'));
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    if (!(await deleteAction.run(() => deleteRule({ ruleId: rule.id }).unwrap()))) return;
-    onClose();
-    showSuccessToast(t('categories.rules.deleted'));
   }
 
   return (
@@ -51,8 +44,7 @@ export function RuleSheet({ rule, onClose }: RuleSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {saveAction.errorMessage && <Banner tone="danger" message={saveAction.errorMessage} />}
-          <Button label={t('common.save')} isLoading={saveAction.isPending} onPress={saveRule} />
+          <SubmitButton label={t('common.save')} action={action} onPress={saveRule} />
           <Button
             variant="danger"
             label={t('categories.rules.delete')}
@@ -75,14 +67,12 @@ export function RuleSheet({ rule, onClose }: RuleSheetProps) {
         onChange={setApplyToPayee}
       />
       {isDeleting && (
-        <ConfirmSheet
-          isDestructive
+        <DeleteSheet
           title={t('categories.rules.deleteTitle')}
           message={t('categories.rules.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          isLoading={deleteAction.isPending}
-          errorMessage={deleteAction.errorMessage}
-          onConfirm={confirmDeletion}
+          successMessage={t('categories.rules.deleted')}
+          sendRequest={() => deleteRule({ ruleId: rule.id }).unwrap()}
+          onDeleted={onClose}
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -1,5 +1,4 @@
-import { getCategoryName, UNCATEGORIZED } from '@/ledger/names';
-import type { CategoriesById } from '@/ledger/totals';
+import { UNCATEGORIZED } from '@/ledger/names';
 import type { Category } from '@/ledger/types';
 
 /** The user's own come first; Uncategorized is a state, not a category to manage. */
@@ -12,11 +11,4 @@ export function listTopLevelCategories(categories: Category[], isIncome: boolean
 
 export function listSubcategories(categories: Category[], parentId: string): Category[] {
   return categories.filter((category) => category.parentId === parentId);
-}
-
-/** `食費 › カフェ`, or the name alone for a top-level category. */
-export function getCategoryPath(categoryId: string, categories: CategoriesById): string {
-  const category = categories.get(categoryId);
-  const parent = categories.get(category?.parentId ?? '');
-  return [...(parent ? [parent] : []), category].map(getCategoryName).join(' › ');
 }

@@ -5,7 +5,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CategoryIcon } from '@/ledger/components/category-icon';
 import { useAppSelector } from '@/ledger/hooks';
@@ -15,17 +14,18 @@ import { selectIsOffline } from '@/ledger/status-slice';
 import type { Category } from '@/ledger/types';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
+import { Chip } from '@/shared/components/chip';
 import { EmptyState } from '@/shared/components/empty-state';
-import { ListRow } from '@/shared/components/list-row';
+import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
+import { HERO_ICON_SIZE, ScreenHero } from '@/shared/components/screen-hero';
 import { SectionHeader } from '@/shared/components/section-header';
 import { goBack } from '@/shared/lib/navigation';
 
-import { CategoryNameSheet } from '../components/category-name-sheet';
+import { CategoryNameSheet, type CategoryTarget } from '../components/category-name-sheet';
 import { DeleteCategorySheet } from '../components/delete-category-sheet';
 import { SubcategoryRow } from '../components/subcategory-row';
 import { listSubcategories } from '../lib/category-tree';
-import type { CategoryTarget } from '../lib/use-category-name-form';
 
 function CategoryDetails({ category }: { category: Category }) {
   const { t } = useTranslation();
@@ -34,14 +34,20 @@ function CategoryDetails({ category }: { category: Category }) {
   const [nameTarget, setNameTarget] = useState<CategoryTarget | null>(null);
   const [deletedCategory, setDeletedCategory] = useState<Category | null>(null);
 
-  function finishDeletion(): void {
-    setDeletedCategory(null);
-    if (deletedCategory?.id === category.id) goBack();
-  }
+  const deleteButton = (
+    <IconButton
+      icon={Trash}
+      size={22}
+      label={t('categories.deleteCategory')}
+      isDisabled={isOffline}
+      onPress={() => setDeletedCategory(category)}
+    />
+  );
 
   return (
     <Screen
       title={t('ledger.category')}
+      right={category.userDefined && deleteButton}
       footer={
         <Button
           icon={Plus}
@@ -51,31 +57,18 @@ function CategoryDetails({ category }: { category: Category }) {
         />
       }
     >
-      <View className="items-center gap-2 py-2">
-        <CategoryIcon categoryId={category.id} size={58} />
-        <AppText variant="title" className="text-center">
-          {getCategoryName(category)}
-        </AppText>
-      </View>
-      {category.userDefined && (
-        <>
-          <ListRow
+      <ScreenHero
+        image={<CategoryIcon categoryId={category.id} size={HERO_ICON_SIZE} />}
+        title={getCategoryName(category)}
+      >
+        {category.userDefined && (
+          <Chip
             icon={Pencil}
-            title={t('categories.rename')}
-            isDisabled={isOffline}
+            label={t('categories.rename')}
             onPress={() => setNameTarget(category)}
           />
-          <ListRow
-            isLast
-            isDestructive
-            icon={Trash}
-            title={t('categories.deleteCategory')}
-            hasChevron={false}
-            isDisabled={isOffline}
-            onPress={() => setDeletedCategory(category)}
-          />
-        </>
-      )}
+        )}
+      </ScreenHero>
       <SectionHeader title={t('categories.subcategories')} />
       {subcategories.map((subcategory) => (
         <SubcategoryRow
@@ -94,7 +87,7 @@ function CategoryDetails({ category }: { category: Category }) {
       {deletedCategory && (
         <DeleteCategorySheet
           category={deletedCategory}
-          onDeleted={finishDeletion}
+          onDeleted={deletedCategory.id === category.id ? goBack : undefined}
           onClose={() => setDeletedCategory(null)}
         />
       )}

@@ -9,20 +9,20 @@ import { View } from 'react-native';
 import { CategoryIcon } from '@/ledger/components/category-icon';
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { useAppSelector } from '@/ledger/hooks';
+import { getCategoryPath } from '@/ledger/names';
 import { selectCategoriesById } from '@/ledger/selectors/snapshot';
 import { selectIsOffline } from '@/ledger/status-slice';
 import { useCachedQuery } from '@/ledger/use-cached-query';
 import { type RuleResponse, useListRulesQuery } from '@/shared/api/generated';
 import { Badge } from '@/shared/components/badge';
-import { EmptyState, ErrorState } from '@/shared/components/empty-state';
+import { EmptyState } from '@/shared/components/empty-state';
 import { ListRow } from '@/shared/components/list-row';
+import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen, SCREEN_PADDING, useBottomPadding } from '@/shared/components/screen';
 import { SearchField } from '@/shared/components/search-field';
-import { ListSkeleton } from '@/shared/components/skeleton';
 import { foldSearchText } from '@/shared/lib/search-text';
 
 import { RuleSheet } from '../components/rule-sheet';
-import { getCategoryPath } from '../lib/category-tree';
 
 function RuleList({ rules }: { rules: RuleResponse[] }) {
   const { t } = useTranslation();
@@ -80,11 +80,7 @@ export function RulesScreen() {
   if (!rules) {
     return (
       <Screen title={title}>
-        {query.error ? (
-          <ErrorState error={query.error} onRetry={query.refetch} />
-        ) : (
-          <ListSkeleton />
-        )}
+        <QueryFallback error={query.error} onRetry={query.refetch} />
       </Screen>
     );
   }

@@ -5,17 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InstitutionAvatar } from '@/features/accounts/components/institution-avatar';
-import { SecurityNote } from '@/features/linking/components/security-note';
-import { useAppSelector } from '@/ledger/hooks';
-import { selectIsOffline } from '@/ledger/status-slice';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useServerAction } from '@/ledger/use-server-action';
 import { type LinkCopyResult, useCopyGeneralLedgerLinksMutation } from '@/shared/api/generated';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
 import { CheckRow } from '@/shared/components/check-row';
 import { EmptyState } from '@/shared/components/empty-state';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
+import { SecurityNote } from '@/shared/components/security-note';
 import { TextButton } from '@/shared/components/text-button';
 import { formatYen } from '@/shared/lib/money';
 
@@ -27,7 +24,6 @@ interface SelectionStepProps extends GeneralLedgerSession {
 
 export function SelectionStep({ login, links, onCopied }: SelectionStepProps) {
   const { t } = useTranslation();
-  const isOffline = useAppSelector(selectIsOffline);
   const [copyLinks] = useCopyGeneralLedgerLinksMutation();
   const action = useServerAction();
   const allIds = links.map(({ id }) => id);
@@ -57,15 +53,12 @@ export function SelectionStep({ login, links, onCopied }: SelectionStepProps) {
     <Screen
       title={t('copyLinks.title')}
       footer={
-        <>
-          {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
-          <Button
-            label={t('copyLinks.copy', { count: selectedIds.length })}
-            isDisabled={isOffline || selectedIds.length === 0}
-            isLoading={action.isPending}
-            onPress={copySelectedLinks}
-          />
-        </>
+        <SubmitButton
+          label={t('copyLinks.copy', { count: selectedIds.length })}
+          action={action}
+          isDisabled={selectedIds.length === 0}
+          onPress={copySelectedLinks}
+        />
       }
     >
       <SectionHeader

@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useServerAction } from '@/ledger/use-server-action';
+import { useServerForm } from '@/ledger/use-server-form';
 import {
   type GeneralLedgerLinkResponse,
   type GeneralLedgerLoginWrite,
@@ -26,14 +24,10 @@ const schema = z.object({
 
 export function useSignInForm(onSignedIn: (session: GeneralLedgerSession) => void) {
   const [listLinks] = useListGeneralLedgerLinksMutation();
-  const action = useServerAction();
-  const form = useForm({
-    resolver: zodResolver(schema),
+  return useServerForm({
+    schema,
     defaultValues: { email: '', password: '' },
+    send: (generalLedgerLogin) => listLinks({ generalLedgerLogin }).unwrap(),
+    onSuccess: (login, links) => onSignedIn({ login, links }),
   });
-  const submitForm = form.handleSubmit(async (login) => {
-    const result = await action.run(() => listLinks({ generalLedgerLogin: login }).unwrap());
-    if (result) onSignedIn({ login, links: result.value });
-  });
-  return { form, action, submitForm };
 }

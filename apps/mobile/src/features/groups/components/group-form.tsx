@@ -1,16 +1,14 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { getAccountFullName } from '@/ledger/names';
 import { selectAccounts } from '@/ledger/selectors/accounts';
-import { selectIsOffline } from '@/ledger/status-slice';
 import type { GroupResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
 import { CheckRow } from '@/shared/components/check-row';
 import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormTextField } from '@/shared/components/form-fields';
@@ -19,6 +17,7 @@ import { IconTile } from '@/shared/components/icon-tile';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
 import { formatYen } from '@/shared/lib/money';
+import { goBack } from '@/shared/lib/navigation';
 import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
 import { describeAccounts } from '../lib/group-accounts';
@@ -28,16 +27,20 @@ import { DeleteGroupSheet } from './delete-group-sheet';
 export function GroupForm({ group }: { group?: GroupResponse }) {
   const { t } = useTranslation();
   const accounts = useAppSelector(selectAccounts);
-  const isOffline = useAppSelector(selectIsOffline);
-  const { form, action, submitForm, closeForm, isSaved } = useGroupForm(group);
+  const form = useGroupForm(group);
   const { field, fieldState } = useController({ control: form.control, name: 'accountIds' });
   const [isDeleting, setIsDeleting] = useState(false);
+  const isDeleted = useRef(false);
   const selectedIds = field.value;
   const setSelected = (accountId: string, isSelected: boolean) =>
     field.onChange(
       isSelected ? [...selectedIds, accountId] : selectedIds.filter((id) => id !== accountId),
     );
-  const errorMessage = fieldState.error?.message ?? action.errorMessage;
+  const errorMessage = fieldState.error?.message ?? form.errorMessage;
+  const closeAfterDeletion = () => {
+    isDeleted.current = true;
+    goBack();
+  };
 
   return (
     <Screen
@@ -53,15 +56,11 @@ export function GroupForm({ group }: { group?: GroupResponse }) {
         )
       }
       footer={
-        <>
-          {errorMessage && <Banner tone="danger" message={errorMessage} />}
-          <Button
-            label={t('common.save')}
-            isLoading={action.isPending}
-            isDisabled={isOffline}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          label={t('common.save')}
+          action={{ ...form, errorMessage }}
+          onPress={form.submit}
+        />
       }
     >
       <FormTextField
@@ -93,11 +92,11 @@ export function GroupForm({ group }: { group?: GroupResponse }) {
       {group && isDeleting && (
         <DeleteGroupSheet
           group={group}
-          onDeleted={closeForm}
+          onDeleted={closeAfterDeletion}
           onClose={() => setIsDeleting(false)}
         />
       )}
-      <DiscardGuard hasInput={form.formState.isDirty} isSaved={isSaved} />
+      <DiscardGuard hasInput={form.isDirty} isSaved={() => form.isSaved() || isDeleted.current} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -34,7 +34,7 @@ export function GroupRow({ name, description, icon, isSelected, onSelect, action
           onPress={onSelect}
         />
       </View>
-      <View className="-mr-2.5 ml-1 w-11">{action}</View>
+      {action && <View className="-mr-3 ml-1">{action}</View>}
     </View>
   );
 }

@@ -1,12 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useAppSelector } from '@/ledger/hooks';
 import { selectAccounts } from '@/ledger/selectors/accounts';
-import { useServerAction } from '@/ledger/use-server-action';
+import { useServerForm } from '@/ledger/use-server-form';
 import {
   type GroupResponse,
   useCreateGroupMutation,
@@ -25,42 +22,25 @@ export function useGroupForm(group: GroupResponse | undefined) {
   const accounts = useAppSelector(selectAccounts);
   const [createGroup] = useCreateGroupMutation();
   const [updateGroup] = useUpdateGroupMutation();
-  const action = useServerAction();
-  const isSaved = useRef(false);
 
   const nameError = t('groups.nameInvalid', { max: MAX_NAME_LENGTH });
   const schema = z.object({
     name: z.string().trim().min(1, nameError).max(MAX_NAME_LENGTH, nameError),
     accountIds: z.array(z.string()).min(1, t('groups.accountsRequired')),
   });
-  const form = useForm({
-    resolver: zodResolver(schema),
+  return useServerForm({
+    schema,
     defaultValues: {
       name: group?.name ?? '',
       accountIds: group ? listGroupAccounts(accounts, group.id).map(({ id }) => id) : [],
     },
-  });
-
-  function closeForm(): void {
-    isSaved.current = true;
-    goBack();
-  }
-
-  async function saveGroup(values: z.infer<typeof schema>): Promise<void> {
-    const sendRequest = () =>
+    send: (values) =>
       group
         ? updateGroup({ groupId: group.id, groupUpdate: values }).unwrap()
-        : createGroup({ groupCreate: values }).unwrap();
-    if (!(await action.run(sendRequest))) return;
-    showSuccessToast(t('groups.saved'));
-    closeForm();
-  }
-
-  return {
-    form,
-    action,
-    closeForm,
-    submitForm: () => form.handleSubmit(saveGroup)(),
-    isSaved: () => isSaved.current,
-  };
+        : createGroup({ groupCreate: values }).unwrap(),
+    onSuccess: () => {
+      showSuccessToast(t('groups.saved'));
+      goBack();
+    },
+  });
 }

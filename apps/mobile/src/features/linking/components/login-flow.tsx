@@ -4,18 +4,14 @@ import { View } from 'react-native';
 
 import { InstitutionHero } from '@/features/accounts/components/institution-hero';
 import { showAccountsTab } from '@/features/accounts/lib/account-navigation';
-import { useAppSelector } from '@/ledger/hooks';
-import { selectIsOffline } from '@/ledger/status-slice';
-import { AppText } from '@/shared/components/app-text';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
+import { SecurityNote } from '@/shared/components/security-note';
 import { TextButton } from '@/shared/components/text-button';
 
 import { MAX_CREDENTIAL_LENGTH, useLoginForm } from '../lib/use-login-form';
 import { LinkProgress } from './link-progress';
-import { SecurityNote } from './security-note';
 
 // Autofill would offer to save the institution's login on the phone, as this app's login.
 const CREDENTIAL_INPUT_PROPS = {
@@ -40,11 +36,7 @@ interface LoginFlowProps {
 export function LoginFlow(props: LoginFlowProps) {
   const { title, institutionId, institutionName, connectionId, children } = props;
   const { t } = useTranslation();
-  const isOffline = useAppSelector(selectIsOffline);
-  const { form, action, submitForm, submittedConnection } = useLoginForm(
-    institutionId,
-    connectionId,
-  );
+  const { form, submittedConnection } = useLoginForm(institutionId, connectionId);
   const status = submittedConnection?.status;
   if (
     submittedConnection &&
@@ -54,27 +46,23 @@ export function LoginFlow(props: LoginFlowProps) {
   }
 
   const isRejected = status === 'login_error';
-  const errorMessage = action.errorMessage ?? (isRejected ? t('linking.loginRejected') : null);
+  const rejectionMessage = isRejected && !form.isPending ? t('linking.loginRejected') : null;
   return (
     <Screen
       title={title}
       footer={
-        <>
-          {errorMessage && !action.isPending && <Banner tone="danger" message={errorMessage} />}
-          <Button
-            label={t(connectionId || isRejected ? 'accounts.connection.relink' : 'linking.submit')}
-            isDisabled={isOffline}
-            isLoading={action.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          label={t(connectionId || isRejected ? 'accounts.connection.relink' : 'linking.submit')}
+          action={{ ...form, errorMessage: form.errorMessage ?? rejectionMessage }}
+          onPress={form.submit}
+        />
       }
     >
-      <InstitutionHero institutionId={institutionId} name={institutionName}>
-        <AppText variant="label" tone="secondary" className="text-center">
-          {t('linking.formHint')}
-        </AppText>
-      </InstitutionHero>
+      <InstitutionHero
+        institutionId={institutionId}
+        name={institutionName}
+        message={t('linking.formHint')}
+      />
       <View className="gap-4">
         <FormTextField
           {...CREDENTIAL_INPUT_PROPS}
@@ -82,9 +70,7 @@ export function LoginFlow(props: LoginFlowProps) {
           name="loginId"
           label={t('linking.loginId')}
           keyboardType="ascii-capable"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
+          {...form.getNextFieldProps('password')}
         />
         <FormTextField
           {...CREDENTIAL_INPUT_PROPS}
@@ -93,7 +79,7 @@ export function LoginFlow(props: LoginFlowProps) {
           name="password"
           label={t('linking.password')}
           enterKeyHint="send"
-          onSubmitEditing={() => submitForm()}
+          onSubmitEditing={form.submit}
         />
         <SecurityNote messages={[t('linking.securityNote'), t('linking.storageNote')]} />
         {isRejected && <TextButton label={t('linking.later')} onPress={showAccountsTab} />}

@@ -1,11 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { selectConnection } from '@/features/accounts/lib/account-selectors';
 import { useAppSelector } from '@/ledger/hooks';
-import { useServerAction } from '@/ledger/use-server-action';
+import { useServerForm } from '@/ledger/use-server-form';
 import {
   type ConnectionResponse,
   useCreateConnectionMutation,
@@ -27,28 +25,24 @@ const schema = z.object({
 export function useLoginForm(institutionId: string, connectionId?: string) {
   const [createConnection] = useCreateConnectionMutation();
   const [relinkConnection] = useRelinkConnectionMutation();
-  const action = useServerAction();
   const [response, setResponse] = useState<ConnectionResponse | null>(null);
   const syncedConnection = useAppSelector((state) => selectConnection(state, response?.id ?? null));
-  const form = useForm({
-    resolver: zodResolver(schema),
+  const existingId = response?.id ?? connectionId;
+  const form = useServerForm({
+    schema,
     defaultValues: { loginId: '', password: '' },
-  });
-
-  const submitForm = form.handleSubmit(async (credentials) => {
-    const existingId = response?.id ?? connectionId;
-    const request = () =>
+    send: (credentials) =>
       existingId
         ? relinkConnection({ connectionId: existingId, credentials }).unwrap()
-        : createConnection({ connectionCreate: { institutionId, ...credentials } }).unwrap();
-    const result = await action.run(request);
-    if (!result) return;
-    setResponse(result.value);
-    form.reset({ loginId: credentials.loginId, password: '' });
+        : createConnection({ connectionCreate: { institutionId, ...credentials } }).unwrap(),
+    onSuccess: ({ loginId }, connection) => {
+      setResponse(connection);
+      form.reset({ loginId, password: '' });
+    },
   });
 
   // Until a sync brings the new credentialRef, the snapshot's status is that of the old login.
   const isSynced = syncedConnection?.credentialRef === response?.credentialRef;
   const submittedConnection = (isSynced ? syncedConnection : response) ?? null;
-  return { form, action, submitForm, submittedConnection };
+  return { form, submittedConnection };
 }

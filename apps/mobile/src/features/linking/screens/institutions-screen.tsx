@@ -11,9 +11,9 @@ import { Chip, ChipRow } from '@/shared/components/chip';
 import { EmptyState } from '@/shared/components/empty-state';
 import { Screen } from '@/shared/components/screen';
 import { SearchField } from '@/shared/components/search-field';
+import { SecurityNote } from '@/shared/components/security-note';
 
 import { InstitutionList } from '../components/institution-list';
-import { SecurityNote } from '../components/security-note';
 
 const KINDS: InstitutionKind[] = ['bank', 'card', 'emoney', 'points', 'mobile', 'securities'];
 

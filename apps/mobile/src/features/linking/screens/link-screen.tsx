@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { InstitutionHero } from '@/features/accounts/components/institution-hero';
 import { useGetInstitutionQuery } from '@/shared/api/generated';
-import { AppText } from '@/shared/components/app-text';
-import { ErrorState } from '@/shared/components/empty-state';
+import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
-import { ListSkeleton } from '@/shared/components/skeleton';
 
 import { LinkAlternatives } from '../components/link-alternatives';
 import { LoginFlow } from '../components/login-flow';
@@ -21,18 +19,18 @@ export function LinkScreen() {
   if (!institution) {
     return (
       <Screen title={title}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={3} />}
+        <QueryFallback error={error} onRetry={refetch} rowCount={3} />
       </Screen>
     );
   }
   if (!institution.isLinkable) {
     return (
       <Screen title={title}>
-        <InstitutionHero institutionId={institutionId} name={institution.name}>
-          <AppText variant="label" tone="secondary" className="text-center">
-            {t('linking.notLinkable')}
-          </AppText>
-        </InstitutionHero>
+        <InstitutionHero
+          institutionId={institutionId}
+          name={institution.name}
+          message={t('linking.notLinkable')}
+        />
         <LinkAlternatives institution={institution} />
       </Screen>
     );

@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import type { OfferResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
-import { EmptyState, ErrorState } from '@/shared/components/empty-state';
+import { EmptyState } from '@/shared/components/empty-state';
 import { FieldRow } from '@/shared/components/field-row';
 import { GradientCard } from '@/shared/components/gradient-card';
+import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen } from '@/shared/components/screen';
-import { ListSkeleton } from '@/shared/components/skeleton';
 import { showErrorToast } from '@/shared/components/toast';
 import { formatDate } from '@/shared/i18n/date-format';
 
@@ -62,17 +62,17 @@ export function OfferScreen() {
   const offer = offers?.find((candidate) => candidate.id === id);
   if (offer) return <OfferDetail offer={offer} />;
 
-  function renderAbsence() {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (!offers) return <ListSkeleton rowCount={3} />;
-    return (
-      <EmptyState
-        icon={CalendarClock}
-        title={t('offers.ended')}
-        action={{ label: t('offers.seeAll'), onPress: () => router.dismissTo('/offers') }}
-      />
-    );
-  }
-
-  return <Screen title={t('offers.title')}>{renderAbsence()}</Screen>;
+  return (
+    <Screen title={t('offers.title')}>
+      {offers ? (
+        <EmptyState
+          icon={CalendarClock}
+          title={t('offers.ended')}
+          action={{ label: t('offers.seeAll'), onPress: () => router.dismissTo('/offers') }}
+        />
+      ) : (
+        <QueryFallback error={error} onRetry={refetch} rowCount={3} />
+      )}
+    </Screen>
+  );
 }

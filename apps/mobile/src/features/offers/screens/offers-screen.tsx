@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { AppText } from '@/shared/components/app-text';
-import { EmptyState, ErrorState } from '@/shared/components/empty-state';
+import { EmptyState } from '@/shared/components/empty-state';
+import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen } from '@/shared/components/screen';
-import { ListSkeleton } from '@/shared/components/skeleton';
 
 import { OfferCard } from '../components/offer-card';
 import { useOffers } from '../lib/use-offers';
@@ -16,8 +16,7 @@ export function OffersScreen() {
   const { offers, error, refetch } = useOffers();
 
   function renderContent() {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (!offers) return <ListSkeleton rowCount={4} />;
+    if (!offers) return <QueryFallback error={error} onRetry={refetch} rowCount={4} />;
     if (offers.length === 0) {
       return (
         <EmptyState

@@ -26,7 +26,7 @@ function BenefitRow({ name, values }: BenefitRowProps) {
       accessible
       role="listitem"
       aria-label={label}
-      className="min-h-11 flex-row items-center border-b border-divider py-2"
+      className="min-h-11 flex-row items-center border-t border-divider py-2"
     >
       <AppText variant="bodyStrong" className="flex-1">
         {name}
@@ -51,7 +51,8 @@ export function PlanComparison() {
   const { t } = useTranslation();
   return (
     <View role="list" className="mt-4">
-      <View aria-hidden className="flex-row justify-end">
+      <View className="absolute bottom-0 right-0 top-0 w-[24%] rounded-chip bg-primaryTint" />
+      <View aria-hidden className="flex-row justify-end py-2.5">
         <AppText variant="meta" tone="secondary" className={CELL_CLASSES}>
           {t('premium.free')}
         </AppText>

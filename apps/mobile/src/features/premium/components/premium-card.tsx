@@ -1,4 +1,4 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Crown from 'lucide-react-native/icons/crown';
 
 import { AppText } from '@/shared/components/app-text';
 import { GradientCard } from '@/shared/components/gradient-card';
@@ -9,7 +9,7 @@ const GOLD = '#fcd479';
 export function PremiumCard({ title, subtitle }: { title: string; subtitle: string }) {
   return (
     <GradientCard colors={GRADIENT}>
-      <Sparkles size={30} color={GOLD} />
+      <Crown size={30} color={GOLD} />
       <AppText role="heading" variant="title" tone="white" className="mt-5">
         {title}
       </AppText>

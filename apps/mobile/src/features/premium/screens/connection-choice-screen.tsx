@@ -3,12 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
 import { InstitutionAvatar } from '@/features/accounts/components/institution-avatar';
+import { listConnectionAccounts } from '@/features/accounts/lib/account-selectors';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectAccounts } from '@/ledger/selectors/accounts';
 import { selectIsPremium } from '@/ledger/selectors/snapshot';
-import { selectIsOffline } from '@/ledger/status-slice';
 import { AppText } from '@/shared/components/app-text';
-import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
 import { CheckRow } from '@/shared/components/check-row';
 import { EmptyState } from '@/shared/components/empty-state';
@@ -21,7 +21,6 @@ import { useConnectionChoice } from '../lib/use-connection-choice';
 export function ConnectionChoiceScreen() {
   const { t } = useTranslation();
   const isPremium = useAppSelector(selectIsPremium);
-  const isOffline = useAppSelector(selectIsOffline);
   const accounts = useAppSelector(selectAccounts);
   const { connections, selectedIds, setSelected, saveChoice, action } = useConnectionChoice();
   const title = t('premium.choice.title');
@@ -50,7 +49,6 @@ export function ConnectionChoiceScreen() {
       title={title}
       footer={
         <>
-          {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
           <AppText
             aria-live="polite"
             variant="labelStrong"
@@ -61,10 +59,10 @@ export function ConnectionChoiceScreen() {
               ? t('premium.choice.overLimit', { surplus: counts.count - counts.limit })
               : t('premium.choice.selected', counts)}
           </AppText>
-          <Button
+          <SubmitButton
             label={t('premium.choice.save')}
-            isLoading={action.isPending}
-            isDisabled={isOffline || isOverLimit || counts.count === 0}
+            action={action}
+            isDisabled={isOverLimit || counts.count === 0}
             onPress={saveChoice}
           />
         </>
@@ -74,7 +72,7 @@ export function ConnectionChoiceScreen() {
         {t('premium.choice.explanation', counts)}
       </AppText>
       {orderedConnections.map(({ id, institutionId, institutionName }, index) => {
-        const ownAccounts = accounts.filter(({ connectionId }) => connectionId === id);
+        const ownAccounts = listConnectionAccounts(accounts, id);
         return (
           <CheckRow
             key={id}

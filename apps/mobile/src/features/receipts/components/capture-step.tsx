@@ -3,7 +3,7 @@ import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -61,7 +61,7 @@ export function CaptureStep({ onPhoto }: { onPhoto: (photo: Photo) => void }) {
   );
   if (isOffline) {
     return (
-      <UnavailableNotice icon={WifiOff} reason="offline">
+      <UnavailableNotice icon={CloudOff} reason="offline">
         <Button
           label={t('receipts.enterManually')}
           onPress={() => router.dismissTo('/quick-add')}

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountSheet } from '@/ledger/components/account-sheet';
+import { AccountField } from '@/ledger/components/account-field';
 import { CategoryIcon } from '@/ledger/components/category-icon';
 import { CategoryPicker } from '@/ledger/components/category-picker';
 import { EntryDatePicker } from '@/ledger/components/entry-date-picker';
 import { useAppSelector } from '@/ledger/hooks';
 import { MAX_PAYEE_LENGTH } from '@/ledger/limits';
-import { getAccountLabel, getCategoryName } from '@/ledger/names';
-import { selectAccount } from '@/ledger/selectors/accounts';
+import { getCategoryPath } from '@/ledger/names';
 import { selectCategoriesById, selectHistoryStartDate } from '@/ledger/selectors/snapshot';
 import { selectToday } from '@/ledger/status-slice';
 import { AppText } from '@/shared/components/app-text';
@@ -41,7 +40,6 @@ export function DetailFields({ form }: { form: ReceiptForm }) {
   const { date, payee, categoryId, accountId } = form.values;
   const today = useAppSelector(selectToday);
   const categoriesById = useAppSelector(selectCategoriesById);
-  const account = useAppSelector((state) => selectAccount(state, accountId));
   const [openField, setOpenField] = useState<keyof ReceiptValues | null>(null);
   const closeSheet = () => setOpenField(null);
   return (
@@ -61,15 +59,15 @@ export function DetailFields({ form }: { form: ReceiptForm }) {
       />
       <FieldRow
         label={t('ledger.category')}
-        value={categoryId ? getCategoryName(categoriesById.get(categoryId)) : ''}
+        value={categoryId ? getCategoryPath(categoryId, categoriesById) : ''}
         valueIcon={categoryId && <CategoryIcon categoryId={categoryId} size={28} />}
         placeholder={t('receipts.choose')}
         onPress={() => setOpenField('categoryId')}
       />
-      <FieldRow
+      <AccountField
         label={t('receipts.payment')}
-        value={getAccountLabel(account)}
-        onPress={() => setOpenField('accountId')}
+        accountId={accountId}
+        onChange={(id) => form.changeField('accountId', id)}
       />
       {openField === 'date' && (
         <EntryDatePicker
@@ -93,14 +91,6 @@ export function DetailFields({ form }: { form: ReceiptForm }) {
           scope="expense"
           categoryId={categoryId}
           onSelect={({ id }) => form.changeField('categoryId', id)}
-          onClose={closeSheet}
-        />
-      )}
-      {openField === 'accountId' && (
-        <AccountSheet
-          title={t('receipts.payment')}
-          accountId={accountId}
-          onSelect={(id) => form.changeField('accountId', id)}
           onClose={closeSheet}
         />
       )}

@@ -58,7 +58,8 @@ export function useReceiptScan() {
       (error: unknown) => ({ receipt: EMPTY_RECEIPT, error: toApiError(error) }),
     );
     if (signal.aborted) return;
-    (result.receipt.isLowConfidence ? playWarningHaptic : playSuccessHaptic)();
+    if (result.receipt.isLowConfidence) playWarningHaptic();
+    else playSuccessHaptic();
     setState({ step: 'review', photo, ...result });
   }
 

@@ -1,10 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useServerAction } from '@/ledger/use-server-action';
+import { useServerForm } from '@/ledger/use-server-form';
 import { useCreateTicketMessageMutation, useCreateTicketMutation } from '@/shared/api/generated';
 import { showSuccessToast } from '@/shared/components/toast';
 import { i18n } from '@/shared/i18n/i18n';
@@ -23,49 +19,32 @@ function createTextSchema(field: keyof typeof MAX_LENGTHS) {
     .max(max, i18n.t('support.tooLong', { max }));
 }
 
-/** Sends a message and reloads the tickets, so that it is listed when `sendMessage` resolves. */
-function useMessageAction() {
-  const { t } = useTranslation();
-  const { refetch } = useTickets();
-  const action = useServerAction();
-  async function sendMessage(sendRequest: () => Promise<unknown>): Promise<boolean> {
-    const isSent = (await action.run(() => sendRequest().then(refetch))) !== null;
-    if (isSent) showSuccessToast(t('support.sent'));
-    return isSent;
-  }
-  return { action, sendMessage };
-}
-
 export function useNewTicketForm() {
   const [createTicket] = useCreateTicketMutation();
-  const { action, sendMessage } = useMessageAction();
-  const isSaved = useRef(false);
-  const schema = z.object({ subject: createTextSchema('subject'), body: createTextSchema('body') });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { subject: '', body: '' } });
-
-  async function sendTicket(ticketCreate: z.infer<typeof schema>): Promise<void> {
-    isSaved.current = await sendMessage(() => createTicket({ ticketCreate }).unwrap());
-    if (isSaved.current) goBack();
-  }
-
-  return {
-    form,
-    action,
-    submitForm: () => form.handleSubmit(sendTicket)(),
-    isSaved: () => isSaved.current,
-  };
+  const { refetch } = useTickets();
+  return useServerForm({
+    schema: z.object({ subject: createTextSchema('subject'), body: createTextSchema('body') }),
+    defaultValues: { subject: '', body: '' },
+    send: (ticketCreate) => createTicket({ ticketCreate }).unwrap().then(refetch),
+    onSuccess: () => {
+      showSuccessToast(i18n.t('support.sent'));
+      goBack();
+    },
+  });
 }
 
 export function useFollowUpForm(ticketId: string) {
   const [createMessage] = useCreateTicketMessageMutation();
-  const { action, sendMessage } = useMessageAction();
-  const schema = z.object({ body: createTextSchema('body') });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { body: '' } });
-
-  async function sendFollowUp(ticketMessageCreate: z.infer<typeof schema>): Promise<void> {
-    const sendRequest = () => createMessage({ ticketId, ticketMessageCreate }).unwrap();
-    if (await sendMessage(sendRequest)) form.reset();
-  }
-
-  return { form, action, submitForm: () => form.handleSubmit(sendFollowUp)() };
+  const { refetch } = useTickets();
+  const form = useServerForm({
+    schema: z.object({ body: createTextSchema('body') }),
+    defaultValues: { body: '' },
+    send: (ticketMessageCreate) =>
+      createMessage({ ticketId, ticketMessageCreate }).unwrap().then(refetch),
+    onSuccess: () => {
+      showSuccessToast(i18n.t('support.sent'));
+      form.reset();
+    },
+  });
+  return form;
 }

@@ -1,31 +1,32 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectUser } from '@/ledger/selectors/snapshot';
-import { Banner } from '@/shared/components/banner';
 import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
+import { SecurityNote } from '@/shared/components/security-note';
 
-import { SendActions } from '../components/send-actions';
 import { useNewTicketForm } from '../lib/use-ticket-forms';
 
 export function NewTicketScreen() {
   const { t } = useTranslation();
   const { email } = useAppSelector(selectUser);
-  const { form, action, submitForm, isSaved } = useNewTicketForm();
+  const form = useNewTicketForm();
   return (
-    <Screen title={t('support.newTicket')} footer={<SendActions {...action} onSend={submitForm} />}>
-      <View className="gap-4">
+    <Screen
+      title={t('support.newTicket')}
+      footer={<SubmitButton label={t('support.send')} action={form} onPress={form.submit} />}
+    >
+      <View className="gap-4 pt-2">
         <FormTextField
           control={form.control}
           name="subject"
           label={t('support.subject')}
           placeholder={t('support.subjectPlaceholder')}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('body')}
+          {...form.getNextFieldProps('body')}
         />
         <FormTextField
           multiline
@@ -35,9 +36,9 @@ export function NewTicketScreen() {
           placeholder={t('support.bodyPlaceholder')}
           hint={t('support.replyDestination', { email })}
         />
-        <Banner tone="secondary" icon={ShieldCheck} message={t('support.secretsWarning')} />
+        <SecurityNote messages={[t('support.secretsWarning')]} />
       </View>
-      <DiscardGuard hasInput={form.formState.isDirty} isSaved={isSaved} />
+      <DiscardGuard hasInput={form.isDirty} isSaved={form.isSaved} />
     </Screen>
   );
 }

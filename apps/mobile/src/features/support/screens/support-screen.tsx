@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Crown from 'lucide-react-native/icons/crown';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
@@ -9,11 +9,11 @@ import { useAppSelector } from '@/ledger/hooks';
 import { selectIsPremium } from '@/ledger/selectors/snapshot';
 import { Badge } from '@/shared/components/badge';
 import { Button } from '@/shared/components/button';
-import { EmptyState, ErrorState } from '@/shared/components/empty-state';
+import { EmptyState } from '@/shared/components/empty-state';
 import { ListRow } from '@/shared/components/list-row';
+import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
-import { ListSkeleton } from '@/shared/components/skeleton';
 import { formatDate } from '@/shared/i18n/date-format';
 
 import { TicketStatusBadge } from '../components/ticket-status-badge';
@@ -25,8 +25,7 @@ export function SupportScreen() {
   const { tickets, error, refetch } = useTickets();
 
   function renderTickets() {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (!tickets) return <ListSkeleton rowCount={3} />;
+    if (!tickets) return <QueryFallback error={error} onRetry={refetch} rowCount={3} />;
     if (tickets.length === 0) {
       return (
         <EmptyState
@@ -62,7 +61,7 @@ export function SupportScreen() {
       />
       <SectionHeader
         title={t('support.history')}
-        right={isPremium && <Badge tone="primary" icon={Sparkles} label={t('support.priority')} />}
+        right={isPremium && <Badge tone="primary" icon={Crown} label={t('support.priority')} />}
       />
       {renderTickets()}
     </Screen>

@@ -2,35 +2,34 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import type { TicketResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { DiscardGuard } from '@/shared/components/discard-guard';
-import { ErrorState } from '@/shared/components/empty-state';
 import { FormTextField } from '@/shared/components/form-fields';
+import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen } from '@/shared/components/screen';
-import { ListSkeleton } from '@/shared/components/skeleton';
 
 import { MessageBubble } from '../components/message-bubble';
-import { SendActions } from '../components/send-actions';
 import { TicketStatusBadge } from '../components/ticket-status-badge';
 import { useFollowUpForm } from '../lib/use-ticket-forms';
 import { useTickets } from '../lib/use-tickets';
 
 function Conversation({ ticket, onRefresh }: { ticket: TicketResponse; onRefresh: () => unknown }) {
   const { t } = useTranslation();
-  const { form, action, submitForm } = useFollowUpForm(ticket.id);
+  const form = useFollowUpForm(ticket.id);
   return (
     <Screen
       title={t('support.title')}
       refreshControl={useRefreshControl(onRefresh)}
-      footer={<SendActions {...action} onSend={submitForm} />}
+      footer={<SubmitButton label={t('support.send')} action={form} onPress={form.submit} />}
     >
-      <View className="flex-row items-center gap-3 border-b border-divider pb-4">
-        <AppText role="heading" variant="section" className="flex-1">
+      <View className="items-start gap-2 border-b border-divider pb-4 pt-1">
+        <TicketStatusBadge status={ticket.status} />
+        <AppText role="heading" variant="section">
           {ticket.subject}
         </AppText>
-        <TicketStatusBadge status={ticket.status} />
       </View>
       <View className="grow gap-4 py-4">
         {ticket.messages.map((message) => (
@@ -38,7 +37,7 @@ function Conversation({ ticket, onRefresh }: { ticket: TicketResponse; onRefresh
         ))}
       </View>
       <FormTextField multiline control={form.control} name="body" label={t('support.followUp')} />
-      <DiscardGuard hasInput={form.formState.isDirty} />
+      <DiscardGuard hasInput={form.isDirty} />
     </Screen>
   );
 }
@@ -50,7 +49,7 @@ export function TicketScreen() {
   if (!tickets) {
     return (
       <Screen title={t('support.title')}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={3} />}
+        <QueryFallback error={error} onRetry={refetch} rowCount={3} />
       </Screen>
     );
   }

@@ -4,7 +4,7 @@ export const copyLinks = defineMessages({
   ja: {
     title: '連携をコピー',
     signInTitle: '総合家計簿アプリにログイン',
-    signInMessage: '金融機関のIDやパスワードを入力し直さずに、連携をコピーできます。',
+    signInMessage: '金融機関のIDやパスワードを入力し直さずに、\n連携をコピーできます。',
     email: 'メールアドレス',
     password: 'パスワード',
     emailRequired: 'メールアドレスを入力してください。',

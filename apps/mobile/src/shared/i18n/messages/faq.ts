@@ -33,7 +33,7 @@ export const faq = defineMessages({
           cardPayment: {
             question: 'カードの引き落としは二重に数えられますか？',
             answer:
-              '数えられません。カードの利用明細が家計簿にあれば、銀行からの引き落としは振替になり、支出には含まれません。ATMでの引き出しや電子マネーへのチャージも振替です。',
+              '数えられません。カードの利用明細が家計簿にあれば、銀行からの引き落としは振替になり、支出には含まれません。ATMでの引き出しは財布への、家計簿にある電子マネーへのチャージはその口座への振替になります。',
           },
           category: {
             question: 'カテゴリが間違っています',
@@ -83,7 +83,7 @@ export const faq = defineMessages({
           export: {
             question: 'データの書き出しや削除はできますか？',
             answer:
-              '設定から、すべての記録をCSVまたはJSONで書き出せます。アカウントを削除すると、連携のログイン情報はすぐに、ほかの記録は30日以内に消去されます。',
+              '設定から、明細をCSVで、すべての記録をJSONで書き出せます。アカウントを削除すると、連携のログイン情報はすぐに、ほかの記録は30日以内に消去されます。',
           },
         },
       },
@@ -101,7 +101,7 @@ export const faq = defineMessages({
           credentials: {
             question: 'Can Tsuzuri move my money?',
             answer:
-              'No. We keep only the login ID and password needed to read your statements, and store them encrypted. We never ask for a transfer PIN, code table, one-time password or card number.',
+              'No. We keep only the login ID and password needed to read your statements, and store them encrypted. We never ask for a transfer PIN, random number table, one-time password or card number.',
           },
           loginError: {
             question: 'Why do I see a login error?',
@@ -121,7 +121,7 @@ export const faq = defineMessages({
           cardPayment: {
             question: 'Is my card bill counted twice?',
             answer:
-              'No. When the card’s purchases are in your ledger, the bank’s payment is a transfer, not spending. ATM withdrawals and e-money top-ups are transfers too.',
+              'No. When the card’s purchases are in your ledger, the bank’s payment is a transfer, not spending. So are ATM withdrawals to your wallet, and top-ups of e-money that is in your ledger.',
           },
           category: {
             question: 'How do I fix a wrong category?',
@@ -150,7 +150,7 @@ export const faq = defineMessages({
           downgrade: {
             question: 'Do I lose data if I cancel?',
             answer:
-              'No. Records older than a year are hidden, and connections beyond 10 and groups beyond 1 are paused. Everything returns when you resume.',
+              'No. Records older than a year are hidden, and links beyond 10 and groups beyond 1 are paused. Everything returns when you resume.',
           },
         },
       },
@@ -170,7 +170,7 @@ export const faq = defineMessages({
           export: {
             question: 'Can I export or delete my data?',
             answer:
-              'Export all your records as CSV or JSON in Settings. If you delete your account, institution logins are erased at once and everything else within 30 days.',
+              'In Settings, export your transactions as CSV or all your records as JSON. If you delete your account, institution logins are erased at once and everything else within 30 days.',
           },
         },
       },

@@ -10,7 +10,7 @@ export const groups = defineMessages({
     add: 'グループを追加',
     create: 'グループを作る',
     emptyTitle: '口座を分けて見てみましょう',
-    emptyMessage: '家計用と事業用など、口座をまとめて表示を切り替えられます。',
+    emptyMessage: '家計用と事業用など、\n口座をまとめて表示を切り替えられます。',
     switchTitle: '表示する口座',
     switchLabel: 'グループを切り替える。表示中：{{name}}',
     manage: 'グループを管理',

@@ -105,7 +105,7 @@ export const premium = defineMessages({
     activeUntil: 'Active until {{date}}',
     free: 'Free',
     benefits: {
-      connections: { name: 'Connections', free: '10', premium: 'Unlimited' },
+      connections: { name: 'Links', free: '10', premium: 'Unlimited' },
       history: { name: 'History', free: '1 year', premium: 'Unlimited' },
       groups: { name: 'Groups', free: '1', premium: 'Unlimited' },
       charts: { name: 'Charts', free: 'Assets', premium: 'All' },
@@ -145,7 +145,7 @@ export const premium = defineMessages({
       connections: {
         title: 'Link without limits',
         benefit: 'Every bank and card in one place.',
-        limit: 'The free plan includes 10 connections.',
+        limit: 'The free plan includes 10 links.',
       },
       groups: {
         title: 'Unlimited groups',
@@ -174,22 +174,22 @@ export const premium = defineMessages({
       },
     },
     banner: {
-      paused: 'Premium ended, so {{count}} connections are paused',
-      paused_one: 'Premium ended, so 1 connection is paused',
+      paused: 'Premium ended, so {{count}} links are paused',
+      paused_one: 'Premium ended, so 1 link is paused',
       choose: 'Choose',
       grace: 'Your Premium payment didn’t go through',
       review: 'Review',
     },
     choice: {
-      title: 'Active connections',
+      title: 'Active links',
       explanation:
-        'The free plan updates {{limit}} connections. The others keep their balances and transactions.',
+        'The free plan updates {{limit}} links. The others keep their balances and transactions.',
       selected: '{{count}} of {{limit}} selected',
       overLimit: 'Deselect {{surplus}} to continue',
       save: 'Keep these active',
-      saved: 'Active connections saved',
+      saved: 'Active links saved',
       keepAll: 'Keep them all with Premium',
-      nothingPaused: 'No connection is paused',
+      nothingPaused: 'No link is paused',
     },
     errors: {
       invalid_purchase: 'The store couldn’t confirm this purchase. Please contact support.',

@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 
-import { AppText } from '@/shared/components/app-text';
-import { useTheme } from '@/shared/theme/theme';
+import { useTheme } from '../theme/theme';
+import { AppText } from './app-text';
 
 export function SecurityNote({ messages }: { messages: string[] }) {
   const { colors } = useTheme();
