@@ -128,6 +128,14 @@ def test_dismissed_suggestion_does_not_return(user, card, decision):
     assert (list_candidate_ids(user), get_totals(user)) == ([], (2568, 0))
 
 
+def test_dismissal_survives_a_change_of_the_entry_date(user, entry, decision):
+    user.post("/merges/dismiss", json=decision).raise_for_status()
+
+    edit_row(user, entry["id"], date=(TODAY - timedelta(days=1)).isoformat())
+
+    assert list_candidate_ids(user) == []
+
+
 def test_deleting_the_entry_withdraws_the_suggestion(user, entry, decision):
     user.delete(f"/transactions/{entry['id']}")
 

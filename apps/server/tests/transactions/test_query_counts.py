@@ -1,8 +1,7 @@
 from datetime import date, timedelta
 
-from sqlalchemy import event
-
 from tests.helpers.ledger import build_row, create_account
+from tests.helpers.queries import record_row_counts
 from tsuzuri.transactions.models import TransactionSource
 
 
@@ -16,15 +15,9 @@ def count_ingestion_queries(user, *, month_count):
             build_row(card, day, -1000 - index, "ﾕﾆｸﾛ"),
             build_row(bank, day + timedelta(days=47), -1000 - index, "ﾗｸﾃﾝｶｰﾄﾞｻｰﾋﾞｽ"),
         ]
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    event.listen(user.context.engine, "before_cursor_execute", record_statement)
-    user.ingest(rows, TransactionSource.IMPORT)
-    event.remove(user.context.engine, "before_cursor_execute", record_statement)
-    return len(statements)
+    with record_row_counts(user.context.engine) as row_counts:
+        user.ingest(rows, TransactionSource.IMPORT)
+    return len(row_counts)
 
 
 def test_ingestion_query_count_does_not_grow_with_the_row_count(user, other_user):

@@ -8,6 +8,7 @@ from tests.helpers.ledger import (
     get_spending_by_category,
     get_totals,
 )
+from tsuzuri.transactions.models import TransactionKind
 
 RAKUTEN_CARD = "ラクテンカ－ト゛サ－ヒ゛ス"
 
@@ -40,6 +41,17 @@ def test_settlement_becomes_a_transfer_when_the_purchases_arrive(user, bank, car
     add_row(user, card, "2025-05-12", -5000, "ﾕﾆｸﾛ")
 
     assert get_spending_by_category(user) == {"clothing_beauty.clothes": 5000}
+
+
+def test_renaming_a_card_to_its_issuer_lets_an_old_settlement_pay_it_off(user, bank):
+    card = create_account(user, "三井住友カード", "card")
+    add_row(user, card, "2025-05-12", -5000, "ﾕﾆｸﾛ")
+    add_row(user, bank, "2025-06-27", -5000, RAKUTEN_CARD)
+    assert user.get_balance(card) == -5000
+
+    user.patch(f"/accounts/{card}", json={"name": "楽天カード"}).raise_for_status()
+
+    assert user.get_balance(card) == 0
 
 
 def test_purchases_of_a_later_period_do_not_cover_a_settlement(user, bank, card):
@@ -171,3 +183,52 @@ def test_settlement_that_changes_kind_reaches_a_synced_device(user, bank, card):
 
     kinds = {row["id"]: row["kind"] for row in user.sync(cursor)["transactions"]}
     assert kinds[settlement_id] == "transfer"
+
+
+def test_instalment_purchase_covers_no_more_than_its_amount(user, bank, card):
+    add_row(user, card, "2025-03-12", -120000, "ﾖﾄﾞﾊﾞｼｶﾒﾗ", is_instalment=True)
+    add_row(user, card, "2025-03-13", -70000, "ﾕﾆｸﾛ")
+
+    for month in (4, 5, 6, 7):
+        add_row(user, bank, f"2025-{month:02}-27", -80000, RAKUTEN_CARD)
+
+    assert get_spending_by_category(user)["card_payment"] == 160000
+
+
+def test_every_settlement_of_an_instalment_plan_is_a_transfer(user, bank, card):
+    add_row(user, card, "2025-03-12", -60000, "ﾖﾄﾞﾊﾞｼｶﾒﾗ", is_instalment=True)
+
+    for month in range(4, 10):
+        add_row(user, bank, f"2025-{month:02}-27", -10000, RAKUTEN_CARD)
+
+    assert (get_totals(user), user.get_balance(card)) == ((60000, 0), 0)
+
+
+@pytest.mark.parametrize("recorded_bill_jpy", [50000, 50120])
+def test_bill_of_a_second_card_from_the_same_issuer_is_spending(
+    user, bank, card, recorded_bill_jpy
+):
+    add_row(user, card, "2025-05-12", -50000, "ﾕﾆｸﾛ")
+    add_row(user, bank, "2025-06-27", -31000, RAKUTEN_CARD)
+
+    add_row(user, bank, "2025-06-27", -recorded_bill_jpy, RAKUTEN_CARD)
+
+    assert get_spending_by_category(user)["card_payment"] == 31000
+
+
+def test_bill_paid_in_two_parts_counts_once(user, bank, card):
+    add_row(user, card, "2025-05-12", -50000, "ﾕﾆｸﾛ")
+
+    add_row(user, bank, "2025-06-20", -30000, RAKUTEN_CARD)
+    add_row(user, bank, "2025-06-27", -20000, RAKUTEN_CARD)
+
+    assert get_totals(user) == (50000, 0)
+
+
+def test_declared_payment_of_an_earlier_bill_does_not_reduce_the_next_bill(user, bank, card):
+    add_row(user, card, "2025-06-27", 50000, "", kind=TransactionKind.TRANSFER)
+    add_row(user, card, "2025-06-12", -52000, "ﾕﾆｸﾛ")
+
+    add_row(user, bank, "2025-07-28", -52300, RAKUTEN_CARD)
+
+    assert get_totals(user) == (52000, 0)

@@ -8,12 +8,12 @@ from tsuzuri.accounts.models import Account
 from tsuzuri.accounts.reconciliation import anchor_balance, reconcile_balance
 from tsuzuri.accounts.schemas import AccountCreate, AccountResponse, AccountUpdate, BalanceUpdate
 from tsuzuri.api.dependencies import Context, DatabaseSession
-from tsuzuri.api.schema import MAX_DATE, MIN_DATE, Uuid
+from tsuzuri.api.schema import MAX_DATE, Uuid
 from tsuzuri.auth.dependencies import LockedUser
 from tsuzuri.clock import get_today
 from tsuzuri.database.ownership import get_owned
 from tsuzuri.institutions.directory import get_institution
-from tsuzuri.transactions.recalculation import recalculate_ledger
+from tsuzuri.transactions.recalculation import recalculate_ledger, recalculate_transfers
 
 router = APIRouter(prefix="/accounts", tags=["accounts"])
 
@@ -50,8 +50,7 @@ def rename_account(
     body: AccountUpdate, account: OwnAccount, user: LockedUser, session: DatabaseSession
 ) -> None:
     account.name = body.name
-    # Transfer detection matches payees against account names.
-    recalculate_ledger(session, user, start_date=MIN_DATE, end_date=MAX_DATE)
+    recalculate_transfers(session, user)
 
 
 @router.put("/{account_id}/balance", status_code=204)

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from tsuzuri.balances.calculation import DayBalance
 from tsuzuri.balances.models import DailyBalance
+from tsuzuri.database.json_rows import build_json_rows
 
 
 class BalanceChanges:
@@ -50,11 +51,11 @@ class BalanceChanges:
                 delete(DailyBalance).where(key.in_(self.deleted_keys)), execution_options=options
             )
         if self.upserted_rows:
-            statement = insert(DailyBalance)
+            rows = build_json_rows(DailyBalance, self.upserted_rows)
             session.execute(
-                statement.on_duplicate_key_update(
-                    balance_jpy=statement.inserted.balance_jpy,
-                    is_reported=statement.inserted.is_reported,
-                ),
-                self.upserted_rows,
+                insert(DailyBalance)
+                .from_select(rows.c.keys(), rows)
+                .on_duplicate_key_update(
+                    balance_jpy=rows.c.balance_jpy, is_reported=rows.c.is_reported
+                )
             )

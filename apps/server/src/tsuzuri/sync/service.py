@@ -14,7 +14,7 @@ from tsuzuri.transactions.schemas import TransactionResponse
 from tsuzuri.users.models import User
 
 PAGE_SIZE = 2_000
-PAGE_COLUMNS = Transaction.__table__.c[*TransactionResponse.model_fields, "revision"]
+PAGE_FIELDS = (*TransactionResponse.model_fields, "revision")
 
 
 def select_unsent(
@@ -63,7 +63,7 @@ def get_changes(
         cursor = SyncCursor(end_cursor.plan, revision=0)
 
     rows = session.execute(
-        select_unsent(user, cursor, *PAGE_COLUMNS)
+        select_unsent(user, cursor, *Transaction.__table__.c[PAGE_FIELDS])
         .order_by(Transaction.revision, Transaction.date, Transaction.id)
         .limit(PAGE_SIZE)
     ).all()
@@ -78,7 +78,7 @@ def get_changes(
 
     first_visible_date = history_start_date or date.min
     response.transactions = [
-        TransactionResponse.model_validate(row._asdict())
+        TransactionResponse.model_validate(dict(zip(PAGE_FIELDS, row, strict=True)))
         for row in rows
         if row.date >= first_visible_date
     ]

@@ -1,34 +1,29 @@
 from collections.abc import Mapping
 
-from sqlalchemy import case, update
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
+from tsuzuri.database.json_rows import build_json_rows
 from tsuzuri.transactions.models import Transaction
 from tsuzuri.users.models import User
 
-# MySQL evaluates a CASE branch by branch for every row.
-BATCH_SIZE = 500
-
-ValuesById = Mapping[str, Mapping[str, str | None]]
+ValuesById = Mapping[str, Mapping[str, object]]
 
 
 def update_transactions(session: Session, user: User, values_by_id: ValuesById) -> None:
-    """Write different values to many rows in one statement a batch, and mark them for sync.
+    """Write different values to many rows in one statement, and mark them for sync.
 
     Every mapping in `values_by_id` has the same keys. Loaded `Transaction` objects go stale.
     """
-    transaction_ids = list(values_by_id)
-    for index in range(0, len(transaction_ids), BATCH_SIZE):
-        batch_ids = transaction_ids[index : index + BATCH_SIZE]
-        values = {
-            column: case(
-                {id_: values_by_id[id_][column] for id_ in batch_ids}, value=Transaction.id
-            )
-            for column in values_by_id[batch_ids[0]]
-        }
-        session.execute(
-            update(Transaction)
-            .where(Transaction.id.in_(batch_ids))
-            .values(**values, revision=user.revision)
-            .execution_options(synchronize_session=False)
-        )
+    if not values_by_id:
+        return
+    rows = build_json_rows(
+        Transaction, [{"id": id_, **values} for id_, values in values_by_id.items()]
+    )
+    new_values = {column.name: column for column in rows.c if column.name != "id"}
+    session.execute(
+        update(Transaction)
+        .where(Transaction.id == rows.c.id)
+        .values(**new_values, revision=user.revision)
+        .execution_options(synchronize_session=False)
+    )

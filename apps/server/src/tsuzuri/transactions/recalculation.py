@@ -2,11 +2,23 @@ from datetime import date
 
 from sqlalchemy.orm import Session
 
+from tsuzuri.api.schema import MAX_DATE, MIN_DATE
+from tsuzuri.balances.queries import find_earliest_changed_date
 from tsuzuri.balances.service import update_balances
+from tsuzuri.clock import get_today
 from tsuzuri.merges.suggestions import suggest_merges
 from tsuzuri.transactions.refunds import categorize_refunds
 from tsuzuri.transfers.detection import detect_transfers
 from tsuzuri.users.models import User
+
+
+def update_derived_values(
+    session: Session, user: User, *, start_date: date, end_date: date
+) -> None:
+    """Update the refunds, merge suggestions and balances, which all depend on the transfers."""
+    categorize_refunds(session, user, start_date=start_date, end_date=end_date)
+    suggest_merges(session, user, start_date=start_date, end_date=end_date)
+    update_balances(session, user, start_date=start_date)
 
 
 def recalculate_ledger(session: Session, user: User, *, start_date: date, end_date: date) -> None:
@@ -15,6 +27,14 @@ def recalculate_ledger(session: Session, user: User, *, start_date: date, end_da
     It writes rows directly, so refresh any `Transaction` object that is read afterwards.
     """
     detect_transfers(session, user, start_date=start_date, end_date=end_date)
-    categorize_refunds(session, user, start_date=start_date, end_date=end_date)
-    suggest_merges(session, user, start_date=start_date, end_date=end_date)
-    update_balances(session, user, start_date=start_date)
+    update_derived_values(session, user, start_date=start_date, end_date=end_date)
+
+
+def recalculate_transfers(session: Session, user: User) -> None:
+    """Detect the whole ledger's transfers again, after an account was linked or renamed.
+
+    Nothing else depends on the accounts' names, so the rest follows only the rows that changed.
+    """
+    detect_transfers(session, user, start_date=MIN_DATE, end_date=MAX_DATE)
+    start_date = find_earliest_changed_date(session, user) or get_today()
+    update_derived_values(session, user, start_date=start_date, end_date=MAX_DATE)
