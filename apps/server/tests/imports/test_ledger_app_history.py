@@ -1,6 +1,9 @@
 import pytest
 
+from tests.helpers.ledger import edit_row, get_totals
 from tests.helpers.statements import (
+    build_bank_file,
+    build_file,
     build_money_forward_file,
     build_zaim_file,
     import_file,
@@ -138,3 +141,66 @@ def test_identical_zaim_rows_are_both_kept(user):
     import_file(user, build_zaim_file(line, line))
 
     assert list_amounts(user) == [-250, -250]
+
+
+def test_money_forward_card_payment_pays_off_the_card(user):
+    content = build_money_forward_file(
+        "1,2025/05/12,青空堂,-5000,楽天カード,食費,カフェ,,0,a",
+        "0,2025/06/27,ラクテンカードサービス,-5000,三菱UFJ銀行,現金・カード,カード引き落とし,,1,b",
+    )
+
+    import_file(user, content)
+
+    assert get_balances_by_name(user)["楽天カード"] == 0
+
+
+def test_money_forward_account_named_after_its_login_receives_the_cards_own_file(user):
+    import_file(
+        user,
+        build_money_forward_file("1,2025/06/03,青空堂,-400,三井住友カード (VpassID),食費,,,0,a"),
+    )
+
+    import_file(user, build_file("2025/06/03,青空堂,400,１,１,400,"))
+
+    assert list_amounts(user) == [-400]
+
+
+BANK_FILE = build_bank_file("2025/7/28,振込,スズキ　イチロウ,70000,,30000")
+RENT_FILE = build_money_forward_file(
+    "1,2025/07/28,振込 スズキ,-70000,三菱UFJ銀行,住宅,家賃・地代,8月分,0,a"
+)
+
+
+def test_history_gives_its_category_and_memo_to_a_row_that_arrived_first(user):
+    import_file(user, BANK_FILE)
+
+    import_file(user, RENT_FILE)
+
+    (row,) = user.list_transactions()
+    assert (row["categoryId"], row["memo"]) == ("housing.rent", "8月分")
+
+
+def test_history_leaves_a_row_that_the_user_edited(user):
+    import_file(user, BANK_FILE)
+    edit_row(user, user.list_transactions()[0]["id"], categoryId="social")
+
+    import_file(user, RENT_FILE)
+
+    assert user.list_transactions()[0]["categoryId"] == "social"
+
+
+@pytest.mark.parametrize(
+    "history",
+    [
+        build_zaim_file("2025-07-28,transfer,-,-,三菱UFJ銀行,楽天銀行,-,-,-,JPY,0,0,70000,0"),
+        build_money_forward_file("0,2025/07/28,振込,-70000,三菱UFJ銀行,未分類,未分類,,1,a"),
+        build_money_forward_file("0,2025/07/28,立替,-70000,三菱UFJ銀行,食費,外食,,0,a"),
+    ],
+    ids=["zaim_transfer", "money_forward_transfer", "exclusion"],
+)
+def test_history_takes_a_row_that_arrived_first_out_of_spending(user, history):
+    import_file(user, BANK_FILE)
+
+    import_file(user, history)
+
+    assert get_totals(user) == (0, 0)

@@ -107,3 +107,17 @@ def test_ordinary_card_purchase_is_not_taken_for_a_paypay_payment(user, card, pa
     add_row(user, card, "2025-06-02", -550, "ﾛｰｿﾝ")
 
     assert get_totals(user) == (1100, 0)
+
+
+def test_top_up_takes_nothing_from_a_second_account_of_the_service(user, suica):
+    second_suica = create_account(user, "Suica 家族", "emoney")
+
+    add_row(user, suica, get_today(), 3000, "Suica チャージ カード")
+
+    assert user.get_balance(second_suica) == 0
+
+
+def test_top_up_in_cash_leaves_the_wallet(user, suica):
+    add_row(user, suica, get_today(), 3000, "Suica チャージ 現金")
+
+    assert (user.get_balance(user.wallet_id), get_totals(user)) == (-3000, (0, 0))

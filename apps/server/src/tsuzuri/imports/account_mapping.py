@@ -4,6 +4,7 @@ import re
 import unicodedata
 from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
+from functools import lru_cache
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -18,6 +19,7 @@ from tsuzuri.users.models import Language, User
 
 DEFAULT_NAMES = {Language.JA: "取り込んだ口座", Language.EN: "Imported account"}
 NO_ACCOUNT_NAMES = {"", "なし"}
+LOGIN_METHOD_PATTERN = re.compile(r"\([^()]*(ID|ダイレクト|ログイン)[^()]*\)$")
 CASH_NAMES = {Language.JA: "現金", Language.EN: "Cash"}
 TYPES_BY_INSTITUTION_KIND = {
     InstitutionKind.BANK: AccountType.DEPOSIT,
@@ -51,10 +53,22 @@ def count_rows_by_account_name(statement: Statement) -> Counter[str]:
     return row_counts
 
 
+@lru_cache(maxsize=16_384)
+def build_name_key(name: str) -> str:
+    """Money Forward ME appends the login method: 三井住友カード (VpassID)."""
+    return (
+        LOGIN_METHOD_PATTERN.sub("", unicodedata.normalize("NFKC", name)).replace(" ", "").lower()
+    )
+
+
 def find_institution(institutions: Iterable[Institution], name: str) -> Institution | None:
     """Return the institution that is called `name`, unless several are."""
-    name = unicodedata.normalize("NFKC", name)
-    matches = [each for each in institutions if name and name in (each.name, *each.aliases)]
+    key = build_name_key(name)
+    matches = [
+        each
+        for each in institutions
+        if key and key in map(build_name_key, (each.name, *each.aliases))
+    ]
     return matches[0] if len(matches) == 1 else None
 
 

@@ -8,14 +8,16 @@ from tsuzuri.accounts.models import Account
 from tsuzuri.accounts.service import TooManyAccountsError, create_manual_account
 from tsuzuri.balances.service import update_balances
 from tsuzuri.context import AppContext
+from tsuzuri.imports.annotations import annotate_duplicates
 from tsuzuri.imports.balances import apply_closing_balance
 from tsuzuri.imports.custom_categories import assign_custom_categories
 from tsuzuri.imports.errors import ImportStateError
-from tsuzuri.imports.ledger_rows import record_totals, select_new_rows
+from tsuzuri.imports.ledger_rows import build_incoming_rows, record_totals, select_new_rows
 from tsuzuri.imports.models import ImportStatus, StatementImport
 from tsuzuri.imports.payload import load_statement
 from tsuzuri.institutions.directory import get_directory
 from tsuzuri.sync.revisions import begin_revision
+from tsuzuri.transactions.external_ids import ImportOrigin
 from tsuzuri.transactions.ingestion import ingest_rows
 from tsuzuri.transactions.models import TransactionSource
 from tsuzuri.users.models import User
@@ -77,6 +79,8 @@ def write_import(
     prepare_accounts(context, session, user, statement_import)
     assign_custom_categories(session, user, statement.rows)
     new_rows, duplicate_count = select_new_rows(session, user, statement_import, statement)
+    if duplicate_count and statement.format.origin != ImportOrigin.STATEMENT:
+        annotate_duplicates(session, user, build_incoming_rows(statement_import, statement))
     ingest_rows(
         session,
         user,

@@ -1,9 +1,10 @@
 import datetime
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from functools import cached_property
+from typing import Any
 
-from sqlalchemy import ColumnElement, and_, func, not_
+from sqlalchemy import ColumnElement, and_, func, not_, or_
 from sqlalchemy.orm import Session
 
 from tsuzuri.payees.movement import Movement
@@ -15,6 +16,14 @@ from tsuzuri.users.models import User
 INSTALMENT_TERM = datetime.timedelta(days=730)
 
 DailyTotals = Mapping[str, Mapping[datetime.date, int]]
+
+IS_PAYMENT_RECEIVED = and_(
+    Transaction.amount_jpy > 0,
+    or_(
+        Transaction.movement.is_not_distinct_from(Movement.CARD_SETTLEMENT),
+        Transaction.is_kind_edited & (Transaction.kind == TransactionKind.TRANSFER),
+    ),
+)
 
 
 class AccountActivity:
@@ -46,19 +55,12 @@ class AccountActivity:
             .where(Transaction.kind != TransactionKind.ADJUSTMENT, condition)
             .group_by(*keys)
         )
-        totals: defaultdict[str, dict[datetime.date, int]] = defaultdict(dict)
-        for account_id, date, amount_jpy in self.session.execute(query):
-            totals[account_id][date] = -int(amount_jpy)
-        return totals
+        return collect_outflows(self.session.execute(query))
 
     @cached_property
     def charges(self) -> DailyTotals:
         """Purchases less refunds."""
-        is_payment_received = and_(
-            Transaction.amount_jpy > 0,
-            Transaction.movement.is_not_distinct_from(Movement.CARD_SETTLEMENT),
-        )
-        return self.load_outflows(not_(is_payment_received), start_date=self.start_date)
+        return self.load_outflows(not_(IS_PAYMENT_RECEIVED), start_date=self.start_date)
 
     @cached_property
     def instalments(self) -> DailyTotals:
@@ -66,6 +68,35 @@ class AccountActivity:
             Transaction.movement == Movement.INSTALMENT,
             start_date=self.start_date - INSTALMENT_TERM,
         )
+
+    @cached_property
+    def single_payments(self) -> DailyTotals:
+        """The charges that one bill pays in full, over the same dates as `instalments`."""
+        return self.load_outflows(
+            not_(IS_PAYMENT_RECEIVED) & Transaction.movement.is_distinct_from(Movement.INSTALMENT),
+            start_date=self.start_date - INSTALMENT_TERM,
+        )
+
+    @cached_property
+    def settlements(self) -> DailyTotals:
+        """Payments to card issuers by payee key, over the same dates as `instalments`."""
+        keys = (Transaction.payee_key, Transaction.date)
+        query = select_date_range(
+            self.user,
+            *keys,
+            func.sum(Transaction.amount_jpy),
+            start_date=self.start_date - INSTALMENT_TERM,
+            end_date=self.end_date,
+        ).where(Transaction.movement == Movement.CARD_SETTLEMENT, Transaction.amount_jpy < 0)
+        return collect_outflows(self.session.execute(query.group_by(*keys)))
+
+
+def collect_outflows(sums: Iterable[Sequence[Any]]) -> DailyTotals:
+    """Index (key, date, signed amount) rows, with outflows positive."""
+    totals: defaultdict[str, dict[datetime.date, int]] = defaultdict(dict)
+    for key, date, amount_jpy in sums:
+        totals[key][date] = -int(amount_jpy)
+    return totals
 
 
 def sum_days(

@@ -6,11 +6,13 @@ from typing import NamedTuple
 
 from tsuzuri.accounts.models import AccountType
 from tsuzuri.payees.movement import Movement
+from tsuzuri.payees.normalization import compile_folded_pattern
 from tsuzuri.transfers.accounts import ACCOUNT_TYPES_BY_MOVEMENT, LedgerAccount, names_account
 from tsuzuri.transfers.activity import AccountActivity
 from tsuzuri.transfers.candidates import Candidate
 
 ACTIVITY_RANGE_DAYS = 14
+CASH_PATTERN = compile_folded_pattern("現金|券売機|入金機")
 
 
 class Transfer(NamedTuple):
@@ -61,9 +63,14 @@ def find_one_sided_transfer(
         case Movement.SWEEP | Movement.OWN_ACCOUNT:
             account_id = find_named_account_id(row, accounts, activity)
             is_transfer = True
+        case Movement.TOP_UP if is_inflow and account_type == AccountType.EMONEY:
+            # The wording names this account's own service, which a second account may share.
+            is_cash = CASH_PATTERN.search(row.payee_key) is not None
+            account_id = find_wallet_id(row, accounts) if is_cash else None
+            is_transfer = True
         case Movement.TOP_UP:
             account_id = find_named_account_id(row, accounts, activity)
-            is_transfer = account_type == AccountType.EMONEY and is_inflow
+            is_transfer = False
         case Movement.CARD_SETTLEMENT if is_inflow:
             account_id = None if is_funding else find_named_account_id(row, accounts, activity)
             is_transfer = is_funding

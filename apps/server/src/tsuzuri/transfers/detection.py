@@ -7,7 +7,6 @@ from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import AccountType
 from tsuzuri.categories.queries import list_income_category_ids
-from tsuzuri.payees.movement import SETTLEMENT_MOVEMENTS
 from tsuzuri.transactions.bulk_update import update_transactions
 from tsuzuri.transactions.kinds import derive_kind
 from tsuzuri.transactions.models import TransactionKind
@@ -20,7 +19,7 @@ from tsuzuri.transfers.pairing import (
     find_funded_accounts,
     find_peers,
 )
-from tsuzuri.transfers.settlements import MAX_PURCHASE_AGE, find_settled_card
+from tsuzuri.transfers.settlements import MAX_PURCHASE_AGE, find_settled_cards
 from tsuzuri.users.models import User
 
 ACTIVITY_RANGE = datetime.timedelta(days=ACTIVITY_RANGE_DAYS)
@@ -30,13 +29,7 @@ PAIR_GAP = datetime.timedelta(days=MAX_PAIR_GAP_DAYS)
 def find_transfers(
     rows: Sequence[Candidate], accounts: Mapping[str, LedgerAccount], activity: AccountActivity
 ) -> dict[str, Transfer | None]:
-    settled_card_ids = {
-        row.id: card.id
-        for row in rows
-        if row.movement in SETTLEMENT_MOVEMENTS
-        and row.amount_jpy < 0
-        and (card := find_settled_card(row, accounts.values(), activity))
-    }
+    settled_card_ids = find_settled_cards(rows, accounts.values(), activity)
     peers = find_peers(rows, accounts, settled_card_ids)
     unpaired_rows = [row for row in rows if row.id not in peers]
     other_account_ids = settled_card_ids | find_funded_accounts(unpaired_rows, accounts)
@@ -45,13 +38,13 @@ def find_transfers(
         row_id: Transfer(peer.account_id, peer.id) for row_id, peer in peers.items()
     }
     for row in unpaired_rows:
-        if row.is_kind_edited:
-            is_in_ledger = row.transfer_account_id in accounts
-            transfers[row.id] = Transfer(row.transfer_account_id if is_in_ledger else None)
+        if row.is_kind_edited and row.transfer_account_id in accounts:
+            transfers[row.id] = Transfer(row.transfer_account_id)
         elif row.id in other_account_ids:
             transfers[row.id] = Transfer(other_account_ids[row.id])
         else:
-            transfers[row.id] = find_one_sided_transfer(row, accounts, activity)
+            default = Transfer() if row.is_kind_edited else None
+            transfers[row.id] = find_one_sided_transfer(row, accounts, activity) or default
     return transfers
 
 

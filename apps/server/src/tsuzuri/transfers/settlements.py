@@ -1,12 +1,14 @@
 """Finds the card that a payment settles, if that card's purchases are in the ledger."""
 
 import datetime
+from collections import Counter
 from collections.abc import Iterable, Iterator, Mapping
+from functools import cache, partial
 
 from dateutil.relativedelta import relativedelta
 
 from tsuzuri.accounts.models import AccountType
-from tsuzuri.payees.movement import Movement
+from tsuzuri.payees.movement import SETTLEMENT_MOVEMENTS, Movement
 from tsuzuri.transfers.accounts import LedgerAccount, may_name_account, names_account
 from tsuzuri.transfers.activity import INSTALMENT_TERM, AccountActivity, sum_days
 from tsuzuri.transfers.candidates import Candidate
@@ -56,33 +58,87 @@ def estimate_bill(row: Candidate, card: LedgerAccount, activity: AccountActivity
     return sum_days(activity.charges[card.id], after=after, through=through)
 
 
-def is_bill_covered(row: Candidate, card: LedgerAccount, activity: AccountActivity) -> bool:
-    missing_jpy = -row.amount_jpy * MIN_COVERED_SHARE - estimate_bill(row, card, activity)
-    if missing_jpy <= 0:
-        return True
-    after, _ = estimate_period(row.date)
-    instalments = activity.instalments[card.id]
-    return sum_days(instalments, after=row.date - INSTALMENT_TERM, through=after) >= missing_jpy
+def list_instalment_changes(
+    card: LedgerAccount, activity: AccountActivity
+) -> list[tuple[datetime.date, int]]:
+    """Return, by date, the instalment purchases of `card` and the repayments of them.
+
+    A repayment is what a settlement paid beyond the other purchases of its period.
+    """
+    changes = Counter(activity.instalments[card.id])
+    if not changes:
+        return []
+    paid_by_period: Counter[Period] = Counter()
+    for payee_key, amounts in activity.settlements.items():
+        if names_account(payee_key, card):
+            for date, amount_jpy in amounts.items():
+                paid_by_period[estimate_period(date)] += amount_jpy
+    for (after, through), paid_jpy in paid_by_period.items():
+        charged_jpy = sum_days(activity.single_payments[card.id], after=after, through=through)
+        changes[through] -= max(paid_jpy - charged_jpy, 0)
+    return sorted(changes.items())
 
 
-def find_settled_card(
-    row: Candidate, accounts: Iterable[LedgerAccount], activity: AccountActivity
+def get_instalment_debt(changes: Iterable[tuple[datetime.date, int]], row: Candidate) -> int:
+    """Return what remains to be paid of the purchases before the period that `row` settles."""
+    previous_closing_date, _ = estimate_period(row.date)
+    debt_jpy = 0
+    for date, amount_jpy in changes:
+        if row.date - INSTALMENT_TERM < date <= previous_closing_date:
+            debt_jpy = max(debt_jpy + amount_jpy, 0)
+    return debt_jpy
+
+
+def find_card_with_exact_bill(
+    row: Candidate, cards: Iterable[LedgerAccount], activity: AccountActivity
 ) -> LedgerAccount | None:
-    """Prefer a card whose bill equals the payment, then the named card with the closest bill."""
-    cards = [
-        card for card in accounts if card.type == AccountType.CARD and card.id != row.account_id
-    ]
-    named_cards = [card for card in cards if names_account(row.payee_key, card)]
+    """Prefer a card that `row` names to one that it may name."""
+    other_cards = [card for card in cards if card.id != row.account_id]
+    named_cards = [card for card in other_cards if names_account(row.payee_key, card)]
     possible_cards = [
         card
-        for card in cards
+        for card in other_cards
         if row.movement == Movement.CARD_SETTLEMENT and may_name_account(row.payee_key, card)
     ]
     for card in dict.fromkeys([*named_cards, *possible_cards]):
         if has_exact_bill(row, activity.charges[card.id]):
             return card
-    return min(
-        (card for card in named_cards if is_bill_covered(row, card, activity)),
-        key=lambda card: abs(estimate_bill(row, card, activity) + row.amount_jpy),
-        default=None,
-    )
+    return None
+
+
+def find_settled_cards(
+    rows: Iterable[Candidate], accounts: Iterable[LedgerAccount], activity: AccountActivity
+) -> dict[str, str]:
+    """Map the id of each settlement to its card's: exact bills first, then the closest ones.
+
+    Purchases cover a payment only once, so the bill of a second card from one issuer still counts.
+    """
+    cards = [account for account in accounts if account.type == AccountType.CARD]
+    payments = [row for row in rows if row.movement in SETTLEMENT_MOVEMENTS and row.amount_jpy < 0]
+    card_ids = {}
+    paid_by_bill: Counter[tuple[str, Period]] = Counter()
+    for row in payments:
+        if card := find_card_with_exact_bill(row, cards, activity):
+            card_ids[row.id] = card.id
+            paid_by_bill[card.id, estimate_period(row.date)] -= row.amount_jpy
+
+    estimates = [
+        (row, card, estimate_bill(row, card, activity))
+        for row in payments
+        for card in cards
+        if row.id not in card_ids
+        and card.id != row.account_id
+        and names_account(row.payee_key, card)
+    ]
+    list_changes = cache(partial(list_instalment_changes, activity=activity))
+    for row, card, bill_jpy in sorted(
+        estimates, key=lambda each: abs(each[0].amount_jpy + each[2])
+    ):
+        bill_key = card.id, estimate_period(row.date)
+        missing_jpy = -row.amount_jpy * MIN_COVERED_SHARE - (bill_jpy - paid_by_bill[bill_key])
+        if row.id not in card_ids and (
+            missing_jpy <= 0 or missing_jpy <= get_instalment_debt(list_changes(card), row)
+        ):
+            card_ids[row.id] = card.id
+            paid_by_bill[bill_key] -= row.amount_jpy
+    return card_ids
