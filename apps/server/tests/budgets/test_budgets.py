@@ -78,11 +78,15 @@ def test_spending_follows_the_month_start_day(user):
     assert get_progress(user, "2026-06", start_day=25) == [BudgetProgress("food", 30_000, 320)]
 
 
-@pytest.mark.parametrize("category_id", ["salary", "food.cafe", "unknown"])
+@pytest.mark.parametrize("category_id", ["salary", "food.cafe"])
 def test_limit_needs_a_top_level_expense_category(user, category_id):
     response = put_limit(user, "2026-06", 1_000, category_id)
 
     assert (response.status_code, response.json()["code"]) == (422, "budget_category_invalid")
+
+
+def test_limit_on_an_unknown_category_is_not_found(user):
+    assert put_limit(user, "2026-06", 1_000, "unknown").status_code == 404
 
 
 @pytest.mark.parametrize("limit_jpy", [-1, 100_000_000, 1.5, "1000"])

@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/shared/components/amount-field';
-import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
 import { Sheet } from '@/shared/components/sheet';
 import { playSuccessHaptic } from '@/shared/lib/haptics';
 import { isValidManualAmount } from '@/shared/lib/money';
 
 import { useServerAction } from '../use-server-action';
+import { SubmitButton } from './submit-button';
 
 interface AmountRequestSheetProps {
   title: string;
@@ -46,8 +46,7 @@ export function AmountRequestSheet(props: AmountRequestSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
-          <Button label={t('common.save')} isLoading={action.isPending} onPress={saveAmount} />
+          <SubmitButton action={action} label={t('common.save')} onPress={saveAmount} />
           {removal && (
             <Button
               variant="plain"

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from tsuzuri.api.errors import ApiError
 from tsuzuri.budgets.models import Budget
 from tsuzuri.budgets.schemas import BudgetLimit
-from tsuzuri.categories.queries import list_categories
+from tsuzuri.categories.queries import get_category, list_categories
 from tsuzuri.users.models import User
 
 
@@ -27,7 +27,8 @@ def set_limits(session: Session, user: User, *, month: str, limits: Sequence[Bud
     category_ids = set(list_budget_category_ids(session, user))
     for limit in limits:
         if limit.category_id not in category_ids:
-            raise BudgetCategoryError(f"{limit.category_id} is not a top-level expense category")
+            category = get_category(session, user, category_id=limit.category_id)
+            raise BudgetCategoryError(f"{category.id} is not a top-level expense category")
     statement = insert(Budget)
     session.execute(
         statement.on_duplicate_key_update(limit_jpy=statement.inserted.limit_jpy),

@@ -9,7 +9,7 @@ import { selectPeriodTotals } from '@/ledger/selectors/transactions';
 import { AppText, type TextTone } from '@/shared/components/app-text';
 import { Card } from '@/shared/components/card';
 import { BarChart } from '@/shared/components/charts/bar-chart';
-import { LegendItem } from '@/shared/components/charts/chart-legend';
+import { LegendItem } from '@/shared/components/charts/legend-item';
 import { SectionHeader } from '@/shared/components/section-header';
 import { Touchable } from '@/shared/components/touchable';
 import { formatDate } from '@/shared/i18n/date-format';

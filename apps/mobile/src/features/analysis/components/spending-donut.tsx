@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,16 +8,34 @@ import { selectCategoriesById } from '@/ledger/selectors/snapshot';
 import { selectPeriodTotals } from '@/ledger/selectors/transactions';
 import { AppText } from '@/shared/components/app-text';
 import { DONUT_HOLE_SIZE, DonutChart } from '@/shared/components/charts/donut-chart';
+import { HeroAmount } from '@/shared/components/hero-amount';
 import { Touchable } from '@/shared/components/touchable';
 import { formatYen } from '@/shared/lib/money';
 import { getCategoryStyle } from '@/shared/theme/category-styles';
 
 import { openCategorySpending } from '../lib/navigation';
 import { selectCategoryShares } from '../lib/spending';
-import { AnimatedAmount } from './animated-amount';
 import { SpendingChangeText } from './spending-change-text';
 
 const CENTER_WIDTH = DONUT_HOLE_SIZE - 16;
+
+interface CenterFigureProps {
+  label: string | undefined;
+  amountJpy: number;
+  children: ReactNode;
+}
+
+function CenterFigure({ label, amountJpy, children }: CenterFigureProps) {
+  return (
+    <View className="items-center" style={{ width: CENTER_WIDTH, pointerEvents: 'none' }}>
+      <AppText variant="meta" tone="secondary" numberOfLines={1} className="max-w-full">
+        {label}
+      </AppText>
+      <HeroAmount amountJpy={amountJpy} maxFontSize={26} maxWidth={CENTER_WIDTH} />
+      <View className="max-w-[124px]">{children}</View>
+    </View>
+  );
+}
 
 /** Tapping a slice shows its category in the center, which then opens the category's rows. */
 export function SpendingDonut({ month }: { month: string }) {
@@ -48,32 +66,22 @@ export function SpendingDonut({ month }: { month: string }) {
       selectedKey={selectedShare?.categoryId ?? null}
       onSelect={setSelectedId}
     >
-      <View style={{ width: CENTER_WIDTH, pointerEvents: selectedShare ? 'auto' : 'none' }}>
-        <Touchable
-          role={selectedShare ? 'button' : 'none'}
-          disabled={!selectedShare}
-          onPress={() => selectedShare && openCategorySpending(selectedShare.categoryId, month)}
-          className="items-center"
-        >
-          <AppText variant="meta" tone="secondary" numberOfLines={1} className="max-w-full">
-            {selectedShare ? descriptions.get(selectedShare.categoryId) : t('analysis.spending')}
-          </AppText>
-          <AnimatedAmount
-            amountJpy={selectedShare?.amountJpy ?? spendingJpy}
-            maxFontSize={26}
-            maxWidth={CENTER_WIDTH}
-          />
-          {selectedShare ? (
+      {selectedShare ? (
+        <Touchable onPress={() => openCategorySpending(selectedShare.categoryId, month)}>
+          <CenterFigure
+            label={descriptions.get(selectedShare.categoryId)}
+            amountJpy={selectedShare.amountJpy}
+          >
             <AppText variant="metaStrong" tone="primary">
               {t('analysis.showTransactions')}
             </AppText>
-          ) : (
-            <View className="max-w-[124px]">
-              <SpendingChangeText month={month} />
-            </View>
-          )}
+          </CenterFigure>
         </Touchable>
-      </View>
+      ) : (
+        <CenterFigure label={t('analysis.spending')} amountJpy={spendingJpy}>
+          <SpendingChangeText month={month} />
+        </CenterFigure>
+      )}
     </DonutChart>
   );
 }

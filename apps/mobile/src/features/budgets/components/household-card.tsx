@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectUser } from '@/ledger/selectors/snapshot';
 import { useServerAction } from '@/ledger/use-server-action';
 import { type AgeBand, useUpdateProfileMutation } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
 import { Card } from '@/shared/components/card';
 import { Chip } from '@/shared/components/chip';
 import { FieldRow } from '@/shared/components/field-row';
@@ -83,12 +82,12 @@ function HouseholdForm({ onSaved }: { onSaved: () => void }) {
         format={formatAgeBand}
         onChange={setAgeBand}
       />
-      {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
-      <Button
+      <SubmitButton
+        action={action}
         variant="secondary"
         label={t('budgets.showSuggestions')}
         isDisabled={householdSize === null || ageBand === null}
-        isLoading={action.isPending}
+
         onPress={saveProfile}
       />
     </Card>

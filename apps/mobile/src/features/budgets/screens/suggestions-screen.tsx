@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useMonthParam } from '@/ledger/use-month-param';
 import { useServerAction } from '@/ledger/use-server-action';
 import { AppText } from '@/shared/components/app-text';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
 import { ErrorState } from '@/shared/components/empty-state';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
@@ -37,15 +36,13 @@ export function SuggestionsScreen() {
   };
   const hasSuggestions = suggestions !== undefined && suggestions.length > 0;
   const footer = hasSuggestions && (
-    <>
-      {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
-      <Button
-        label={t('budgets.adopt')}
-        isDisabled={limits.length === 0 || (isFetching && !action.isPending)}
-        isLoading={action.isPending}
-        onPress={adoptSuggestions}
-      />
-    </>
+    <SubmitButton
+      action={action}
+      label={t('budgets.adopt')}
+      isDisabled={limits.length === 0 || (isFetching && !action.isPending)}
+
+      onPress={adoptSuggestions}
+    />
   );
   return (
     <Screen title={t('budgets.suggestionsTitle')} footer={footer}>

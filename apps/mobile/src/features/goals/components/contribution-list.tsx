@@ -3,19 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DeleteSheet } from '@/ledger/components/delete-sheet';
 import { useCachedQuery } from '@/ledger/use-cached-query';
-import { useServerAction } from '@/ledger/use-server-action';
 import {
   type ContributionResponse,
   useDeleteGoalContributionMutation,
   useListGoalContributionsQuery,
 } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
-import { ConfirmSheet } from '@/shared/components/confirm-sheet';
-import { ErrorState } from '@/shared/components/empty-state';
 import { IconButton } from '@/shared/components/icon-button';
+import { QueryFallback } from '@/shared/components/query-fallback';
 import { SectionHeader } from '@/shared/components/section-header';
-import { ListSkeleton } from '@/shared/components/skeleton';
 import { formatDate } from '@/shared/i18n/date-format';
 import { formatSignedYen, formatYen } from '@/shared/lib/money';
 
@@ -23,37 +21,10 @@ function describeContribution({ date, amountJpy }: ContributionResponse): string
   return `${formatDate(date, 'date')} ${formatYen(amountJpy)}`;
 }
 
-interface DeletionSheetProps {
-  goalId: string;
-  contribution: ContributionResponse;
-  onClose: () => void;
-}
-
-function DeletionSheet({ goalId, contribution, onClose }: DeletionSheetProps) {
-  const { t } = useTranslation();
-  const [deleteContribution] = useDeleteGoalContributionMutation();
-  const action = useServerAction();
-  const confirmDeletion = async () => {
-    const request = () => deleteContribution({ goalId, contributionId: contribution.id }).unwrap();
-    if (await action.run(request)) onClose();
-  };
-  return (
-    <ConfirmSheet
-      isDestructive
-      title={t('goals.deleteContributionTitle')}
-      message={describeContribution(contribution)}
-      confirmLabel={t('common.delete')}
-      isLoading={action.isPending}
-      errorMessage={action.errorMessage}
-      onConfirm={confirmDeletion}
-      onClose={onClose}
-    />
-  );
-}
-
 export function ContributionList({ goalId }: { goalId: string }) {
   const { t } = useTranslation();
   const [selected, setSelected] = useState<ContributionResponse | null>(null);
+  const [deleteContribution] = useDeleteGoalContributionMutation();
   const { data, error, refetch } = useCachedQuery(
     `goal-contributions-${goalId}`,
     useListGoalContributionsQuery({ goalId }),
@@ -62,8 +33,7 @@ export function ContributionList({ goalId }: { goalId: string }) {
   return (
     <View>
       <SectionHeader title={t('goals.contributions')} />
-      {!data &&
-        (error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={3} />)}
+      {!data && <QueryFallback error={error} onRetry={refetch} rowCount={3} />}
       {data?.length === 0 && (
         <AppText variant="label" tone="secondary">
           {t('goals.noContributions')}
@@ -92,7 +62,13 @@ export function ContributionList({ goalId }: { goalId: string }) {
         </View>
       ))}
       {selected && (
-        <DeletionSheet goalId={goalId} contribution={selected} onClose={() => setSelected(null)} />
+        <DeleteSheet
+          title={t('goals.deleteContributionTitle')}
+          message={describeContribution(selected)}
+          successMessage={t('goals.contributionDeleted')}
+          sendRequest={() => deleteContribution({ goalId, contributionId: selected.id }).unwrap()}
+          onClose={() => setSelected(null)}
+        />
       )}
     </View>
   );

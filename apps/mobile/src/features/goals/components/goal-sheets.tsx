@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRequestSheet } from '@/ledger/components/amount-request-sheet';
+import { DeleteSheet } from '@/ledger/components/delete-sheet';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectToday } from '@/ledger/status-slice';
-import { useServerAction } from '@/ledger/use-server-action';
 import {
   useCreateGoalContributionMutation,
   useDeleteSavingsGoalMutation,
 } from '@/shared/api/generated';
-import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { goBack } from '@/shared/lib/navigation';
 
 import type { Goal } from '../lib/goal-progress';
@@ -45,22 +44,13 @@ export function ContributionSheet({ goal, onClose }: GoalSheetProps) {
 export function GoalDeletionSheet({ goal, onClose }: GoalSheetProps) {
   const { t } = useTranslation();
   const [deleteGoal] = useDeleteSavingsGoalMutation();
-  const action = useServerAction();
-  // Leaving before the sync keeps the screen from showing its not-found state.
-  const deleteAndLeave = async () => {
-    await deleteGoal({ goalId: goal.id }).unwrap();
-    onClose();
-    goBack();
-  };
   return (
-    <ConfirmSheet
-      isDestructive
+    <DeleteSheet
       title={t('goals.deleteTitle', { name: goal.name })}
       message={t('goals.deleteMessage')}
-      confirmLabel={t('common.delete')}
-      isLoading={action.isPending}
-      errorMessage={action.errorMessage}
-      onConfirm={() => action.run(deleteAndLeave)}
+      successMessage={t('goals.deleted')}
+      sendRequest={() => deleteGoal({ goalId: goal.id }).unwrap()}
+      onDeleted={goBack}
       onClose={onClose}
     />
   );

@@ -1,9 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useServerAction } from '@/ledger/use-server-action';
+import { useServerForm } from '@/ledger/use-server-form';
 import { useCreateSavingsGoalMutation, useUpdateSavingsGoalMutation } from '@/shared/api/generated';
 import { showSuccessToast } from '@/shared/components/toast';
 import { i18n } from '@/shared/i18n/i18n';
@@ -34,32 +31,21 @@ const goalSchema = z.object({
 export function useGoalForm(goal: Goal | undefined) {
   const [createGoal] = useCreateSavingsGoalMutation();
   const [updateGoal] = useUpdateSavingsGoalMutation();
-  const action = useServerAction();
-  const isSaved = useRef(false);
-  const form = useForm({
-    resolver: zodResolver(goalSchema),
+  return useServerForm({
+    schema: goalSchema,
     defaultValues: {
       name: goal?.name ?? '',
       targetJpy: goal?.targetJpy ?? null,
       monthlyJpy: goal?.monthlyJpy ?? null,
       accountId: goal?.accountId ?? null,
     },
-  });
-  const saveGoal = async (savingsGoalInput: z.output<typeof goalSchema>) => {
-    const result = await action.run(() =>
+    send: (savingsGoalInput) =>
       goal
         ? updateGoal({ goalId: goal.id, savingsGoalInput }).unwrap()
         : createGoal({ savingsGoalInput }).unwrap(),
-    );
-    if (!result) return;
-    isSaved.current = true;
-    showSuccessToast(i18n.t('goals.saved'));
-    goBack();
-  };
-  return {
-    form,
-    action,
-    submitForm: () => form.handleSubmit(saveGoal)(),
-    isSaved: () => isSaved.current,
-  };
+    onSuccess: () => {
+      showSuccessToast(i18n.t('goals.saved'));
+      goBack();
+    },
+  });
 }

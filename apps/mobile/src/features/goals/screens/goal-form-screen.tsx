@@ -4,11 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectAccounts } from '@/ledger/selectors/accounts';
 import { selectCurrentPeriod } from '@/ledger/selectors/snapshot';
 import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
 import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormAmountField, FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
@@ -24,7 +24,7 @@ export function GoalFormScreen() {
   const goal = useAppSelector((state) => selectGoal(state, id));
   const accounts = useAppSelector(selectAccounts);
   const { month } = useAppSelector(selectCurrentPeriod);
-  const { form, action, submitForm, isSaved } = useGoalForm(goal);
+  const form = useGoalForm(goal);
   const { control } = form;
   const { targetJpy, monthlyJpy, accountId = null } = useWatch({ control });
   const savedJpy = getSavedAmount(
@@ -34,12 +34,7 @@ export function GoalFormScreen() {
   return (
     <Screen
       title={t(goal ? 'goals.editGoal' : 'goals.addGoal')}
-      footer={
-        <>
-          {action.errorMessage && <Banner tone="danger" message={action.errorMessage} />}
-          <Button label={t('common.save')} isLoading={action.isPending} onPress={submitForm} />
-        </>
-      }
+      footer={<SubmitButton action={form} label={t('common.save')} onPress={form.submit} />}
     >
       <View className="gap-4 pt-2">
         <FormTextField
@@ -48,9 +43,7 @@ export function GoalFormScreen() {
           label={t('goals.name')}
           placeholder={t('goals.namePlaceholder')}
           maxLength={MAX_NAME_LENGTH}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('targetJpy')}
+          {...form.getNextFieldProps('targetJpy')}
         />
         <FormAmountField control={control} name="targetJpy" label={t('goals.target')} />
         <FormAmountField control={control} name="monthlyJpy" label={t('goals.monthly')} />
@@ -66,7 +59,7 @@ export function GoalFormScreen() {
           />
         ) : null}
       </View>
-      <DiscardGuard hasInput={form.formState.isDirty} isSaved={isSaved} />
+      <DiscardGuard hasInput={form.isDirty} isSaved={form.isSaved} />
     </Screen>
   );
 }

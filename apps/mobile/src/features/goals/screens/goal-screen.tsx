@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { useAppSelector } from '@/ledger/hooks';
@@ -12,7 +12,6 @@ import { Button } from '@/shared/components/button';
 import { EmptyState } from '@/shared/components/empty-state';
 import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
-import { TextButton } from '@/shared/components/text-button';
 import { goBack } from '@/shared/lib/navigation';
 
 import { ContributionList } from '../components/contribution-list';
@@ -43,12 +42,20 @@ export function GoalScreen() {
     <Screen
       title={t('goals.title')}
       right={
-        <IconButton
-          icon={Pencil}
-          size={22}
-          label={t('goals.editGoal')}
-          onPress={() => router.push({ pathname: '/goals/edit', params: { id } })}
-        />
+        <>
+          <IconButton
+            icon={Pencil}
+            size={22}
+            label={t('goals.editGoal')}
+            onPress={() => router.push({ pathname: '/goals/edit', params: { id } })}
+          />
+          <IconButton
+            icon={Trash}
+            size={22}
+            label={t('goals.deleteGoal')}
+            onPress={() => setSheet('deletion')}
+          />
+        </>
       }
       footer={
         hasContributions && (
@@ -63,13 +70,6 @@ export function GoalScreen() {
     >
       <GoalOverview goal={goal} />
       {hasContributions && <ContributionList goalId={id} />}
-      <View className="mt-4">
-        <TextButton
-          tone="danger"
-          label={t('goals.deleteGoal')}
-          onPress={() => setSheet('deletion')}
-        />
-      </View>
       {sheet === 'contribution' && <ContributionSheet goal={goal} onClose={closeSheet} />}
       {sheet === 'deletion' && <GoalDeletionSheet goal={goal} onClose={closeSheet} />}
     </Screen>

@@ -5,7 +5,7 @@ export const budgets = defineMessages({
     title: '予算',
     thisMonthSpending: '今月の支出',
     setBudget: '予算を決める',
-    groupOnly: '「{{name}}」の支出です。予算とは、すべての口座で比べます。',
+    groupOnly: '「{{name}}」の支出です。予算は、すべての口座が対象です。',
     used: '予算の消化率',
     remaining: 'あと {{amount}}',
     over: '{{amount}} 超過',
@@ -38,7 +38,7 @@ export const budgets = defineMessages({
     householdTitle: '世帯について教えてください',
     householdMessage: 'あなたに近い世帯の支出から、予算をおすすめします。',
     showSuggestions: 'おすすめを見る',
-    errors: { budget_category_invalid: 'このカテゴリは削除されたため、予算を設定できません。' },
+    errors: { budget_category_invalid: 'このカテゴリには予算を設定できません。' },
   },
   en: {
     title: 'Budget',
@@ -81,7 +81,7 @@ export const budgets = defineMessages({
     householdMessage: 'Suggestions come from what households like yours spend.',
     showSuggestions: 'Show suggestions',
     errors: {
-      budget_category_invalid: 'This category has been deleted, so it can’t have a limit.',
+      budget_category_invalid: 'This category can’t have a limit.',
     },
   },
 });
