@@ -1,16 +1,18 @@
 import type { AppThunk, RootState } from '../store';
 import { syncLedger } from '../sync/sync-ledger';
-import type { NewEntry, OutboxItem, OutboxOperation, TransactionChanges } from './outbox-item';
+import {
+  isRefusedCreate,
+  type NewEntry,
+  type OutboxItem,
+  type OutboxOperation,
+  type TransactionChanges,
+} from './outbox-item';
 import { removeItems, saveItem } from './outbox-persistence';
 
 // Each action resolves once its change is on disk and visible; the upload follows by itself.
 
 function listItems(state: RootState, transactionId: string): OutboxItem[] {
   return state.outbox.filter((item) => item.transactionId === transactionId);
-}
-
-function isRefusedCreate(item: OutboxItem): boolean {
-  return item.status === 'refused' && item.operation.type === 'create';
 }
 
 function requeueItem({ refusal: _refusal, ...item }: OutboxItem): AppThunk {

@@ -22,3 +22,7 @@ export interface OutboxItem {
   status: 'queued' | 'uploaded' | 'refused';
   refusal?: ApiError;
 }
+
+export function isRefusedCreate(item: OutboxItem): boolean {
+  return item.status === 'refused' && item.operation.type === 'create';
+}

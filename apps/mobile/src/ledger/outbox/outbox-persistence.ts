@@ -18,6 +18,16 @@ export function saveItem(item: OutboxItem): AppThunk {
   };
 }
 
+/** A failed write costs only a repeated upload, so full storage does not hold back the outbox. */
+export function saveUploadResult(item: OutboxItem): AppThunk {
+  return async (dispatch, getState, { outboxStorage }) => {
+    const userId = selectUserId(getState());
+    if (!userId) throw SIGNED_OUT_ERROR;
+    dispatch(itemSaved(item));
+    await outboxStorage.save(userId, item).catch(() => null);
+  };
+}
+
 export function removeItems(items: readonly OutboxItem[]): AppThunk {
   return async (dispatch, getState, { outboxStorage }) => {
     const userId = selectUserId(getState());

@@ -3,7 +3,7 @@ import { Refusal } from '@test/fake-server';
 import { openStore } from '@test/open-store';
 
 import { selectPeriodRows, selectPeriodTotals, selectTransaction } from '../selectors/transactions';
-import { eraseUserData, signOut, startSession } from '../session/session-actions';
+import { endSession, eraseUserData, signOut, startSession } from '../session/session-actions';
 import { syncLedger } from '../sync/sync-ledger';
 import { addEntry, deleteEntry, discardRefusedChanges, editTransaction } from './outbox-actions';
 
@@ -206,4 +206,44 @@ it('restores the stored row when a refused edit is discarded', async () => {
   await store.dispatch(discardRefusedChanges(row.id));
 
   expect(selectTransaction(store.getState(), row.id)).toEqual(row);
+});
+
+it('forgets an entry that was deleted before the server refused it', async () => {
+  const { store, server, id } = await openStoreWithQueuedEntry();
+  await store.dispatch(deleteEntry(id));
+  await store.dispatch(syncLedger());
+  server.setHandlers({ 'POST /transactions': refuseRequest(404, 'not_found') });
+  server.isOffline = false;
+
+  await store.dispatch(syncLedger());
+
+  expect(store.getState().outbox).toEqual([]);
+});
+
+it('uploads every queued entry while storage is full', async () => {
+  const { store, server, storage } = await openStoreWithQueuedEntry();
+  await store.dispatch(addEntry(buildEntry({ amountJpy: -320 })));
+  await store.dispatch(syncLedger());
+  storage.isFull = true;
+  server.isOffline = false;
+
+  await store.dispatch(syncLedger());
+
+  expect(server.transactions).toMatchObject([{ amountJpy: -580 }, { amountJpy: -320 }]);
+});
+
+it('stores an entry once when sign-out interrupts its upload', async () => {
+  const { store, server } = await openStoreWithQueuedEntry();
+  server.isOffline = false;
+  const interceptorId = server.http.interceptors.response.use((response) => {
+    server.http.interceptors.response.eject(interceptorId);
+    void store.dispatch(endSession({ isExpired: false }));
+    return response;
+  });
+  await store.dispatch(syncLedger());
+
+  await store.dispatch(startSession(buildToken()));
+  await store.dispatch(syncLedger());
+
+  expect(listRows(store)).toMatchObject([{ amountJpy: -580 }]);
 });

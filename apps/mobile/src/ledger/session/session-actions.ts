@@ -7,8 +7,6 @@ import type { AppThunk } from '../store';
 import { sessionEnded, sessionStarted } from './session-slice';
 import { getTokenUserId } from './token';
 
-const SIGN_OUT_TIMEOUT_MS = 3_000;
-
 function openLedger(token: string): AppThunk {
   return async (dispatch, _getState, { outboxStorage }) => {
     const userId = getTokenUserId(token);
@@ -20,11 +18,13 @@ function openLedger(token: string): AppThunk {
 
 /** At launch. An expired token still opens the cache; only the server's 401 ends the session. */
 export function restoreSession(): AppThunk {
-  return async (dispatch, _getState, { tokenStorage }) => {
+  return async (dispatch, _getState, { tokenStorage, cacheStorage }) => {
     await dispatch(loadPreferences());
     try {
       const token = await tokenStorage.load();
       if (token) return await dispatch(openLedger(token));
+      // The app can be terminated during sign-out, after the token was erased.
+      await cacheStorage.erase();
     } catch (error) {
       console.warn('The stored session is unreadable', error);
     }
@@ -54,9 +54,10 @@ export function endSession({ isExpired }: { isExpired: boolean }): AppThunk {
 
 export function signOut(): AppThunk {
   return async (dispatch, _getState, { http }) => {
-    // Signing out must work offline too; the server's session then lapses on its own.
-    await http.post('/auth/logout', undefined, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => null);
-    await dispatch(endSession({ isExpired: false }));
+    // The request takes the token at once. Ending the session before its response keeps another
+    // request's 401 from being reported as an expiry. Offline, the server's session lapses itself.
+    const revocation = http.post('/auth/logout').catch(() => null);
+    await Promise.all([dispatch(endSession({ isExpired: false })), revocation]);
   };
 }
 

@@ -29,6 +29,8 @@ export function downloadChanges(signal: AbortSignal): AppThunk {
     do {
       const params = { since: getState().cache.cursor };
       const { data: page } = await http.get<SyncResponse>('/sync', { params, signal });
+      // Sign-out can abort the sync after the response has arrived.
+      if (signal.aborted) return;
       dispatch(cacheChanged(applyPage(getState().cache, page)));
       await dispatch(saveCache());
       receivedCount += page.transactions.length;

@@ -5,7 +5,7 @@ import { openStore } from '@test/open-store';
 
 import { addEntry } from '../outbox/outbox-actions';
 import { selectAllRows } from '../selectors/transactions';
-import { signOut } from '../session/session-actions';
+import { endSession, signOut } from '../session/session-actions';
 import { syncLedger } from './sync-ledger';
 
 const MONTHS = ['2026-08', '2026-09', '2026-10', '2026-11', '2026-12', '2027-01'];
@@ -152,4 +152,52 @@ it('renews a token before it expires', async () => {
   await openStore({ tokenStorage, handlers: { 'POST /auth/renew': () => ({ token }) } });
 
   expect(await tokenStorage.load()).toBe(token);
+});
+
+it('keeps no row of a download that sign-out interrupted', async () => {
+  const { store, server } = await openSixMonthStore();
+  server.transactions = [buildTransaction()];
+  server.http.interceptors.response.use((response) => {
+    void store.dispatch(endSession({ isExpired: false }));
+    return response;
+  });
+
+  await store.dispatch(syncLedger());
+
+  expect(store.getState().cache.months).toEqual({});
+});
+
+it('erases at launch the cache that an interrupted sign-out left', async () => {
+  const device = await openSixMonthStore();
+  await device.tokenStorage.clear();
+
+  await openStore(device);
+
+  expect([...device.storage.entries.keys()]).toEqual([]);
+});
+
+it('reports no expiry when a sync gets a 401 during sign-out', async () => {
+  const { store, server } = await openStore();
+  const expiryStates = [];
+  store.subscribe(() => expiryStates.push(store.getState().session.isExpired));
+  server.setHandlers({
+    'GET /sync': () => Promise.reject(new Refusal(401, 'unauthorized')),
+    'POST /auth/logout': () => store.dispatch(syncLedger()),
+  });
+
+  await store.dispatch(signOut());
+
+  expect(expiryStates).not.toContain(true);
+});
+
+it('revokes the token at sign-out', async () => {
+  const token = buildToken();
+  const { store, server } = await openStore({ tokenStorage: createMemoryTokenStorage(token) });
+  const adapter = jest.spyOn(server.http.defaults, 'adapter');
+
+  await store.dispatch(signOut());
+
+  expect(adapter.mock.calls).toMatchObject([
+    [{ url: '/auth/logout', headers: { Authorization: `Bearer ${token}` } }],
+  ]);
 });

@@ -3,8 +3,8 @@ import type { AxiosInstance } from 'axios';
 import { type ApiError, toApiError } from '@/shared/api/api-error';
 import type { TransactionCreate } from '@/shared/api/generated';
 
-import type { OutboxItem } from '../outbox/outbox-item';
-import { saveItem } from '../outbox/outbox-persistence';
+import { isRefusedCreate, type OutboxItem } from '../outbox/outbox-item';
+import { removeItems, saveUploadResult } from '../outbox/outbox-persistence';
 import type { AppThunk } from '../store';
 
 /** 4xx statuses that say nothing about the item itself. */
@@ -47,6 +47,15 @@ async function uploadItem(
   }
 }
 
+/** The items of entries that the server refused and the user deleted. No row shows them. */
+function listAbandonedItems(items: readonly OutboxItem[]): OutboxItem[] {
+  const refusedIds = new Set(items.filter(isRefusedCreate).map((item) => item.transactionId));
+  const abandonedIds = items
+    .filter((item) => item.operation.type === 'delete' && refusedIds.has(item.transactionId))
+    .map((item) => item.transactionId);
+  return items.filter((item) => abandonedIds.includes(item.transactionId));
+}
+
 /** Sends queued items in order. A failed item holds back only its own transaction's items. */
 export function uploadOutbox(signal: AbortSignal): AppThunk {
   return async (dispatch, getState, { http }) => {
@@ -54,12 +63,12 @@ export function uploadOutbox(signal: AbortSignal): AppThunk {
     for (let item of getState().outbox) {
       if (item.status === 'queued' && !blockedTransactionIds.has(item.transactionId)) {
         item = await uploadItem(http, item, signal);
-        await dispatch(saveItem(item));
+        await dispatch(saveUploadResult(item));
       }
-      const isRefusedCreate = item.status === 'refused' && item.operation.type === 'create';
-      if (item.status === 'queued' || isRefusedCreate) {
+      if (item.status === 'queued' || isRefusedCreate(item)) {
         blockedTransactionIds.add(item.transactionId);
       }
     }
+    await dispatch(removeItems(listAbandonedItems(getState().outbox)));
   };
 }
