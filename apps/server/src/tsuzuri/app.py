@@ -7,6 +7,7 @@ from starlette.middleware.gzip import GZipMiddleware
 
 from tsuzuri.adapters import Adapters
 from tsuzuri.api.body_limit import limit_body_size
+from tsuzuri.api.cache_control import NoStoreMiddleware
 from tsuzuri.api.error_handlers import register_error_handlers
 from tsuzuri.api.errors import ErrorResponse
 from tsuzuri.back_office.site import mount_back_office
@@ -41,6 +42,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.session_slots = anyio.Semaphore(MAX_REQUEST_SESSIONS)
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(NoStoreMiddleware)
     limit_body_size(app)
     mount_back_office(app, app.state.context)
     # Added last, so that it wraps the other middleware and sees their refusals.
