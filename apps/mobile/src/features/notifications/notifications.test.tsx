@@ -1,5 +1,8 @@
 import { buildTransaction, TODAY, WALLET_ID } from '@test/builders';
+import { createFakePush } from '@test/gateways/push';
+import { createFakeReminders } from '@test/gateways/reminders';
 import { buildNotification, renderWithNotifications } from '@test/notifications';
+import { renderApp } from '@test/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
@@ -91,6 +94,23 @@ describe('pushes', () => {
     await runAndSettle(() => gateways.push.tapPush({ transactionId: 'lawson' }));
 
     expect(screen.getByRole('button', { name: '朝ごはん' })).toBeVisible();
+  });
+
+  it('opens a tapped push’s screen without waiting for a slow sync', async () => {
+    const { gateways, server, getPathname } = await renderSettings();
+    server.setHandlers({ 'GET /sync': () => new Promise(() => {}) });
+
+    await runAndSettle(() => gateways.push.tapPush({ kind: 'budget_warning' }));
+
+    expect(getPathname()).toBe('/budget');
+  });
+
+  it('opens the screen of the push that launched the app', async () => {
+    const push = { ...createFakePush(), onOpen: (handler) => handler({ kind: 'login_error' }) };
+
+    const { getPathname } = await renderApp('/', { gateways: { push } });
+
+    expect(getPathname()).toBe('/accounts');
   });
 
   it('registers only after the user has granted the permission', async () => {
@@ -238,6 +258,14 @@ describe('reminder', () => {
     const { gateways, getPathname } = await renderWithNotifications('/', { preferences });
 
     await runAndSettle(() => gateways.reminders.tapReminder());
+
+    expect(getPathname()).toBe('/quick-add');
+  });
+
+  it('opens Quick Add when its tap launched the app', async () => {
+    const reminders = { ...createFakeReminders(), onOpen: (handler) => handler() };
+
+    const { getPathname } = await renderApp('/', { gateways: { reminders } });
 
     expect(getPathname()).toBe('/quick-add');
   });

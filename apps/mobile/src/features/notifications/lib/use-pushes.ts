@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
 import { selectIsOffline } from '@/ledger/status-slice';
 import { syncLedger } from '@/ledger/sync/sync-ledger';
 import { useGateways } from '@/shared/gateways/gateways';
-import type { PushGateway } from '@/shared/gateways/push';
+import type { PushData, PushGateway } from '@/shared/gateways/push';
 import { useAppForeground } from '@/shared/lib/use-app-foreground';
 
 import { openNotification } from './open-notification';
@@ -38,9 +38,13 @@ export function usePushHandlers(): void {
   const dispatch = useAppDispatch();
 
   useEffect(() => push.onReceive(() => void dispatch(syncLedger())), [push, dispatch]);
-  useEffect(
-    // The push arrives before the transaction that it announces is in the cache.
-    () => push.onOpen((data) => void dispatch(syncLedger()).then(() => openNotification(data))),
-    [push, dispatch],
-  );
+  useEffect(() => {
+    async function openPush(data: PushData): Promise<void> {
+      const sync = dispatch(syncLedger());
+      // The push arrives before the transaction that it announces is in the cache.
+      if (typeof data.transactionId === 'string') await sync;
+      openNotification(data);
+    }
+    return push.onOpen((data) => void openPush(data));
+  }, [push, dispatch]);
 }
