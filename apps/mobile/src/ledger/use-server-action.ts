@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { toApiError } from '@/shared/api/api-error';
 import { getErrorMessage } from '@/shared/api/error-message';
@@ -29,7 +30,10 @@ export function useServerAction({ showsErrorToast = false } = {}): ServerAction 
     if (toApiError(error).code === 'plan_limit') return;
     if (showsErrorToast) return showErrorToast(error);
     playWarningHaptic();
-    setErrorMessage(getErrorMessage(error));
+    const message = getErrorMessage(error);
+    // A phone's screen reader does not announce the `alert` role by itself.
+    AccessibilityInfo.announceForAccessibility(message);
+    setErrorMessage(message);
   }
 
   async function run<Value>(request: () => Promise<Value>): Promise<{ value: Value } | null> {

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { Text, type TextProps } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
 const VARIANT_CLASSES = {
   title: 'text-[24px] leading-[32px] font-extrabold',
@@ -26,6 +26,9 @@ const TONE_CLASSES = {
   white: 'text-white',
 };
 
+// NativeWind renders a component twice whenever its `style` is a new object.
+const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+
 export const MAX_FONT_SCALE = 1.5;
 
 export type TextTone = keyof typeof TONE_CLASSES;
@@ -41,7 +44,7 @@ export function AppText(props: AppTextProps) {
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
-      style={[{ fontVariant: ['tabular-nums'] }, style]}
+      style={style ? [TABULAR_STYLE, style] : TABULAR_STYLE}
       {...textProps}
     />
   );

@@ -19,6 +19,7 @@ export function ProgressBar({ label, progress, color, marker }: ProgressBarProps
   const { colors } = useTheme();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { type RefreshControlProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, type HeaderProps } from './header';
 
 export const SCREEN_PADDING = 20;
-const FOOTER_CLEARANCE = 96;
+/** Keeps the error below a focused field visible too. */
+const FIELD_CLEARANCE = 48;
 
 /** Shown under the header of every screen: the offline label and sync progress. */
 export const ScreenNoticeContext = createContext<ReactNode>(null);
@@ -33,13 +34,14 @@ export function Screen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const notice = useContext(ScreenNoticeContext);
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <Header {...headerProps} />
       {notice}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footer ? FOOTER_CLEARANCE : SCREEN_PADDING}
+          bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           refreshControl={refreshControl}
@@ -60,6 +62,9 @@ export function Screen(props: ScreenProps) {
           <View
             className="gap-2 bg-background px-5 pt-2"
             style={{ paddingBottom: insets.bottom + 12 }}
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height - insets.bottom)
+            }
           >
             {footer}
           </View>

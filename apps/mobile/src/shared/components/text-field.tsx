@@ -1,14 +1,15 @@
 import { clsx } from 'clsx';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type Ref, useState } from 'react';
+import { type Ref, useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '@/shared/theme/theme';
 
 import { AppText, MAX_FONT_SCALE } from './app-text';
 import { IconButton } from './icon-button';
+import { CanOpenKeyboardContext } from './overlay';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -21,16 +22,31 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 /** The text input's own styling, without a label or a frame. */
-export function BareInput({ className, ...props }: TextInputProps & { ref?: Ref<TextInput> }) {
+export function BareInput(props: TextInputProps & { ref?: Ref<TextInput> }) {
+  const { className, autoFocus, ref, ...inputProps } = props;
   const { colors, scheme } = useTheme();
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  const canOpenKeyboard = useContext(CanOpenKeyboardContext);
+  const [isFocusDeferred] = useState(autoFocus && !canOpenKeyboard);
+  useEffect(() => {
+    if (isFocusDeferred && canOpenKeyboard) input.current?.focus();
+  }, [isFocusDeferred, canOpenKeyboard]);
   return (
     <TextInput
+      ref={input}
+      autoFocus={autoFocus && !isFocusDeferred}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={colors.secondary}
-      selectionColor={colors.primary}
+      // Android paints the selection in this very color, which would hide the selected text.
+      selectionColor={Platform.OS === 'android' ? colors.track : colors.primary}
+      selectionHandleColor={colors.primary}
+      cursorColor={colors.primary}
       keyboardAppearance={scheme}
-      className={clsx('min-w-0 flex-1 text-[16px] text-text outline-none', className)}
-      {...props}
+      className={clsx(
+        'min-w-0 flex-1 text-[16px] text-text outline-none placeholder:text-secondary',
+        className,
+      )}
+      {...inputProps}
     />
   );
 }

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -10,7 +11,8 @@ import { useTheme } from '@/shared/theme/theme';
 
 import { AppText } from './app-text';
 
-const TAB_BAR_CLEARANCE = 96;
+/** Clears the tab bar or a screen's footer. */
+const BOTTOM_CLEARANCE = 96;
 
 export function showSuccessToast(message: string): void {
   playSuccessHaptic();
@@ -49,11 +51,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` does nothing on Android.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}
     />
   );
 }

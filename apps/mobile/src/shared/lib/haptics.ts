@@ -1,7 +1,13 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 export function playSelectionHaptic(): void {
-  void Haptics.selectionAsync();
+  // On Android `selectionAsync` drives the vibrator, even with touch feedback turned off.
+  if (Platform.OS === 'android') {
+    void Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key);
+  } else {
+    void Haptics.selectionAsync();
+  }
 }
 
 export function playSuccessHaptic(): void {
