@@ -24,3 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: measure(64),
   };
 });
+
+// jest-expo mocks only the native functions that iOS has.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: async () => {},
+}));
