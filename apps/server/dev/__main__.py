@@ -7,7 +7,6 @@ from typing import Annotated
 
 import typer
 import uvicorn
-from apscheduler.schedulers.background import BackgroundScheduler
 from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 from starlette.middleware.cors import CORSMiddleware
@@ -18,7 +17,7 @@ from dev.seed.users import seed_database
 from dev.settings import create_dev_settings, get_database_url
 from dev.smtp_sink import SmtpSink
 from tsuzuri.logs.configuration import configure_logging
-from tsuzuri.worker import schedule_jobs
+from tsuzuri.worker import run_scheduler
 
 
 def open_database(exit_stack: ExitStack, *, is_temporary: bool) -> str:
@@ -54,10 +53,7 @@ def run_dev_server(
         app.state.smtp_sink.start()
         exit_stack.callback(app.state.smtp_sink.stop)
 
-        scheduler = BackgroundScheduler()
-        schedule_jobs(scheduler, app.state.context)
-        scheduler.start()
-        exit_stack.callback(scheduler.shutdown)
+        exit_stack.enter_context(run_scheduler(app.state.context))
 
         # The browser preview is served from another port.
         cors_app = CORSMiddleware(

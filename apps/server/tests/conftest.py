@@ -1,5 +1,3 @@
-import socket
-
 import pytest
 from fastapi.testclient import TestClient
 
@@ -9,6 +7,7 @@ from dev.settings import create_dev_settings, get_database_url
 from tests.helpers.api_user import ApiUser
 from tests.helpers.back_office import StaffClient
 from tests.helpers.mail import Mailbox
+from tests.helpers.processes import find_free_port
 from tsuzuri.database.migration import load_metadata
 
 
@@ -21,8 +20,7 @@ def database_url():
 @pytest.fixture
 def smtp_port():
     """A free loopback port. Nothing listens on it until a test starts a sink."""
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+    return find_free_port()
 
 
 @pytest.fixture

@@ -62,6 +62,4 @@ def set_billing_state(
     token = get_purchase_token(user)
     store.set_purchase(token, body.status)
     session.execute(delete(PlanGrant).filter_by(user_id=user.id))
-    record_purchase(
-        session, user_id=user.id, purchase_token=token, purchase=store.verify_purchase(token)
-    )
+    record_purchase(session, user, purchase_token=token, purchase=store.verify_purchase(token))

@@ -26,7 +26,7 @@ INVESTMENT_JPY = 10_000
 TOP_UP_JPY = 5_000
 
 
-def get_history_start_date(today: date) -> date:
+def get_simulation_start_date(today: date) -> date:
     return today - relativedelta(months=14, day=1)
 
 
@@ -116,7 +116,7 @@ def simulate_household(today: date) -> dict[str, list[FetchedAccount]]:
         BROKER.id: [household.fund],
         TRANSIT_CARD.id: [household.transit_card],
     }
-    start_date = get_history_start_date(today)
+    start_date = get_simulation_start_date(today)
     return {
         institution_id: [account.create_statement(start_date=start_date) for account in accounts]
         for institution_id, accounts in accounts_by_institution.items()

@@ -8,6 +8,10 @@ def get_now() -> datetime:
     return datetime.now(UTC)
 
 
+def get_tokyo_date(instant: datetime) -> date:
+    return instant.astimezone(TOKYO).date()
+
+
 def get_today() -> date:
     """Return the calendar date in Tokyo, whatever the time zone of the host."""
-    return datetime.now(TOKYO).date()
+    return get_tokyo_date(get_now())

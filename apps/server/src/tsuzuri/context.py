@@ -1,4 +1,5 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from threading import Event
 
 from sqlalchemy import Engine
 from sqlalchemy.orm import Session, sessionmaker
@@ -16,6 +17,8 @@ class AppContext:
     adapters: Adapters
     engine: Engine
     session_factory: sessionmaker[Session]
+    # Set when the worker shuts down. A job that can run indefinitely then claims no more rows.
+    stop_requested: Event = field(default_factory=Event)
 
 
 def create_context(settings: Settings, adapters: Adapters) -> AppContext:

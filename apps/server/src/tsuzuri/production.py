@@ -1,11 +1,8 @@
 """Production entry points: the settings come from the environment, the adapters from a factory."""
 
 import signal
-import threading
 
 import structlog
-from apscheduler.executors.pool import ThreadPoolExecutor
-from apscheduler.schedulers.background import BackgroundScheduler
 from fastapi import FastAPI
 
 from tsuzuri.adapters import Adapters
@@ -13,7 +10,7 @@ from tsuzuri.app import create_app
 from tsuzuri.context import create_context
 from tsuzuri.logs.configuration import configure_logging
 from tsuzuri.settings import Settings, load_settings
-from tsuzuri.worker import JOBS, schedule_jobs
+from tsuzuri.worker import run_scheduler
 
 logger = structlog.get_logger()
 
@@ -31,14 +28,10 @@ def create_production_app() -> FastAPI:
 
 def run_jobs(settings: Settings) -> None:
     """Run the jobs until SIGINT or SIGTERM, then wait for those in progress."""
-    # One thread per job, so that slow jobs never delay the others.
-    scheduler = BackgroundScheduler(executors={"default": ThreadPoolExecutor(len(JOBS))})
-    schedule_jobs(scheduler, create_context(settings, create_adapters(settings)))
-    stop_requested = threading.Event()
+    context = create_context(settings, create_adapters(settings))
     for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda *_: stop_requested.set())
-    scheduler.start()
-    logger.info("worker_started")
-    stop_requested.wait()
-    scheduler.shutdown()
+        signal.signal(signal_number, lambda *_: context.stop_requested.set())
+    with run_scheduler(context):
+        logger.info("worker_started")
+        context.stop_requested.wait()
     logger.info("worker_stopped")

@@ -1,6 +1,9 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 
-from apscheduler.schedulers.base import BaseScheduler
+from apscheduler.executors.pool import ThreadPoolExecutor
+from apscheduler.schedulers.background import BackgroundScheduler
 
 from tsuzuri.billing import jobs as billing_jobs
 from tsuzuri.budgets import jobs as budget_jobs
@@ -26,7 +29,11 @@ JOBS = [
 ]
 
 
-def schedule_jobs(scheduler: BaseScheduler, context: AppContext) -> None:
+@contextmanager
+def run_scheduler(context: AppContext) -> Iterator[None]:
+    """Run JOBS in the background. On exit, wait for the work in progress."""
+    # One thread per job, so that slow jobs never delay the others.
+    scheduler = BackgroundScheduler(executors={"default": ThreadPoolExecutor(len(JOBS))})
     for job in JOBS:
         scheduler.add_job(
             job.run,
@@ -36,3 +43,9 @@ def schedule_jobs(scheduler: BaseScheduler, context: AppContext) -> None:
             next_run_time=get_now(),
             misfire_grace_time=None,
         )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        context.stop_requested.set()
+        scheduler.shutdown()

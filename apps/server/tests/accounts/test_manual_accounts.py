@@ -3,15 +3,12 @@ from datetime import timedelta
 import pytest
 
 from tests.helpers.connections import link_institution, list_linked_accounts
+from tests.helpers.statements import list_account_names
 from tsuzuri.clock import get_today
 
 
 def create_account(user, **overrides):
     return user.post("/accounts", json={"name": "へそくり", "type": "cash", **overrides})
-
-
-def list_account_names(user):
-    return [account["name"] for account in user.get_snapshot()["accounts"]]
 
 
 def test_opening_balance_adds_no_row(user):

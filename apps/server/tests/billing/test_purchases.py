@@ -1,6 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import Mock
 
 import pytest
+import structlog
 
 from tests.helpers.api_user import ApiUser
 from tests.helpers.billing import buy_in_store, get_plan, set_billing_state, submit_purchase
@@ -85,6 +87,30 @@ def test_store_outage_is_reported(context, user, monkeypatch):
     response = submit_purchase(user, buy_in_store(user))
 
     assert (response.status_code, response.json()["code"]) == (503, "store_unavailable")
+
+
+def test_log_omits_a_verifier_error_that_quotes_the_token(context, user):
+    context.adapters.purchase_verifier.verify_purchase = Mock(side_effect=KeyError("canary-token"))
+
+    with structlog.testing.capture_logs([structlog.processors.format_exc_info]) as log_entries:
+        submit_purchase(user, "canary-token")
+
+    assert "store_unavailable" in str(log_entries)
+    assert "canary-token" not in str(log_entries)
+
+
+def test_store_call_holds_no_database_connection(context, user):
+    connection_counts = []
+
+    def count_connections(_purchase_token):
+        connection_counts.append(context.engine.pool.checkedout())
+        raise StoreUnavailableError("timeout")
+
+    context.adapters.purchase_verifier.verify_purchase = count_connections
+
+    submit_purchase(user, "any-token")
+
+    assert connection_counts == [0]
 
 
 @pytest.mark.usefixtures("app")

@@ -1,9 +1,17 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 import time_machine
 
-from tests.helpers.billing import buy_in_store, get_plan, run_billing_jobs, set_billing_state
+from tests.helpers.billing import (
+    buy_in_store,
+    get_plan,
+    run_billing_jobs,
+    set_billing_state,
+    submit_purchase,
+)
+from tsuzuri.billing.models import SubscriptionStatus
 from tsuzuri.billing.verifier import StoreUnavailableError
 from tsuzuri.clock import get_now
 
@@ -73,3 +81,33 @@ def test_store_outage_keeps_the_plan(context, clock, subscriber, monkeypatch):
     run_billing_jobs(context)
 
     assert get_plan(subscriber) == "premium"
+
+
+def test_verifier_failure_for_one_user_blocks_no_other(context, clock, subscriber, other_user):
+    set_billing_state(other_user, "active")
+    refunded_token = buy_in_store(other_user, "expired")
+    verifier = context.adapters.purchase_verifier
+    verifier.verify_purchase = Mock(side_effect=[KeyError(), verifier.purchases[refunded_token]])
+    clock.shift(timedelta(days=1))
+
+    run_billing_jobs(context)
+
+    assert (get_plan(subscriber), get_plan(other_user)) == ("premium", "free")
+
+
+def test_late_answer_for_a_replaced_purchase_is_discarded(context, clock, subscriber):
+    verifier = context.adapters.purchase_verifier
+    verifier.set_purchase("new-token", SubscriptionStatus.ACTIVE)
+    verify_purchase = verifier.verify_purchase
+
+    def verify_after_replacement(purchase_token):
+        verifier.verify_purchase = verify_purchase
+        submit_purchase(subscriber, "new-token").raise_for_status()
+        return verify_purchase(purchase_token)
+
+    verifier.verify_purchase = verify_after_replacement
+    clock.shift(timedelta(days=1))
+
+    run_billing_jobs(context)
+
+    assert subscriber.get_snapshot()["subscription"]["status"] == "active"

@@ -19,6 +19,7 @@ from tests.helpers.connections import (
     refresh_connection,
     request_link,
 )
+from tests.helpers.faults import fail_statement
 from tsuzuri.clock import get_now
 from tsuzuri.connections.jobs import sync_due_connections
 from tsuzuri.connections.models import Connection
@@ -99,6 +100,24 @@ def test_hanging_connector_times_out(user, context, connector):
     connection_id = link_institution(user)
 
     assert get_connection(user, connection_id)["status"] == "maintenance"
+
+
+def test_storage_failure_starts_the_backoff(user, context):
+    with fail_statement(context, containing="INSERT INTO accounts"):
+        connection_id = link_institution(user)
+
+    assert get_connection(user, connection_id)["status"] == "maintenance"
+
+
+def test_stopping_worker_finishes_its_sync_and_claims_no_other(user, other_user, context):
+    running_id = request_link(user).json()["id"]
+
+    with run_blocked_worker(context):
+        context.stop_requested.set()
+        queued_id = request_link(other_user).json()["id"]
+
+    assert get_connection(user, running_id)["status"] == "ok"
+    assert get_connection(other_user, queued_id)["status"] == "syncing"
 
 
 def test_slow_fetch_does_not_block_the_users_writes(user, context):

@@ -4,7 +4,9 @@ import time_machine
 
 from tests.helpers.connections import add_bank_transaction, link_institution, refresh_connection
 from tests.helpers.notifications import list_inbox
-from tsuzuri.clock import get_now
+from tests.helpers.schema import count_rows_by_table
+from tsuzuri.clock import get_now, get_today
+from tsuzuri.connections.models import Connection
 from tsuzuri.notifications.inbox import add_notification
 from tsuzuri.notifications.models import NotificationKind
 from tsuzuri.sync.revisions import begin_revision
@@ -92,13 +94,31 @@ def test_cannot_mark_another_users_notification(user, other_user):
     assert response.status_code == 404
 
 
-def test_new_notification_deletes_those_older_than_90_days(user):
+def test_new_notification_deletes_those_older_than_90_days(user, context):
     with time_machine.travel(get_now() - timedelta(days=91)):
         add_login_error(user)
 
     add_login_error(user)
 
-    assert len(list_inbox(user)) == 1
+    assert count_rows_by_table(context)["notifications"] == 1
+
+
+def test_inbox_omits_notifications_older_than_90_days(user):
+    with time_machine.travel(get_now() - timedelta(days=91)):
+        add_login_error(user)
+
+    assert list_inbox(user) == []
+
+
+def test_row_that_the_free_plan_hides_is_not_announced(user, context):
+    connection_id = link_institution(user)
+    with context.session_factory.begin() as session:
+        session.get_one(Connection, connection_id).created_at -= timedelta(days=500)
+    hidden_date = (get_today() - timedelta(days=400)).isoformat()
+
+    add_bank_transaction(user, connection_id, amountJpy=-580, payee="書店", date=hidden_date)
+
+    assert list_inbox(user) == []
 
 
 def add_login_error(user):

@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from tests.helpers.api_user import ApiUser
+from tests.helpers.faults import fail_statement
 from tests.helpers.notifications import list_inbox, update_preferences
 from tsuzuri.clock import TOKYO
 from tsuzuri.notifications.premium_checks import run_premium_checks
@@ -167,3 +168,15 @@ def test_no_summary_when_turned_off(subscriber):
     run_premium_checks(subscriber.context)
 
     assert list_inbox(subscriber) == []
+
+
+def test_failed_check_blocks_no_other_user(app, context, subscriber):
+    other_subscriber = ApiUser(app)
+    other_subscriber.set_premium()
+    for user in (subscriber, other_subscriber):
+        user.add_entry(date="2026-02-10")
+
+    with fail_statement(context, containing="INSERT INTO notifications"):
+        run_premium_checks(context)
+
+    assert list_titles(subscriber) + list_titles(other_subscriber) == ["2月のまとめ"]

@@ -3,7 +3,9 @@ from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
+import structlog
 import time_machine
+from sqlalchemy import update
 
 from tests.helpers.connections import add_bank_transaction, link_institution
 from tests.helpers.notifications import (
@@ -13,6 +15,7 @@ from tests.helpers.notifications import (
     update_preferences,
 )
 from tsuzuri.clock import get_now
+from tsuzuri.notifications.models import Notification
 from tsuzuri.notifications.push_delivery import deliver_pending_pushes
 from tsuzuri.notifications.push_sender import InvalidPushTokenError
 
@@ -99,6 +102,31 @@ def test_only_invalid_token_is_deleted(user, context, error, expected_push_count
     cause_login_error(user, "0009")
 
     assert len(receive_pushes(context)) == expected_push_count
+
+
+def test_log_omits_a_sender_error_that_quotes_the_message(user, context):
+    register_push_token(user)
+    cause_login_error(user)
+    push_sender = Mock(send_push=Mock(side_effect=ValueError("三菱UFJ銀行")))
+
+    with structlog.testing.capture_logs([structlog.processors.format_exc_info]) as log_entries:
+        deliver_with_sender(context, push_sender)
+
+    assert "push_failed" in str(log_entries)
+    assert "三菱UFJ銀行" not in str(log_entries)
+
+
+def test_notification_that_cannot_be_rendered_blocks_no_other(user, other_user, context):
+    cause_login_error(other_user)
+    with context.engine.begin() as connection:
+        connection.execute(update(Notification).values(parameters={}))
+    register_push_token(user)
+    cause_login_error(user)
+
+    with pytest.raises(KeyError):
+        deliver_pending_pushes(context)
+
+    assert len(receive_pushes(context)) == 1
 
 
 def test_inbox_works_without_push_sender(user, context):

@@ -1,11 +1,9 @@
 import pytest
 
+from tests.helpers.ledger import get_error
+
 LARGE_BODY = b" " * (256 * 1024 + 1)
 JSON_HEADERS = {"Content-Type": "application/json"}
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.mark.parametrize(

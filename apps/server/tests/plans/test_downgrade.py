@@ -2,17 +2,15 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from tests.helpers.api_user import PASSWORD
 from tests.helpers.billing import run_billing_jobs, set_billing_state
+from tests.helpers.connections import request_link
+from tests.helpers.faults import fail_statement
 from tsuzuri.clock import get_now, get_today
 from tsuzuri.connections.models import Connection
-
-
-def post_connection(user, institution_id):
-    body = {"institutionId": institution_id, "loginId": "demo", "password": "demo-password"}
-    return user.post("/connections", json=body)
+from tsuzuri.users.models import User
 
 
 def list_disabled_ids(user):
@@ -33,7 +31,7 @@ def connection_ids(user):
     """Twelve connections of a premium `user`, oldest first."""
     set_billing_state(user, "active")
     banks = user.get("/institutions", params={"kind": "bank"}).json()["institutions"][:12]
-    return [post_connection(user, bank["id"]).raise_for_status().json()["id"] for bank in banks]
+    return [request_link(user, bank["id"]).raise_for_status().json()["id"] for bank in banks]
 
 
 def test_downgrade_disables_the_newest_connections(user, connection_ids):
@@ -49,9 +47,20 @@ def test_worker_downgrades_a_plan_that_ran_out(context, user, connection_ids):
     assert list_disabled_ids(user) == connection_ids[10:]
 
 
+def test_failed_downgrade_blocks_no_other_user(context, user, other_user):
+    for expired_user in (user, other_user):
+        expired_user.set_premium(timedelta(days=-1))
+
+    with fail_statement(context, containing="UPDATE users"):
+        run_billing_jobs(context)
+
+    with context.session_factory() as session:
+        assert session.scalar(select(func.count(User.premium_until))) == 1
+
+
 def test_downgrade_within_the_limit_asks_for_no_choice(user):
     set_billing_state(user, "active")
-    post_connection(user, "0005")
+    request_link(user, "0005")
 
     set_billing_state(user, "expired")
 
@@ -83,8 +92,16 @@ def test_choice_of_eleven_connections_changes_nothing(user, connection_ids):
     assert (response.status_code, list_disabled_ids(user)) == (403, connection_ids[10:])
 
 
+def test_eleventh_choice_in_an_hour_is_refused(user):
+    connection_id = request_link(user).json()["id"]
+
+    status_codes = [choose_connections(user, [connection_id]).status_code for _ in range(11)]
+
+    assert status_codes == [204] * 10 + [429]
+
+
 def test_choice_refuses_a_connection_of_another_user(user, other_user):
-    connection_id = post_connection(other_user, "0005").json()["id"]
+    connection_id = request_link(other_user, "0005").json()["id"]
 
     assert choose_connections(user, [connection_id]).status_code == 404
 
@@ -116,7 +133,7 @@ def test_old_history_is_hidden_and_returns_on_upgrade(user):
 
 def test_renewal_does_not_enable_the_connections_of_a_deleted_user(context, user):
     set_billing_state(user, "active")
-    post_connection(user, "0005")
+    request_link(user, "0005")
     user.post("/me/deletion", json={"password": PASSWORD}).raise_for_status()
 
     with time_machine.travel(get_now() + timedelta(days=2)):

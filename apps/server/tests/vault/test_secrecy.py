@@ -1,3 +1,4 @@
+import logging
 from unittest.mock import AsyncMock
 
 import pytest
@@ -5,7 +6,8 @@ import structlog
 from sqlalchemy import func, select
 
 from dev.stand_ins import general_ledger
-from tests.helpers.connections import link_institution, request_link
+from dev.stand_ins.institution_connector import LOGIN_ID, PASSWORD
+from tests.helpers.connections import link_institution, refresh_connection, request_link
 from tsuzuri.database.migration import load_metadata
 from tsuzuri.vault.models import VaultEntry
 
@@ -62,6 +64,21 @@ def test_log_omits_a_connector_error_that_quotes_the_password(user, context):
 
     assert "connection_fetch_failed" in str(log_entries)
     assert SECRET not in str(log_entries)
+
+
+def test_debug_log_of_a_full_flow_holds_no_credential(user, caplog):
+    caplog.set_level(logging.DEBUG)
+
+    with structlog.testing.capture_logs([structlog.processors.format_exc_info]) as log_entries:
+        connection_id = link_institution(user, **CREDENTIALS)
+        path = f"/connections/{connection_id}"
+        user.put(f"{path}/credentials", json={"loginId": LOGIN_ID, "password": PASSWORD})
+        refresh_connection(user, connection_id)
+        user.delete(path).raise_for_status()
+
+    log_text = str(log_entries) + caplog.text
+    assert f"{path}/credentials" in log_text
+    assert [secret for secret in (SECRET, PASSWORD) if secret in log_text] == []
 
 
 def test_unlink_deletes_the_credentials(user, context):

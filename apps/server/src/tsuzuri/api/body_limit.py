@@ -10,6 +10,8 @@ from tsuzuri.api.errors import ErrorResponse
 
 # An upload route raises this for itself with FastAPI's `max_body_size` option.
 DEFAULT_MAX_BODY_BYTES = 256 * 1024
+# The allowance for boundaries, part headers and other fields, on top of an uploaded file.
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
 TOO_LARGE_STATUS = HTTPStatus.REQUEST_ENTITY_TOO_LARGE.value
 
 

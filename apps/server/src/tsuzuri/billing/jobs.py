@@ -2,9 +2,11 @@ from datetime import timedelta
 
 import structlog
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from tsuzuri.billing.models import Subscription, SubscriptionStatus
 from tsuzuri.billing.service import MIN_VERIFICATION_INTERVAL, record_purchase
+from tsuzuri.billing.verification import fetch_purchase
 from tsuzuri.billing.verifier import (
     InvalidPurchaseError,
     PurchaseVerifier,
@@ -16,6 +18,7 @@ from tsuzuri.context import AppContext
 from tsuzuri.job import Job
 from tsuzuri.plans.service import refresh_plan
 from tsuzuri.sync.revisions import begin_revision
+from tsuzuri.users.batches import process_users
 from tsuzuri.users.models import User
 
 logger = structlog.get_logger()
@@ -39,11 +42,23 @@ def fetch_current_purchase(
     verifier: PurchaseVerifier, subscription: Subscription
 ) -> VerifiedPurchase:
     try:
-        return verifier.verify_purchase(subscription.purchase_token)
+        return fetch_purchase(verifier, purchase_token=subscription.purchase_token)
     except InvalidPurchaseError:
         return VerifiedPurchase(
             subscription.purchase_id, subscription.product_id, SubscriptionStatus.EXPIRED, get_now()
         )
+
+
+def verify_subscription(
+    context: AppContext, verifier: PurchaseVerifier, subscription: Subscription
+) -> None:
+    purchase = fetch_current_purchase(verifier, subscription)
+    with context.session_factory.begin() as session:
+        user = begin_revision(session, user_id=subscription.user_id)
+        current = session.get(Subscription, user.id)
+        # During the store call, the user can have submitted another purchase or released this one.
+        if current is not None and current.purchase_token == subscription.purchase_token:
+            record_purchase(session, user, purchase_token=current.purchase_token, purchase=purchase)
 
 
 def verify_due_subscriptions(context: AppContext) -> None:
@@ -53,32 +68,20 @@ def verify_due_subscriptions(context: AppContext) -> None:
         return
     while subscription := claim_due_subscription(context):
         try:
-            purchase = fetch_current_purchase(verifier, subscription)
+            verify_subscription(context, verifier, subscription)
         except StoreUnavailableError:
-            logger.warning("store_unavailable", user_id=subscription.user_id)
             continue
-        with context.session_factory.begin() as session:
-            record_purchase(
-                session,
-                user_id=subscription.user_id,
-                purchase_token=subscription.purchase_token,
-                purchase=purchase,
-            )
+        except Exception:
+            logger.exception("subscription_verification_failed", user_id=subscription.user_id)
+
+
+def downgrade_plan(session: Session, user: User) -> None:
+    refresh_plan(session, begin_revision(session, user_id=user.id))
 
 
 def downgrade_expired_plans(context: AppContext) -> None:
-    """`refresh_plan` clears a past `premium_until`, so each user is claimed once."""
-    while True:
-        with context.session_factory.begin() as session:
-            user_id = session.scalar(
-                select(User.id)
-                .where(User.premium_until <= get_now())
-                .limit(1)
-                .with_for_update(skip_locked=True)
-            )
-            if user_id is None:
-                return
-            refresh_plan(session, begin_revision(session, user_id=user_id))
+    """`refresh_plan` clears a past `premium_until`, so each user is downgraded once."""
+    process_users(context, downgrade_plan, where=User.premium_until <= get_now())
 
 
 JOBS = [

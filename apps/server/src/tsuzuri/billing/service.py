@@ -9,7 +9,6 @@ from tsuzuri.billing.models import Subscription, SubscriptionStatus
 from tsuzuri.billing.verifier import VerifiedPurchase
 from tsuzuri.clock import get_now
 from tsuzuri.plans.service import refresh_plan
-from tsuzuri.sync.revisions import begin_revision
 from tsuzuri.users.models import User
 
 MIN_VERIFICATION_INTERVAL = timedelta(minutes=10)
@@ -41,11 +40,10 @@ def release_purchase_of_deleted_user(session: Session, *, purchase_id: str) -> N
 
 
 def record_purchase(
-    session: Session, *, user_id: str, purchase_token: str, purchase: VerifiedPurchase
+    session: Session, user: User, *, purchase_token: str, purchase: VerifiedPurchase
 ) -> Subscription:
-    """Store what the verifier returned for `purchase_token`, and update the user's plan."""
-    user = begin_revision(session, user_id=user_id)
-    current = session.get(Subscription, user_id)
+    """Store the verified `purchase` and update the plan. The caller holds the user's row lock."""
+    current = session.get(Subscription, user.id)
     is_expired = purchase.status == SubscriptionStatus.EXPIRED
     # Restoring an old purchase must not end a newer one.
     if current and is_expired and current.purchase_id != purchase.purchase_id:
@@ -54,7 +52,7 @@ def record_purchase(
     release_purchase_of_deleted_user(session, purchase_id=purchase.purchase_id)
     subscription = session.merge(
         Subscription(
-            user_id=user_id,
+            user_id=user.id,
             purchase_id=purchase.purchase_id,
             purchase_token=purchase_token,
             product_id=purchase.product_id,

@@ -31,6 +31,6 @@ class PurchaseVerifier(Protocol):
     def verify_purchase(self, purchase_token: str) -> VerifiedPurchase:
         """Return the store's current record of `purchase_token`.
 
-        Raises `InvalidPurchaseError` if the store rejects it, and `StoreUnavailableError` if the
-        store gives no answer.
+        Raise InvalidPurchaseError if the store rejects it. Any other exception means that the
+        store is unavailable.
         """

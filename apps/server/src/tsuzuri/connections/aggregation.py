@@ -4,8 +4,8 @@ from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
-from tsuzuri.api.schema import MAX_DATE, MIN_DATE
-from tsuzuri.clock import TOKYO, get_today
+from tsuzuri.api.schema import MIN_DATE
+from tsuzuri.clock import get_today, get_tokyo_date
 from tsuzuri.connections.attachment import attach_accounts
 from tsuzuri.connections.connector import FetchedAccount
 from tsuzuri.connections.fetching import FetchResult, LoginRejected, Unavailable
@@ -14,11 +14,12 @@ from tsuzuri.connections.models import Connection
 from tsuzuri.connections.scheduling import mark_login_error, mark_synced, mark_unavailable
 from tsuzuri.context import AppContext
 from tsuzuri.notifications.events import notify_login_error, notify_new_transactions
+from tsuzuri.plans.limits import get_history_start_date
 from tsuzuri.sync.revisions import begin_revision
 from tsuzuri.transactions.deduplication import reconcile_synced_rows
 from tsuzuri.transactions.ingestion import IncomingRow, ingest_rows
 from tsuzuri.transactions.models import TransactionSource
-from tsuzuri.transactions.recalculation import recalculate_ledger
+from tsuzuri.transactions.recalculation import recalculate_ledger, recalculate_transfers
 from tsuzuri.users.models import User
 
 
@@ -37,16 +38,19 @@ def store_accounts(
 
     if connection.last_sync_at is None:
         # A new account can be the other side of any earlier row.
-        recalculate_ledger(session, user, start_date=MIN_DATE, end_date=MAX_DATE)
+        recalculate_transfers(session, user)
     elif not new_rows:
         # A balance can change without a row, as the market value of securities does.
         recalculate_ledger(session, user, start_date=today, end_date=today)
 
-    link_date = connection.created_at.astimezone(TOKYO).date()
+    # After a long pause, a fetch can return rows that the free plan hides.
+    first_notified_date = max(
+        get_tokyo_date(connection.created_at), get_history_start_date(user) or MIN_DATE
+    )
     recent_ids = [
         transaction_id
         for transaction_id, row in zip(transaction_ids, new_rows, strict=True)
-        if row.date >= link_date
+        if row.date >= first_notified_date
     ]
     if recent_ids:
         notify_new_transactions(session, user, connection=connection, transaction_ids=recent_ids)

@@ -3,7 +3,7 @@ from datetime import date, timedelta
 
 from sqlalchemy import select
 
-from tsuzuri.clock import TOKYO, get_now
+from tsuzuri.clock import get_now, get_tokyo_date
 from tsuzuri.connections.models import Connection
 from tsuzuri.context import AppContext
 from tsuzuri.database.base import generate_id
@@ -36,7 +36,7 @@ def create_lease(connection: Connection, *, duration: timedelta) -> Lease:
         connection_id=connection.id,
         institution_id=connection.institution_id,
         credential_ref=connection.credential_ref,
-        start_date=last_sync_at.astimezone(TOKYO).date() - FETCH_OVERLAP if last_sync_at else None,
+        start_date=get_tokyo_date(last_sync_at) - FETCH_OVERLAP if last_sync_at else None,
     )
 
 

@@ -1,9 +1,9 @@
-import csv
 from functools import cache
 from pathlib import Path
 
 from tsuzuri.adapters import Adapters
 from tsuzuri.api.errors import NotFoundError
+from tsuzuri.data_files import read_csv_rows
 from tsuzuri.institutions.banks import load_banks
 from tsuzuri.institutions.institution import Institution, InstitutionKind
 
@@ -11,17 +11,16 @@ NON_BANKS_PATH = Path(__file__).with_name("non_banks.csv")
 
 
 def load_non_banks() -> list[Institution]:
-    with NON_BANKS_PATH.open(encoding="utf-8", newline="") as file:
-        return [
-            Institution(
-                id=row["id"],
-                name=row["name"],
-                kind=InstitutionKind(row["kind"]),
-                aliases=tuple(row["aliases"].split("|")),
-                is_popular=row["is_popular"] == "1",
-            )
-            for row in csv.DictReader(file)
-        ]
+    return [
+        Institution(
+            id=row["id"],
+            name=row["name"],
+            kind=InstitutionKind(row["kind"]),
+            aliases=tuple(row["aliases"].split("|")),
+            is_popular=row["is_popular"] == "1",
+        )
+        for row in read_csv_rows(NON_BANKS_PATH)
+    ]
 
 
 @cache

@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 
+from sqlalchemy import delete
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -44,3 +45,7 @@ def enqueue_email(
 def normalize_subject(subject: str) -> str:
     """Return one line. "=?" is split so that no mail parser decodes it as an RFC 2047 word."""
     return " ".join(subject.split()).replace("=?", "= ?")[:MAX_SUBJECT_LENGTH]
+
+
+def delete_user_emails(session: Session, *, user_id: str) -> None:
+    session.execute(delete(QueuedEmail).where(QueuedEmail.user_id == user_id))

@@ -17,8 +17,6 @@ def notify_new_transactions(
     session: Session, user: User, *, connection: Connection, transaction_ids: Sequence[str]
 ) -> None:
     """Announce one sync's new rows in one notification. The caller holds the user's lock."""
-    if not transaction_ids:
-        return
     preferences = get_notification_preferences(session, user)
     largest = session.scalars(
         select(Transaction)

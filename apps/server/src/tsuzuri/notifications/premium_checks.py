@@ -1,60 +1,43 @@
 """Budget alerts and the monthly summary."""
 
 from datetime import date, timedelta
+from functools import partial
 
-import structlog
-from sqlalchemy import func, or_, select
+from sqlalchemy import and_, exists, func, select
 from sqlalchemy.orm import Session
 
 from tsuzuri.budgets.progress import BudgetProgress, list_budget_progress
 from tsuzuri.budgets.spending import IS_COUNTED
 from tsuzuri.categories.queries import get_category
-from tsuzuri.clock import TOKYO, get_now, get_today
+from tsuzuri.clock import get_now, get_today, get_tokyo_date
 from tsuzuri.context import AppContext
 from tsuzuri.notifications.inbox import add_notification
 from tsuzuri.notifications.models import Notification, NotificationKind, PremiumCheck
 from tsuzuri.notifications.queries import get_notification_preferences
 from tsuzuri.notifications.texts import format_signed_yen, format_yen
 from tsuzuri.periods.period import Period, get_period_containing
+from tsuzuri.sync.revisions import begin_revision
 from tsuzuri.transactions.models import Transaction, TransactionKind
+from tsuzuri.users.batches import process_users
 from tsuzuri.users.models import Language, User
 
 WARNING_PERCENT = 80
 # The summary waits until this time of day in Tokyo, so that its push wakes nobody.
 SUMMARY_TIME = timedelta(hours=9)
 
-logger = structlog.get_logger()
-
 
 def run_premium_checks(context: AppContext) -> None:
-    summary_date = (get_now().astimezone(TOKYO) - SUMMARY_TIME).date()
-    with context.session_factory() as session:
-        user_ids = list_unchecked_user_ids(session, summary_date=summary_date)
-    for user_id in user_ids:
-        try:
-            with context.session_factory.begin() as session:
-                # A locked user is being written to, and is picked up by the next run.
-                if user := session.get(User, user_id, with_for_update={"skip_locked": True}):
-                    check_user(session, user, summary_date=summary_date)
-        except Exception:
-            # One user's failure must not hold back the alerts of the others.
-            logger.exception("premium_check_failed", user_id=user_id)
-
-
-def list_unchecked_user_ids(session: Session, *, summary_date: date) -> list[str]:
-    query = (
-        select(User.id)
-        .outerjoin(PremiumCheck)
-        .where(
-            User.premium_until > get_now(),
-            User.deleted_at.is_(None),
-            or_(
-                PremiumCheck.revision.is_distinct_from(User.revision),
-                PremiumCheck.summary_date < summary_date,
-            ),
-        )
+    summary_date = get_tokyo_date(get_now() - SUMMARY_TIME)
+    is_checked = exists().where(
+        PremiumCheck.user_id == User.id,
+        PremiumCheck.revision == User.revision,
+        PremiumCheck.summary_date >= summary_date,
     )
-    return list(session.scalars(query))
+    process_users(
+        context,
+        partial(check_user, summary_date=summary_date),
+        where=and_(User.premium_until > get_now(), User.deleted_at.is_(None), ~is_checked),
+    )
 
 
 def check_user(session: Session, user: User, *, summary_date: date) -> None:
@@ -68,7 +51,7 @@ def check_user(session: Session, user: User, *, summary_date: date) -> None:
         for progress in list_budget_progress(session, user, period=period):
             add_budget_alert(session, user, period, progress, sent_keys)
     if list_sent_keys(session, user) != sent_keys:
-        user.revision += 1
+        begin_revision(session, user_id=user.id)
     session.merge(PremiumCheck(user_id=user.id, revision=user.revision, summary_date=summary_date))
 
 

@@ -14,28 +14,28 @@ logger = structlog.get_logger()
 
 def deliver_pending_pushes(context: AppContext) -> None:
     """Send each push after its claim has committed, so a slow push service holds no lock."""
-    while True:
-        with context.session_factory.begin() as session:
-            notification = claim_pending_notification(session)
-            if notification is None:
-                return
+    push_sender = context.adapters.push_sender
+    while notification := claim_pending_notification(context):
+        if push_sender is None:
+            continue
+        with context.session_factory() as session:
             messages = build_push_messages(session, notification)
-        if context.adapters.push_sender:
-            for message in messages:
-                send_push(context, context.adapters.push_sender, message)
+        for message in messages:
+            send_push(context, push_sender, message)
 
 
-def claim_pending_notification(session: Session) -> Notification | None:
-    notification = session.scalar(
-        select(Notification)
-        .filter_by(is_push_pending=True)
-        .order_by(Notification.created_at)
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
-    if notification:
-        notification.is_push_pending = False
-    return notification
+def claim_pending_notification(context: AppContext) -> Notification | None:
+    with context.session_factory.begin() as session:
+        notification = session.scalar(
+            select(Notification)
+            .filter_by(is_push_pending=True)
+            .order_by(Notification.created_at)
+            .limit(1)
+            .with_for_update(skip_locked=True)
+        )
+        if notification:
+            notification.is_push_pending = False
+        return notification
 
 
 def build_push_messages(session: Session, notification: Notification) -> list[PushMessage]:
@@ -56,6 +56,6 @@ def send_push(context: AppContext, push_sender: PushSender, message: PushMessage
     except InvalidPushTokenError:
         with context.engine.begin() as connection:
             connection.execute(delete(PushToken).where(PushToken.token == message.token))
-    except Exception:
-        # An adapter's failure for one device must not stop the pushes to the others.
-        logger.exception("push_failed", platform=message.platform)
+    except Exception as error:
+        # An adapter's message and traceback can quote the payee, so only the type is logged.
+        logger.warning("push_failed", platform=message.platform, error_type=type(error).__name__)

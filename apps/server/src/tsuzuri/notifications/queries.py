@@ -1,6 +1,8 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tsuzuri.clock import get_now
+from tsuzuri.notifications.inbox import RETENTION
 from tsuzuri.notifications.models import Notification, NotificationPreferences
 from tsuzuri.notifications.schemas import NotificationPreferencesResponse, NotificationResponse
 from tsuzuri.notifications.texts import render_notification
@@ -17,7 +19,7 @@ def get_notification_preferences(session: Session, user: User) -> NotificationPr
 def list_notifications(session: Session, user: User) -> list[NotificationResponse]:
     query = (
         select(Notification)
-        .where(Notification.user_id == user.id)
+        .where(Notification.user_id == user.id, Notification.created_at >= get_now() - RETENTION)
         .order_by(Notification.created_at.desc())
         .limit(INBOX_SIZE)
     )

@@ -1,23 +1,10 @@
 """The wording of the inbox, pushes and the large-movement e-mail."""
 
-from dataclasses import dataclass
 from datetime import date
-from typing import Any
 
+from tsuzuri.mail.templates import Templates, Text
 from tsuzuri.notifications.models import Notification, NotificationKind
 from tsuzuri.users.models import Language
-
-
-@dataclass(frozen=True)
-class Text:
-    title: str
-    body: str
-
-    def fill(self, **values: Any) -> "Text":
-        return Text(self.title.format(**values), self.body.format(**values))
-
-
-Templates = dict[Language, Text]
 
 ONE_TRANSACTION: Templates = {
     Language.JA: Text("{institution}に新しい明細", "{amount} {payee}"),

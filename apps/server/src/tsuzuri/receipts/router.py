@@ -3,6 +3,7 @@ from datetime import timedelta
 from fastapi import APIRouter, UploadFile
 from fastapi.concurrency import run_in_threadpool
 
+from tsuzuri.api.body_limit import MULTIPART_OVERHEAD_BYTES
 from tsuzuri.api.dependencies import Context
 from tsuzuri.auth.dependencies import DetachedUser
 from tsuzuri.categories.built_in import UNCATEGORIZED
@@ -14,7 +15,6 @@ from tsuzuri.receipts.schemas import ReceiptResponse
 from tsuzuri.rules.service import suggest_category
 from tsuzuri.users.models import User
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 READ_LIMIT = RateLimit("receipt_read", max_attempts=60, window=timedelta(minutes=10))
 
 router = APIRouter(tags=["receipts"])

@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 from tsuzuri.clock import get_now
 from tsuzuri.database.ownership import get_owned
 from tsuzuri.mail.queue import enqueue_email
-from tsuzuri.support.emails import REPLY_BODIES, REPLY_SUBJECTS
+from tsuzuri.support.emails import STAFF_REPLY
 from tsuzuri.support.models import SupportMessage, SupportTicket, TicketStatus
 from tsuzuri.users.models import User
 
@@ -47,11 +47,8 @@ def add_staff_reply(session: Session, *, ticket_id: str, body: str) -> SupportTi
     ticket = session.get_one(SupportTicket, ticket_id)
     append_message(session, ticket, body=body, is_from_staff=True)
     user = ticket.user
+    text = STAFF_REPLY[user.language].fill(reply=body)
     enqueue_email(
-        session,
-        user_id=user.id,
-        recipient=user.email,
-        subject=REPLY_SUBJECTS[user.language],
-        body=REPLY_BODIES[user.language].format(reply=body),
+        session, user_id=user.id, recipient=user.email, subject=text.title, body=text.body
     )
     return ticket
