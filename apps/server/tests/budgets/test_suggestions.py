@@ -1,6 +1,9 @@
+import pytest
+
 from tests.helpers.api_user import ApiUser
+from tests.helpers.faults import fail_statement
 from tests.helpers.planning import update_profile
-from tsuzuri.budgets.jobs import update_peer_medians
+from tsuzuri.budgets.jobs import claim_due_cohort, update_peer_medians
 from tsuzuri.users.models import AgeBand
 
 TEN_AMOUNTS = [10_000, 20_000, 30_000, 40_000, 50_000, 61_000, 70_000, 80_000, 90_000, 900_000]
@@ -102,3 +105,15 @@ def test_another_age_band_is_not_a_peer(app, context, user):
     update_peer_medians(context)
 
     assert get_suggestions(user)["food"] == (79_000, "national")
+
+
+def test_failing_cohort_blocks_no_other(context, user, other_user):
+    update_profile(user, household_size=1, age_band="30s")
+    update_profile(other_user, household_size=2, age_band="30s")
+    failure = fail_statement(context, containing="DELETE FROM peer_cohort_members")
+
+    with failure, pytest.raises(RuntimeError):
+        update_peer_medians(context)
+
+    assert claim_due_cohort(context) is not None
+    assert claim_due_cohort(context) is None

@@ -27,28 +27,26 @@ def create_missing_cohorts(session: Session) -> None:
         session.execute(insert(PeerCohort).prefix_with("IGNORE"), rows)
 
 
-def update_next_cohort(session: Session) -> bool:
-    """Update one due cohort. Return False if there is none."""
-    cohort = session.scalar(
-        select(PeerCohort)
-        .where(PeerCohort.next_update_at <= get_now())
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
-    if cohort is None:
-        return False
-    update_cohort(session, cohort)
-    cohort.next_update_at = get_now() + COHORT_UPDATE_INTERVAL
-    return True
+def claim_due_cohort(context: AppContext) -> PeerCohort | None:
+    """Postpone one due cohort before its update, so that a failing cohort blocks no other."""
+    with context.session_factory.begin() as session:
+        cohort = session.scalar(
+            select(PeerCohort)
+            .where(PeerCohort.next_update_at <= get_now())
+            .limit(1)
+            .with_for_update(skip_locked=True)
+        )
+        if cohort:
+            cohort.next_update_at = get_now() + COHORT_UPDATE_INTERVAL
+        return cohort
 
 
 def update_peer_medians(context: AppContext) -> None:
     with context.session_factory.begin() as session:
         create_missing_cohorts(session)
-    has_due_cohort = True
-    while has_due_cohort:
+    while cohort := claim_due_cohort(context):
         with context.session_factory.begin() as session:
-            has_due_cohort = update_next_cohort(session)
+            update_cohort(session, session.merge(cohort))
 
 
 JOBS = [Job(update_peer_medians, interval=timedelta(hours=1))]

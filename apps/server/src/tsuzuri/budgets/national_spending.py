@@ -8,14 +8,14 @@ Only the survey's items that match one category are included. Housing is omitted
 covers owners, who pay no rent.
 """
 
-import csv
-from importlib.resources import files
+from pathlib import Path
+
+from tsuzuri.data_files import read_csv_rows
 
 
 def load_national_spending() -> dict[int, dict[str, int]]:
-    text = files(__package__).joinpath("national_spending.csv").read_text(encoding="utf-8")
     spending_by_size = {}
-    for row in csv.DictReader(text.splitlines()):
+    for row in read_csv_rows(Path(__file__).with_name("national_spending.csv")):
         household_size = int(row.pop("household_size"))
         spending_by_size[household_size] = {key: int(value) for key, value in row.items()}
     return spending_by_size

@@ -3,9 +3,8 @@ from datetime import date
 from sqlalchemy import ColumnElement, Select, and_, func, select
 
 from tsuzuri.categories.models import UserCategory
+from tsuzuri.transactions.kinds import COUNTED_KINDS
 from tsuzuri.transactions.models import Transaction, TransactionKind
-
-COUNTED_KINDS = (TransactionKind.EXPENSE, TransactionKind.INCOME)
 
 # The server's one definition of the rows that count in totals.
 IS_COUNTED = and_(Transaction.kind.in_(COUNTED_KINDS), Transaction.excluded.is_(False))

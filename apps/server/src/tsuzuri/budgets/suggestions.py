@@ -8,12 +8,12 @@ from tsuzuri.budgets.peers import get_peer_medians
 from tsuzuri.budgets.schemas import BudgetSuggestion, SuggestionSource
 from tsuzuri.budgets.service import list_budget_category_ids
 from tsuzuri.budgets.typical_spending import get_typical_spending
-from tsuzuri.categories.built_in import UNCATEGORIZED
+from tsuzuri.categories.built_in import CARD_PAYMENT, CASH_WITHDRAWAL, UNCATEGORIZED
 from tsuzuri.users.models import User
 
 ROUNDING_UNIT_JPY = 1_000
 # These hold spending whose real category is not known yet.
-UNSUGGESTED_CATEGORY_IDS = {UNCATEGORIZED, "cash_withdrawal", "card_payment"}
+UNSUGGESTED_CATEGORY_IDS = {UNCATEGORIZED, CASH_WITHDRAWAL, CARD_PAYMENT}
 
 
 def round_suggestion(amount_jpy: float) -> int:

@@ -328,6 +328,7 @@ def upgrade() -> None:
         sa.Column("format_id", sa.String(length=32), nullable=False),
         sa.Column("format_name", sa.String(length=32), nullable=False),
         sa.Column("payload", mysql.LONGBLOB(), nullable=True),
+        sa.Column("duplicate_keys", mysql.LONGBLOB(), nullable=True),
         sa.Column("start_date", sa.Date(), nullable=True),
         sa.Column("end_date", sa.Date(), nullable=True),
         sa.Column("new_count", sa.BigInteger(), nullable=False),
