@@ -173,3 +173,11 @@ def test_card_funded_paypay_payment_on_both_statements_is_spent_once(user):
 
     rows = user.list_transactions()
     assert [row["amountJpy"] for row in rows if row["kind"] == "expense"] == [-880]
+
+
+def test_merchant_respelled_once_settled_is_the_same_row(user):
+    import_file(user, build_card_file("2025/03/02,STARBUCKS,本人,1回払い,540,0"))
+
+    import_file(user, build_card_file("2025/03/02,ｽﾀ-ﾊﾞﾂｸｽ ｺ-ﾋ-,本人,1回払い,540,0"))
+
+    assert list_amounts(user) == [-540]

@@ -3,6 +3,7 @@ import pytest
 from tests.helpers.statements import (
     build_bank_file,
     build_card_file,
+    build_money_forward_file,
     get_account_id,
     import_file,
     list_account_names,
@@ -115,3 +116,43 @@ def test_preview_cannot_be_undone(user):
     preview = preview_file(user, MARCH_FILE)
 
     assert user.post(f"/imports/{preview['id']}/undo").status_code == 409
+
+
+OVERLAPPING_FILE = build_bank_file("2025/3/27,水道料,,8400,,291600", "2025/4/2,電話料,,600,,291000")
+
+
+def test_undo_keeps_a_row_that_a_later_file_also_holds(user):
+    result = import_file(user, MARCH_FILE)
+    import_file(user, OVERLAPPING_FILE)
+
+    undo_import(user, result)
+
+    assert list_amounts(user) == [-8400, -600]
+
+
+def test_undo_of_a_history_keeps_the_rows_of_the_banks_own_file(user):
+    line = "1,2025/03/27,東京都水道局,-8400,三菱UFJ銀行,水道・光熱費,水道代,,0,a"
+    result = import_file(user, build_money_forward_file(line))
+    import_file(user, OVERLAPPING_FILE)
+
+    undo_import(user, result)
+
+    assert list_amounts(user) == [-8400, -600]
+
+
+def test_undo_of_both_overlapping_imports_leaves_no_row(user):
+    results = [import_file(user, MARCH_FILE), import_file(user, OVERLAPPING_FILE)]
+
+    for result in results:
+        undo_import(user, result)
+
+    assert list_amounts(user) == []
+
+
+def test_repeated_import_does_not_block_the_undo_of_the_first(user):
+    result = import_file(user, MARCH_FILE)
+    import_file(user, MARCH_FILE)
+
+    undo_import(user, result)
+
+    assert list_amounts(user) == []

@@ -43,3 +43,9 @@ def test_counting_the_wallet_later_keeps_earlier_withdrawals_transfers(user, ban
     user.put(f"/accounts/{user.wallet_id}/balance", json=body).raise_for_status()
 
     assert get_totals(user) == (0, 0)
+
+
+def test_cash_advance_on_a_card_goes_to_the_wallet(user, card):
+    add_row(user, card, get_today(), -10000, "キャッシング")
+
+    assert (user.get_balance(user.wallet_id), get_totals(user)) == (10000, (0, 0))

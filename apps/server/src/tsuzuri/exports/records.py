@@ -50,6 +50,7 @@ OMITTED_COLUMNS = {
     "revision",
     "deleted_at",
     "payload",
+    "duplicate_keys",
 }
 
 

@@ -1,17 +1,16 @@
 """Carries what the user recorded in another ledger app over to rows that this ledger has."""
 
-from collections.abc import Sequence
-
 from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import Account
 from tsuzuri.categories.queries import list_income_category_ids
+from tsuzuri.imports.ledger_rows import Comparison
 from tsuzuri.transactions.bulk_update import update_transactions
 from tsuzuri.transactions.date_range import select_date_range
-from tsuzuri.transactions.deduplication import RowKey, compare_with_ledger, get_row_key
+from tsuzuri.transactions.deduplication import RowKey, get_row_key
 from tsuzuri.transactions.ingestion import IncomingRow
 from tsuzuri.transactions.kinds import COUNTED_KINDS, derive_kind
-from tsuzuri.transactions.models import Transaction, TransactionKind, TransactionSource
+from tsuzuri.transactions.models import Transaction, TransactionKind
 from tsuzuri.transactions.recalculation import recalculate_ledger
 from tsuzuri.users.models import User
 
@@ -29,27 +28,23 @@ IS_UNEDITED = (
 )
 
 
-def map_duplicates(
-    session: Session, user: User, rows: Sequence[IncomingRow]
-) -> dict[RowKey, IncomingRow]:
-    """Map the key of each stored twin to its row in `rows`, the largest item of a receipt."""
-    _, matches = compare_with_ledger(session, user, rows, source=TransactionSource.IMPORT)
-    rows_by_key = {get_row_key(row): row for row in rows}
+def map_duplicates(comparison: Comparison) -> dict[RowKey, IncomingRow]:
+    """Map the key of each stored twin to its incoming row, the largest item of a receipt."""
+    rows_by_key = {get_row_key(row): row for row in comparison.duplicate_rows}
     return {
         get_row_key(twin): rows_by_key[
             get_row_key(max(match.incoming_rows, key=lambda row: abs(row.amount_jpy)))
         ]
-        for match in matches
+        for match in comparison.matches
         for twin in match.stored_rows
     }
 
 
-def annotate_duplicates(session: Session, user: User, rows: Sequence[IncomingRow]) -> None:
-    """Give the unedited twins of `rows` their categories, memos, transfers and exclusions."""
-    duplicates = map_duplicates(session, user, rows)
-    if not duplicates:
-        return
-    start_date, end_date = min(row.date for row in rows), max(row.date for row in rows)
+def annotate_duplicates(session: Session, user: User, comparison: Comparison) -> None:
+    """Give unedited twins the categories, memos, transfers and exclusions of the file's rows."""
+    duplicates = map_duplicates(comparison)
+    dates = [twin.date for match in comparison.matches for twin in match.stored_rows]
+    start_date, end_date = min(dates), max(dates)
     query = select_date_range(user, *TWIN_COLUMNS, start_date=start_date, end_date=end_date)
     twins = session.execute(query.where(Transaction.account_id == Account.id, IS_UNEDITED))
     income_category_ids = list_income_category_ids(session, user)

@@ -2,19 +2,29 @@
 
 from collections.abc import Iterator
 from dataclasses import replace
+from typing import NamedTuple
 
 from sqlalchemy.orm import Session
 
 from tsuzuri.imports.models import StatementImport
 from tsuzuri.plans.limits import get_history_start_date
 from tsuzuri.statements.statement import Statement, StatementRow
-from tsuzuri.transactions.deduplication import find_new_rows
+from tsuzuri.transactions.deduplication import compare_with_ledger
 from tsuzuri.transactions.external_ids import ExternalIdGenerator
 from tsuzuri.transactions.ingestion import IncomingRow
 from tsuzuri.transactions.models import MAX_PAYEE_LENGTH, TransactionSource
+from tsuzuri.transactions.row_matching import RowMatch
 from tsuzuri.users.models import User
 
 FEE_PAYEE_PREFIX = "分割・リボ手数料"
+
+
+class Comparison(NamedTuple):
+    # Oldest first.
+    new_rows: list[IncomingRow]
+    duplicate_rows: list[IncomingRow]
+    # The duplicates that the ledger has under another external id.
+    matches: list[RowMatch]
 
 
 def expand_row(row: StatementRow) -> Iterator[StatementRow]:
@@ -64,25 +74,22 @@ def build_incoming_rows(
     return incoming_rows
 
 
-def select_new_rows(
+def compare_statement(
     session: Session, user: User, statement_import: StatementImport, statement: Statement
-) -> tuple[list[IncomingRow], int]:
-    """Return the rows that the ledger lacks, oldest first, and the number of duplicates."""
+) -> Comparison:
     rows = build_incoming_rows(statement_import, statement)
-    new_rows = find_new_rows(session, user, rows, source=TransactionSource.IMPORT)
-    return sorted(new_rows, key=lambda row: row.date), len(rows) - len(new_rows)
+    new_rows, matches = compare_with_ledger(session, user, rows, source=TransactionSource.IMPORT)
+    # By identity, because a file can hold one external id twice.
+    new_row_ids = set(map(id, new_rows))
+    duplicate_rows = [row for row in rows if id(row) not in new_row_ids]
+    return Comparison(sorted(new_rows, key=lambda row: row.date), duplicate_rows, matches)
 
 
-def record_totals(
-    statement_import: StatementImport,
-    user: User,
-    new_rows: list[IncomingRow],
-    *,
-    duplicate_count: int,
-) -> None:
+def record_totals(statement_import: StatementImport, user: User, comparison: Comparison) -> None:
+    new_rows = comparison.new_rows
     history_start_date = get_history_start_date(user)
     statement_import.new_count = len(new_rows)
-    statement_import.duplicate_count = duplicate_count
+    statement_import.duplicate_count = len(comparison.duplicate_rows)
     statement_import.inflow_jpy = sum(row.amount_jpy for row in new_rows if row.amount_jpy > 0)
     statement_import.outflow_jpy = sum(row.amount_jpy for row in new_rows if row.amount_jpy < 0)
     statement_import.hidden_count = (

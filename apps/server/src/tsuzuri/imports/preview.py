@@ -7,7 +7,7 @@ from tsuzuri.accounts.models import Account
 from tsuzuri.api.errors import ApiError
 from tsuzuri.database.ownership import get_owned
 from tsuzuri.imports.errors import ImportStateError
-from tsuzuri.imports.ledger_rows import record_totals, select_new_rows
+from tsuzuri.imports.ledger_rows import compare_statement, record_totals
 from tsuzuri.imports.models import ImportAccount, ImportStatus, StatementImport
 from tsuzuri.imports.payload import encode_statement, load_statement
 from tsuzuri.imports.schemas import ImportPreviewResponse, ImportResponse
@@ -23,14 +23,14 @@ def build_preview(
     session: Session, user: User, statement_import: StatementImport, statement: Statement
 ) -> ImportPreviewResponse:
     session.flush()
-    new_rows, duplicate_count = select_new_rows(session, user, statement_import, statement)
-    record_totals(statement_import, user, new_rows, duplicate_count=duplicate_count)
+    comparison = compare_statement(session, user, statement_import, statement)
+    record_totals(statement_import, user, comparison)
     return ImportPreviewResponse.model_validate(
         {
             **dict(ImportResponse.model_validate(statement_import)),
             "is_year_inferred": statement.is_year_inferred,
             "unreadable_rows": statement.unreadable_rows[:MAX_LISTED_UNREADABLE_ROWS],
-            "sample_rows": new_rows[::-1][:SAMPLE_ROW_COUNT],
+            "sample_rows": comparison.new_rows[::-1][:SAMPLE_ROW_COUNT],
         }
     )
 

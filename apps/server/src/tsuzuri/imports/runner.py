@@ -12,8 +12,9 @@ from tsuzuri.imports.annotations import annotate_duplicates
 from tsuzuri.imports.balances import apply_closing_balance
 from tsuzuri.imports.custom_categories import assign_custom_categories
 from tsuzuri.imports.errors import ImportStateError
-from tsuzuri.imports.ledger_rows import build_incoming_rows, record_totals, select_new_rows
+from tsuzuri.imports.ledger_rows import compare_statement, record_totals
 from tsuzuri.imports.models import ImportStatus, StatementImport
+from tsuzuri.imports.overlaps import record_overlap
 from tsuzuri.imports.payload import load_statement
 from tsuzuri.institutions.directory import get_directory
 from tsuzuri.sync.revisions import begin_revision
@@ -78,9 +79,10 @@ def write_import(
     statement = load_statement(statement_import)
     prepare_accounts(context, session, user, statement_import)
     assign_custom_categories(session, user, statement.rows)
-    new_rows, duplicate_count = select_new_rows(session, user, statement_import, statement)
-    if duplicate_count and statement.format.origin != ImportOrigin.STATEMENT:
-        annotate_duplicates(session, user, build_incoming_rows(statement_import, statement))
+    comparison = compare_statement(session, user, statement_import, statement)
+    new_rows = comparison.new_rows
+    if comparison.matches and statement.format.origin != ImportOrigin.STATEMENT:
+        annotate_duplicates(session, user, comparison)
     ingest_rows(
         session,
         user,
@@ -93,7 +95,8 @@ def write_import(
     )
     if not new_rows and statement.closing_balance:
         update_balances(session, user, start_date=statement.closing_balance.date)
-    record_totals(statement_import, user, new_rows, duplicate_count=duplicate_count)
+    record_totals(statement_import, user, comparison)
+    record_overlap(statement_import, comparison)
     statement_import.processed_count = len(new_rows)
     statement_import.status = ImportStatus.COMPLETED
     statement_import.payload = None

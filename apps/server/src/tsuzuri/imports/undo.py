@@ -6,6 +6,7 @@ from tsuzuri.accounts.models import Account
 from tsuzuri.imports.balances import withdraw_closing_balance
 from tsuzuri.imports.errors import ImportStateError
 from tsuzuri.imports.models import ImportAccount, ImportStatus, StatementImport
+from tsuzuri.imports.overlaps import reassign_shared_rows
 from tsuzuri.merges.service import restore_merged_entries
 from tsuzuri.transactions.deletion import delete_transactions
 from tsuzuri.transactions.models import Transaction
@@ -30,13 +31,14 @@ def delete_unused_accounts(session: Session, user: User, *, import_id: str) -> N
 
 
 def revert_import(session: Session, user: User, statement_import: StatementImport) -> None:
-    """Delete the import's rows, except those that the user has edited. Repeating it is safe."""
+    """Delete the import's rows, except edited and shared ones. Repeating it is safe."""
     if statement_import.status == ImportStatus.UNDONE:
         return
     start_date, end_date = statement_import.start_date, statement_import.end_date
     if statement_import.status != ImportStatus.COMPLETED:
         raise ImportStateError(f"A {statement_import.status} import cannot be undone")
 
+    reassign_shared_rows(session, user, statement_import)
     is_imported = (Transaction.user_id == user.id) & (Transaction.import_id == statement_import.id)
     is_removable = is_imported & Transaction.edited_at.is_(None)
     transaction_ids = session.scalars(select(Transaction.id).where(is_removable)).all()

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import accumulate
 
 from tsuzuri.payees.data_files import read_data_rows
@@ -102,6 +103,7 @@ def find_spelling(words: Sequence[str]) -> Spelling | None:
     return ambiguous_spelling or find_truncated_spelling(key)
 
 
+@lru_cache(maxsize=4096)
 def find_merchant(text: str) -> Merchant | None:
     """Return the known merchant that `text` names unambiguously."""
     spelling = find_spelling(get_payee_words(text))

@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 
+from tsuzuri.payees.dictionary import find_merchant
 from tsuzuri.transactions.external_ids import ImportOrigin
 
 # These export a receipt as one row per item.
@@ -46,7 +47,11 @@ def has_other_origin(first: ComparableRow, second: ComparableRow) -> bool:
 def has_same_payee(first: ComparableRow, second: ComparableRow) -> bool:
     """Compare by containment, because statements truncate payees and add branch names."""
     shorter_key, longer_key = sorted((first.payee_key, second.payee_key), key=len)
-    return bool(shorter_key) and shorter_key in longer_key
+    if shorter_key in longer_key:
+        return bool(shorter_key)
+    # A card prints a pending purchase in Latin letters and the settled one in kana.
+    merchant = find_merchant(shorter_key)
+    return merchant is not None and merchant == find_merchant(longer_key)
 
 
 def is_reworded_row(first: ComparableRow, second: ComparableRow) -> bool:
