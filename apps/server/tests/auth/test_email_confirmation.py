@@ -3,14 +3,8 @@ from datetime import timedelta
 import pytest
 
 from tests.helpers.api_user import PASSWORD, ApiUser
-from tests.helpers.identity import (
-    build_wrong_code,
-    confirm_email,
-    get_error,
-    log_in,
-    read_code,
-    verify_email,
-)
+from tests.helpers.identity import build_wrong_code, confirm_email, log_in, read_code, verify_email
+from tests.helpers.ledger import get_error
 
 NEW_EMAIL = "new@example.com"
 

@@ -5,7 +5,8 @@ from fastapi.testclient import TestClient
 
 from dev.app import create_dev_app
 from tests.helpers.api_user import build_signup_body
-from tests.helpers.identity import build_headers, get_error, log_in
+from tests.helpers.identity import build_headers, log_in
+from tests.helpers.ledger import get_error
 
 
 def fail_logins(client, email, *, attempt_count):

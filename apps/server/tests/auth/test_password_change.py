@@ -3,11 +3,11 @@ from tests.helpers.identity import (
     NEW_PASSWORD,
     build_headers,
     confirm_email,
-    get_error,
     log_in,
     read_code,
     verify_email,
 )
+from tests.helpers.ledger import get_error
 
 
 def change_password(user, current_password=PASSWORD):

@@ -3,16 +3,17 @@ import re
 import pytest
 
 from tests.helpers.api_user import PASSWORD
+from tests.helpers.faults import run_before_lock
 from tests.helpers.identity import (
     NEW_PASSWORD,
     build_headers,
     build_wrong_code,
     confirm_email,
-    get_error,
     log_in,
     read_code,
     verify_email,
 )
+from tests.helpers.ledger import get_error
 
 
 def request_reset(client, email):
@@ -106,3 +107,16 @@ def test_sixth_request_in_a_day_is_refused(client):
     statuses = [request_reset(client, "nobody@example.com").status_code for _ in range(6)]
 
     assert statuses == [204] * 5 + [429]
+
+
+def test_request_that_waited_for_an_address_change_sends_no_code(context, client, user, mailbox):
+    verify_email(user, mailbox)
+    body = {"newEmail": "new@example.com", "password": PASSWORD}
+    user.post("/me/email/change", json=body).raise_for_status()
+    code = read_code(mailbox, "new@example.com")
+
+    with run_before_lock(context, lambda: confirm_email(user, code).raise_for_status()):
+        client.post("/auth/password-reset", json={"email": user.email}).raise_for_status()
+
+    subjects = [email.subject for email in mailbox.receive_emails(user.email)]
+    assert "【つづり】パスワード再設定の確認コード" not in subjects

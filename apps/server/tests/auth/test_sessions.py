@@ -5,7 +5,8 @@ import pytest
 from sqlalchemy import select
 
 from tests.helpers.api_user import ApiUser
-from tests.helpers.identity import build_headers, get_error, log_in
+from tests.helpers.identity import build_headers, log_in
+from tests.helpers.ledger import get_error
 from tsuzuri.auth.cleanup import delete_expired_sessions_and_codes
 from tsuzuri.auth.models import AuthSession
 

@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from tests.helpers.api_user import ApiUser, build_signup_body
-from tests.helpers.identity import get_error
+from tests.helpers.ledger import get_error
 from tsuzuri.users.models import User
 
 

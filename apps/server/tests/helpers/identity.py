@@ -13,10 +13,6 @@ def build_headers(token_response):
     return {"Authorization": f"Bearer {token_response.raise_for_status().json()['token']}"}
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def read_code(mailbox, recipient):
     """Return the code in the newest e-mail to `recipient`."""
     return re.search(r"^\d{6}$", mailbox.receive_emails(recipient)[-1].body, re.MULTILINE)[0]

@@ -8,6 +8,7 @@ import time_machine
 from sqlalchemy import update
 
 from tests.helpers.connections import add_bank_transaction, link_institution
+from tests.helpers.faults import run_before_lock
 from tests.helpers.notifications import (
     list_inbox,
     receive_pushes,
@@ -63,6 +64,15 @@ def test_signed_out_device_receives_nothing(user, context):
     user.post("/auth/logout").raise_for_status()
 
     assert receive_pushes(context) == []
+
+
+def test_registration_that_waited_for_a_sign_out_is_refused(user, context):
+    body = {"platform": "ios", "token": "device-token"}
+
+    with run_before_lock(context, lambda: user.post("/auth/logout").raise_for_status()):
+        response = user.put("/notifications/push-token", json=body)
+
+    assert response.status_code == 401
 
 
 def test_device_with_expired_session_receives_nothing(user, context):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.helpers.identity import get_error
+from tests.helpers.ledger import get_error
 from tests.helpers.openapi import OPERATIONS, list_id_fields, send_request
 from tests.helpers.owned_records import OwnedRecords
 from tests.security.valid_requests import VALID_REQUEST_BUILDERS

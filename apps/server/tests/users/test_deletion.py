@@ -1,6 +1,8 @@
 from tests.helpers.api_user import PASSWORD, ApiUser
-from tests.helpers.connections import link_institution
-from tests.helpers.identity import build_headers, get_error, log_in
+from tests.helpers.connections import link_institution, request_link
+from tests.helpers.faults import fail_statement, run_before_lock
+from tests.helpers.identity import build_headers, log_in
+from tests.helpers.ledger import get_error
 from tests.helpers.owned_records import OwnedRecords
 from tests.helpers.schema import count_rows_by_table, is_deleted_with_user
 from tsuzuri.database.migration import load_metadata
@@ -50,6 +52,29 @@ def test_deletion_empties_the_vault_at_once(context, user):
     assert "vault_entries" not in count_rows_by_table(context)
 
 
+def test_login_that_waited_for_the_deletion_is_refused(context, client, user):
+    with run_before_lock(context, lambda: delete_user(user).raise_for_status()):
+        response = log_in(client, user.email)
+
+    assert get_error(response) == (401, "invalid_credentials")
+
+
+def test_link_that_waited_for_the_deletion_is_refused(context, user):
+    with run_before_lock(context, lambda: delete_user(user).raise_for_status()):
+        response = request_link(user)
+
+    assert response.status_code == 401
+    assert "vault_entries" not in count_rows_by_table(context)
+
+
+def test_deletion_cancels_queued_emails(user, mailbox):
+    user.post("/me/email/verification").raise_for_status()
+
+    delete_user(user).raise_for_status()
+
+    assert mailbox.receive_emails(user.email) == []
+
+
 def test_email_can_register_again_with_an_empty_ledger(app, user):
     user.add_entry()
     delete_user(user).raise_for_status()
@@ -67,3 +92,13 @@ def test_purge_deletes_every_row_of_the_user_and_no_other(app, context, other_us
     purge_deleted_users(context)
 
     assert count_rows_by_table(context) == expected_row_counts
+
+
+def test_failed_purge_blocks_no_other_user(context, user, other_user):
+    for deleted_user in (user, other_user):
+        delete_user(deleted_user).raise_for_status()
+
+    with fail_statement(context, containing="DELETE FROM users"):
+        purge_deleted_users(context)
+
+    assert count_rows_by_table(context)["users"] == 1

@@ -1,26 +1,18 @@
-from dataclasses import dataclass
-
 from sqlalchemy.orm import Session
 
 from tsuzuri.auth.codes import CODE_LIFETIME_MINUTES
 from tsuzuri.mail.queue import enqueue_email
+from tsuzuri.mail.templates import Templates, Text
 from tsuzuri.users.models import Language, User
 
-
-@dataclass(frozen=True)
-class EmailTemplate:
-    subject: str
-    body: str
-
-
 EMAIL_CONFIRMATION = {
-    Language.JA: EmailTemplate(
+    Language.JA: Text(
         "【つづり】メールアドレスの確認コード",
         "つづりの画面に、次の確認コードを入力してください。\n\n{code}\n\n"
         "有効期限は{minutes}分です。コードは誰にも教えないでください。\n"
         "お心当たりがない場合は、このメールを破棄してください。",
     ),
-    Language.EN: EmailTemplate(
+    Language.EN: Text(
         "Your Tsuzuri verification code",
         "Enter this code in Tsuzuri to verify your e-mail address.\n\n{code}\n\n"
         "It expires in {minutes} minutes. Do not share it with anyone.\n"
@@ -29,13 +21,13 @@ EMAIL_CONFIRMATION = {
 }
 
 PASSWORD_RESET = {
-    Language.JA: EmailTemplate(
+    Language.JA: Text(
         "【つづり】パスワード再設定の確認コード",
         "パスワードを再設定するには、つづりの画面に次の確認コードを入力してください。\n\n{code}\n\n"
         "有効期限は{minutes}分です。コードは誰にも教えないでください。\n"
         "お心当たりがない場合は、このメールを破棄してください。パスワードは変更されません。",
     ),
-    Language.EN: EmailTemplate(
+    Language.EN: Text(
         "Your Tsuzuri password reset code",
         "Enter this code in Tsuzuri to set a new password.\n\n{code}\n\n"
         "It expires in {minutes} minutes. Do not share it with anyone.\n"
@@ -44,7 +36,7 @@ PASSWORD_RESET = {
 }
 
 PASSWORD_RESET_UNAVAILABLE = {
-    Language.JA: EmailTemplate(
+    Language.JA: Text(
         "【つづり】パスワードを再設定できません",
         "このメールアドレスは確認が済んでいないため、再設定用のコードをお送りできません。"
         "登録時の入力間違いで、家計簿がほかの方に見られるのを防ぐためです。\n\n"
@@ -52,7 +44,7 @@ PASSWORD_RESET_UNAVAILABLE = {
         "もう一度お試しください。\n"
         "お心当たりがない場合は、このメールを破棄してください。",
     ),
-    Language.EN: EmailTemplate(
+    Language.EN: Text(
         "Your Tsuzuri password cannot be reset yet",
         "We cannot send a reset code because this address has not been verified. "
         "This keeps a ledger private if its address was mistyped at sign-up.\n\n"
@@ -62,12 +54,12 @@ PASSWORD_RESET_UNAVAILABLE = {
 }
 
 PASSWORD_CHANGED = {
-    Language.JA: EmailTemplate(
+    Language.JA: Text(
         "【つづり】パスワードが変更されました",
         "つづりのパスワードが変更され、ほかの端末はログアウトされました。\n\n"
         "お心当たりがない場合は、ログイン画面からすぐにパスワードを再設定してください。",
     ),
-    Language.EN: EmailTemplate(
+    Language.EN: Text(
         "Your Tsuzuri password was changed",
         "Your Tsuzuri password was changed and your other devices were signed out.\n\n"
         "If this was not you, reset your password from the sign-in screen right away.",
@@ -75,12 +67,12 @@ PASSWORD_CHANGED = {
 }
 
 EMAIL_CHANGED = {
-    Language.JA: EmailTemplate(
+    Language.JA: Text(
         "【つづり】メールアドレスが変更されました",
         "つづりのメールアドレスが変更されました。今後のお知らせは新しいアドレスに届きます。\n\n"
         "お心当たりがない場合は、すぐにアプリでパスワードを変更し、サポートへご連絡ください。",
     ),
-    Language.EN: EmailTemplate(
+    Language.EN: Text(
         "Your Tsuzuri e-mail address was changed",
         "The address of your Tsuzuri account was changed. Future e-mails go to the new one.\n\n"
         "If this was not you, change your password in the app and contact support right away.",
@@ -91,13 +83,10 @@ EMAIL_CHANGED = {
 def enqueue_account_email(
     session: Session,
     user: User,
-    templates: dict[Language, EmailTemplate],
+    templates: Templates,
     *,
     recipient: str,
     code: str = "",
 ) -> None:
-    template = templates[user.language]
-    body = template.body.format(code=code, minutes=CODE_LIFETIME_MINUTES)
-    enqueue_email(
-        session, user_id=user.id, recipient=recipient, subject=template.subject, body=body
-    )
+    text = templates[user.language].fill(code=code, minutes=CODE_LIFETIME_MINUTES)
+    enqueue_email(session, user_id=user.id, recipient=recipient, subject=text.title, body=text.body)

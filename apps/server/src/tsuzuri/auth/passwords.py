@@ -21,9 +21,13 @@ def hash_password(password: str) -> str:
     return password_hasher.hash(password)
 
 
-def is_password_correct(user: User, password: str) -> bool:
+def is_password_correct(password: str, *, password_hash: str | None) -> bool:
+    """`password_hash` is None for an unknown login, which takes as long as a wrong password."""
+    if password_hash is None:
+        hash_password(password)
+        return False
     try:
-        return password_hasher.verify(user.password_hash, password)
+        return password_hasher.verify(password_hash, password)
     except VerifyMismatchError:
         return False
 
@@ -31,6 +35,6 @@ def is_password_correct(user: User, password: str) -> bool:
 def require_password(context: AppContext, user: User, *, password: str) -> None:
     """Reauthenticate a signed-in user before a sensitive change."""
     enforce_rate_limit(context, PASSWORD_CHECK_LIMIT, subject=user.id)
-    if not is_password_correct(user, password):
+    if not is_password_correct(password, password_hash=user.password_hash):
         raise WrongPasswordError("password is incorrect")
     reset_rate_limit(context, PASSWORD_CHECK_LIMIT, subject=user.id)

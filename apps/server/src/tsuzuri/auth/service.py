@@ -31,10 +31,14 @@ def flush_unique_email(session: Session) -> None:
 
 
 def lock_user_by_email(session: Session, *, email: str) -> User | None:
-    """The lock keeps a login with the old password from outliving a concurrent change."""
+    """The lock keeps a login or a code from outliving a concurrent change or deletion."""
     user_id = session.scalar(select(User.id).where(User.email == email, User.deleted_at.is_(None)))
+    if user_id is None:
+        return None
     # Locking by primary key takes the locks in the same order as `begin_revision`.
-    return session.get(User, user_id, with_for_update=True) if user_id else None
+    user = session.get(User, user_id, with_for_update=True)
+    # A deletion replaces the address too.
+    return user if user is not None and user.email == email else None
 
 
 def create_user(session: Session, *, email: str, password: str, language: Language) -> User:
@@ -56,10 +60,8 @@ def create_user(session: Session, *, email: str, password: str, language: Langua
 def authenticate_user(session: Session, context: AppContext, *, email: str, password: str) -> User:
     enforce_rate_limit(context, LOGIN_LIMIT, subject=email)
     user = lock_user_by_email(session, email=email)
-    if user is None:
-        # Hashing keeps the response time of an unknown address equal to that of a known one.
-        hash_password(password)
-    if user is None or not is_password_correct(user, password):
+    is_correct = is_password_correct(password, password_hash=user.password_hash if user else None)
+    if user is None or not is_correct:
         raise InvalidCredentialsError("email or password is incorrect")
     reset_rate_limit(context, LOGIN_LIMIT, subject=email)
     return user

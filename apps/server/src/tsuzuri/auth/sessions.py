@@ -15,10 +15,15 @@ def create_auth_session(session: Session, user: User) -> AuthSession:
     return auth_session
 
 
-def renew_auth_session(session: Session, *, auth_session_id: str) -> AuthSession:
+def lock_auth_session(session: Session, *, auth_session_id: str) -> AuthSession:
     auth_session = session.get(AuthSession, auth_session_id, with_for_update=True)
     if auth_session is None:
         raise UnauthorizedError("The session has been revoked")
+    return auth_session
+
+
+def renew_auth_session(session: Session, *, auth_session_id: str) -> AuthSession:
+    auth_session = lock_auth_session(session, auth_session_id=auth_session_id)
     auth_session.expires_at = get_now() + TOKEN_LIFETIME
     return auth_session
 

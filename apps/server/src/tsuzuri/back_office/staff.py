@@ -1,8 +1,7 @@
-from argon2.exceptions import VerifyMismatchError
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tsuzuri.auth.passwords import hash_password, password_hasher
+from tsuzuri.auth.passwords import hash_password, is_password_correct
 from tsuzuri.back_office.models import StaffMember
 
 
@@ -16,12 +15,5 @@ def create_staff_member(session: Session, *, email: str, password: str) -> None:
 
 def authenticate_staff_member(session: Session, *, email: str, password: str) -> StaffMember | None:
     staff_member = find_staff_member(session, email=email)
-    if staff_member is None:
-        # Hashing keeps the response time of an unknown address equal to that of a known one.
-        hash_password(password)
-        return None
-    try:
-        password_hasher.verify(staff_member.password_hash, password)
-    except VerifyMismatchError:
-        return None
-    return staff_member
+    password_hash = staff_member.password_hash if staff_member else None
+    return staff_member if is_password_correct(password, password_hash=password_hash) else None

@@ -5,6 +5,7 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from tsuzuri.auth.models import AuthSession
+from tsuzuri.auth.sessions import lock_auth_session
 from tsuzuri.clock import get_now
 from tsuzuri.notifications.models import PushToken
 from tsuzuri.notifications.push_sender import PushPlatform
@@ -14,6 +15,8 @@ def store_push_token(
     session: Session, *, auth_session_id: str, platform: PushPlatform, token: str
 ) -> None:
     """Make `token` the only one of `auth_session_id`, and take it from any earlier session."""
+    # A sign-out locks the auth session before its tokens, so this takes the same order.
+    lock_auth_session(session, auth_session_id=auth_session_id)
     session.execute(delete(PushToken).where(PushToken.auth_session_id == auth_session_id))
     session.execute(
         insert(PushToken)
