@@ -1,7 +1,7 @@
-import csv
-from importlib.resources import files
+from pathlib import Path
 
 from tsuzuri.categories.schemas import CategoryResponse
+from tsuzuri.data_files import read_csv_rows
 
 UNCATEGORIZED = "uncategorized"
 FEES = "fees"
@@ -12,9 +12,8 @@ INCOME_CATEGORY_IDS = {"salary", "other_income"}
 
 def load_built_in_categories() -> dict[str, CategoryResponse]:
     """Read the built-in categories in display order. A subcategory's id is `parent.child`."""
-    text = files(__package__).joinpath("built_in.csv").read_text(encoding="utf-8")
     categories = {}
-    for row in csv.DictReader(text.splitlines()):
+    for row in read_csv_rows(Path(__file__).with_name("built_in.csv")):
         top_level_id, _, child_key = row["id"].partition(".")
         categories[row["id"]] = CategoryResponse(
             id=row["id"],

@@ -1,19 +1,18 @@
 """Maps the categories of Money Forward ME and Zaim to the built-in ones."""
 
-import csv
 import unicodedata
 from functools import lru_cache
-from importlib.resources import files
+from pathlib import Path
 
+from tsuzuri.data_files import read_csv_rows
 from tsuzuri.statements.statement import StatementRow
 
 
 def load_category_ids() -> dict[tuple[str, str], str]:
     """An empty subcategory matches any. An empty id leaves the row to automatic classification."""
-    text = files(__package__).joinpath("categories.csv").read_text(encoding="utf-8")
     return {
         (row["category"], row["subcategory"]): row["category_id"]
-        for row in csv.DictReader(text.splitlines())
+        for row in read_csv_rows(Path(__file__).with_name("categories.csv"))
     }
 
 

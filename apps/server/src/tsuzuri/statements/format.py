@@ -69,6 +69,8 @@ class StatementFormat:
 
     # Settles the order of a file whose dates and balances leave it open.
     is_newest_first: bool = False
+    # The header leaves open whether a positive amount is a deposit or a purchase.
+    may_be_unsigned: bool = False
     # The oldest row of a transit card's history has a balance but no amount.
     allows_empty_amount: bool = False
     # An undated line without an amount continues the memo of the row above.

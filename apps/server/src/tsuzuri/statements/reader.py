@@ -7,6 +7,7 @@ from tsuzuri.statements.errors import EmptyStatementError, TooManyRowsError
 from tsuzuri.statements.recognition import Layout, recognize_layout
 from tsuzuri.statements.records import read_records
 from tsuzuri.statements.rows import RowBuilder
+from tsuzuri.statements.signs import negate_unsigned_purchases
 from tsuzuri.statements.statement import Statement, UnreadableCause, UnreadableRow
 from tsuzuri.statements.table import Line, decode_file, read_lines
 
@@ -53,6 +54,8 @@ def parse_statement(
             continue
         balance = parse_balance(record.cells.get(balance_column, "")) if balance_column else None
         rows.append((row, balance))
+    if layout.format.may_be_unsigned:
+        negate_unsigned_purchases([row for row, _ in rows])
 
     return Statement(
         format=layout.format,

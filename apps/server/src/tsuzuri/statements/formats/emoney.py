@@ -16,6 +16,9 @@ EMONEY_FORMATS = [
         rules=(
             RowRule("取引先", "^-?$", payee_columns=("取引内容",)),
             RowRule("取引内容", "チャージ", payee_prefix="PayPay チャージ", payee_columns=()),
+            RowRule("取引内容", "返金", payee_prefix="返金"),
+            RowRule("取引内容", "送った|受け取った", payee_prefix="送金"),
+            RowRule("取引内容", "口座送金|出金", payee_prefix="口座送金"),
             RowRule("取引内容", "獲得", category_id="other_income.points"),
         ),
     ),
