@@ -88,14 +88,21 @@ describe('picking a file', () => {
 });
 
 describe('the preview', () => {
-  it('shows the period, counts, sum and destination', async () => {
+  it.each([
+    ['period', '2026年12月1日〜12月27日'],
+    ['sum', '+¥271,600'],
+    ['destination', '三菱UFJ銀行（新規）'],
+  ])('shows the %s', async (_name, expectedText) => {
     await pickFile();
 
-    expect(await screen.findByText('2026年12月1日〜12月27日')).toBeVisible();
-    expect(screen.getByLabelText('新規 12')).toBeVisible();
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  it('counts new and duplicate rows', async () => {
+    await pickFile();
+
+    expect(await screen.findByLabelText('新規 12')).toBeVisible();
     expect(screen.getByLabelText('登録済み 3')).toBeVisible();
-    expect(screen.getByText('+¥271,600')).toBeVisible();
-    expect(screen.getByText('三菱UFJ銀行（新規）')).toBeVisible();
   });
 
   it('lists each unreadable line with its cause', async () => {

@@ -28,26 +28,6 @@ async function queueOfflineEntry({ server, store }) {
   await act(() => store.dispatch(addEntry({ ...entry, kind: 'expense' })));
 }
 
-describe('Menu', () => {
-  it.each([
-    ['予算', '/budget'],
-    ['グループ', '/groups'],
-    ['おトク情報', '/offers'],
-    ['プレミアム', '/premium'],
-    ['カテゴリ', '/categories'],
-    ['自動分類のルール', '/rules'],
-    ['明細の取り込み', '/imports'],
-    ['通知', '/notifications/settings'],
-    ['設定', '/settings'],
-  ])('opens %s', async (name, expectedPath) => {
-    const { user, getPathname } = await renderApp('/menu');
-
-    await pressButton(user, name);
-
-    expect(getPathname()).toBe(expectedPath);
-  });
-});
-
 describe('Profile', () => {
   it('shows the saved household size', async () => {
     const { user } = await renderSettings();

@@ -3,12 +3,12 @@ import { z } from 'zod';
 
 import { useAppDispatch } from '@/ledger/hooks';
 import { startSession } from '@/ledger/session/session-actions';
+import { useServerForm } from '@/ledger/use-server-form';
 import { useRequestPasswordResetMutation, useResetPasswordMutation } from '@/shared/api/generated';
 import { showSuccessToast } from '@/shared/components/toast';
 import { i18n } from '@/shared/i18n/i18n';
 
 import { codeSchema, emailSchema, newPasswordSchema } from './field-schemas';
-import { useServerForm } from './use-server-form';
 
 const requestSchema = z.object({ email: emailSchema });
 const resetSchema = z.object({ code: codeSchema, newPassword: newPasswordSchema });

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { useAppDispatch } from '@/ledger/hooks';
 import { startSession } from '@/ledger/session/session-actions';
+import { useServerForm } from '@/ledger/use-server-form';
 import { useLogInMutation } from '@/shared/api/generated';
 
 import { emailSchema, passwordSchema } from './field-schemas';
-import { useServerForm } from './use-server-form';
 
 const schema = z.object({ email: emailSchema, password: passwordSchema });
 

@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { useAppDispatch } from '@/ledger/hooks';
 import { startSession } from '@/ledger/session/session-actions';
+import { useServerForm } from '@/ledger/use-server-form';
 import { useSignUpMutation } from '@/shared/api/generated';
 import { getLanguage, i18n } from '@/shared/i18n/i18n';
 
 import { emailSchema, newPasswordSchema } from './field-schemas';
-import { useServerForm } from './use-server-form';
 
 /** Each required consent and the legal page that it accepts. */
 export const CONSENTS = [

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
+import { ScreenHero } from '@/shared/components/screen-hero';
 
-import { FormIntroduction } from '../components/form-introduction';
-import { SubmitButton } from '../components/submit-button';
 import { EMAIL_FIELD_PROPS } from '../lib/field-props';
 import { useForgotPasswordForm } from '../lib/use-password-reset-forms';
 
@@ -17,9 +17,9 @@ export function ForgotPasswordScreen() {
   return (
     <Screen
       title={t('auth.resetTitle')}
-      footer={<SubmitButton form={form} label={t('auth.sendCode')} />}
+      footer={<SubmitButton label={t('auth.sendCode')} action={form} onPress={form.submit} />}
     >
-      <FormIntroduction icon={KeyRound} text={t('auth.resetIntroduction')} />
+      <ScreenHero icon={KeyRound} message={t('auth.resetIntroduction')} />
       <FormTextField
         control={form.control}
         name="email"

@@ -3,12 +3,12 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
+import { ScreenHero } from '@/shared/components/screen-hero';
 
-import { FormIntroduction } from '../components/form-introduction';
 import { ResendCodeButton } from '../components/resend-code-button';
-import { SubmitButton } from '../components/submit-button';
 import { CODE_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../lib/field-props';
 import { MIN_PASSWORD_LENGTH } from '../lib/field-schemas';
 import { useResetPasswordForm, useSendResetCode } from '../lib/use-password-reset-forms';
@@ -22,10 +22,10 @@ export function ResetPasswordScreen() {
   return (
     <Screen
       title={t('auth.resetTitle')}
-      footer={<SubmitButton form={form} label={t('auth.resetPassword')} />}
+      footer={<SubmitButton label={t('auth.resetPassword')} action={form} onPress={form.submit} />}
     >
-      <FormIntroduction icon={MailCheck} email={email} text={t('auth.resetCodeSent')} />
-      <View className="gap-3">
+      <ScreenHero icon={MailCheck} title={email} message={t('auth.resetCodeSent')} />
+      <View className="gap-4">
         <FormTextField
           control={form.control}
           name="code"

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { Banner } from '@/shared/components/banner';
 import { FormTextField } from '@/shared/components/form-fields';
@@ -11,7 +12,6 @@ import { TextButton } from '@/shared/components/text-button';
 
 import { BrandHeading } from '../components/brand-heading';
 import { PromptLink } from '../components/prompt-link';
-import { SubmitButton } from '../components/submit-button';
 import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '../lib/field-props';
 import { useSignInForm } from '../lib/use-sign-in-form';
 
@@ -24,7 +24,7 @@ export function SignInScreen() {
   return (
     <Screen left={<BackButton onPress={() => router.dismissTo('/welcome')} />}>
       <BrandHeading />
-      <View className="mt-7 grow gap-3">
+      <View className="mt-7 grow gap-4">
         {isExpired && <Banner tone="warning" message={t('auth.sessionExpired')} />}
         <FormTextField
           control={form.control}
@@ -41,10 +41,10 @@ export function SignInScreen() {
           onSubmitEditing={form.submit}
           {...PASSWORD_FIELD_PROPS}
         />
-        <View className="-mt-2 items-end">
+        <View className="-my-3 items-end">
           <TextButton label={t('auth.forgotPassword')} onPress={openForgotPassword} />
         </View>
-        <SubmitButton form={form} label={t('auth.signIn')} />
+        <SubmitButton label={t('auth.signIn')} action={form} onPress={form.submit} />
       </View>
       <View className="mt-2">
         <PromptLink

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLegalDocuments } from '@/features/legal/lib/use-legal-documents';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
 import { TextButton } from '@/shared/components/text-button';
@@ -10,7 +11,6 @@ import { TextButton } from '@/shared/components/text-button';
 import { BrandHeading } from '../components/brand-heading';
 import { ConsentList } from '../components/consent-list';
 import { PromptLink } from '../components/prompt-link';
-import { SubmitButton } from '../components/submit-button';
 import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../lib/field-props';
 import { MIN_PASSWORD_LENGTH } from '../lib/field-schemas';
 import { useSignUpForm } from '../lib/use-sign-up-form';
@@ -22,7 +22,7 @@ export function SignUpScreen() {
   return (
     <Screen>
       <BrandHeading />
-      <View className="mt-7 grow gap-3">
+      <View className="mt-7 grow gap-4">
         <FormTextField
           control={form.control}
           name="email"
@@ -45,7 +45,7 @@ export function SignUpScreen() {
           label={privacy.title}
           onPress={() => router.push('/legal/privacy')}
         />
-        <SubmitButton form={form} label={t('auth.signUp')} />
+        <SubmitButton label={t('auth.signUp')} action={form} onPress={form.submit} />
         <PromptLink
           prompt={t('auth.hasAccount')}
           label={t('auth.signIn')}

@@ -1,76 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { CategoryIcon } from '@/ledger/components/category-icon';
-import { useRefreshControl } from '@/ledger/components/use-refresh-control';
-import { useAppSelector } from '@/ledger/hooks';
-import { getCategoryPath } from '@/ledger/names';
-import { selectCategoriesById } from '@/ledger/selectors/snapshot';
-import { selectIsOffline } from '@/ledger/status-slice';
 import { useCachedQuery } from '@/ledger/use-cached-query';
-import { type RuleResponse, useListRulesQuery } from '@/shared/api/generated';
-import { Badge } from '@/shared/components/badge';
+import { useListRulesQuery } from '@/shared/api/generated';
 import { EmptyState } from '@/shared/components/empty-state';
-import { ListRow } from '@/shared/components/list-row';
 import { QueryFallback } from '@/shared/components/query-fallback';
-import { Screen, SCREEN_PADDING, useBottomPadding } from '@/shared/components/screen';
-import { SearchField } from '@/shared/components/search-field';
-import { foldSearchText } from '@/shared/lib/search-text';
+import { Screen } from '@/shared/components/screen';
 
-import { RuleSheet } from '../components/rule-sheet';
-
-function RuleList({ rules }: { rules: RuleResponse[] }) {
-  const { t } = useTranslation();
-  const categories = useAppSelector(selectCategoriesById);
-  const isOffline = useAppSelector(selectIsOffline);
-  const [query, setQuery] = useState('');
-  const [editedRule, setEditedRule] = useState<RuleResponse | null>(null);
-  const foldedQuery = foldSearchText(query);
-  const matches = rules.filter(({ payee }) => foldSearchText(payee).includes(foldedQuery));
-  return (
-    <>
-      <View className="px-5 pb-2">
-        <SearchField
-          placeholder={t('categories.rules.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
-      <FlashList
-        data={matches}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <ListRow
-            title={item.payee}
-            subtitle={getCategoryPath(item.categoryId, categories)}
-            leading={<CategoryIcon categoryId={item.categoryId} />}
-            trailing={
-              item.isInflow && <Badge tone="success" label={t('categories.rules.inflow')} />
-            }
-            isLast={index === matches.length - 1}
-            onPress={isOffline ? undefined : () => setEditedRule(item)}
-          />
-        )}
-        ListEmptyComponent={<EmptyState icon={SearchX} title={t('categories.rules.noMatch')} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={useRefreshControl()}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={{
-          paddingHorizontal: SCREEN_PADDING,
-          paddingBottom: useBottomPadding(),
-        }}
-      />
-      {editedRule && <RuleSheet rule={editedRule} onClose={() => setEditedRule(null)} />}
-    </>
-  );
-}
+import { RuleList } from '../components/rule-list';
 
 export function RulesScreen() {
   const { t } = useTranslation();

@@ -23,7 +23,7 @@ import { isLedgerAppExport, toCountOptions } from '../lib/labels';
 interface DestinationsProps {
   record: ImportResponse;
   /** Absent once the import has started. A null `accountId` asks for a new account. */
-  onSelect?: (position: number, accountId: string | null) => void;
+  onSelect?: (sourceIndex: number, accountId: string | null) => void;
 }
 
 /** The account that receives each account of the file. */
@@ -31,18 +31,20 @@ export function Destinations({ record, onSelect }: DestinationsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const accounts = useAppSelector(selectAccounts);
-  const [editedPosition, setEditedPosition] = useState<number | null>(null);
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const getLabel = ({ accountId, name }: ImportAccountResponse) => {
     const account = accounts.find(({ id }) => id === accountId);
     if (account) return getAccountFullName(account);
     return onSelect ? t('imports.newAccount', { name }) : name;
   };
 
-  const renderAccount = (source: ImportAccountResponse, position: number) => {
-    const openSheet = onSelect && (() => setEditedPosition(position));
+  const renderAccount = (source: ImportAccountResponse, sourceIndex: number) => {
+    const openSheet = onSelect && (() => setEditedIndex(sourceIndex));
     if (!isLedgerAppExport(record)) {
       const label = t('imports.destination');
-      return <FieldRow key={position} label={label} value={getLabel(source)} onPress={openSheet} />;
+      return (
+        <FieldRow key={sourceIndex} label={label} value={getLabel(source)} onPress={openSheet} />
+      );
     }
     const destination = (
       <View className="flex-row items-center gap-1">
@@ -54,23 +56,23 @@ export function Destinations({ record, onSelect }: DestinationsProps) {
     );
     return (
       <ListRow
-        key={position}
+        key={sourceIndex}
         title={source.name}
         subtitle={destination}
         leading={<IconTile {...ACCOUNT_TYPE_STYLES[source.type]} />}
         value={t('imports.rowCount', toCountOptions(source.rowCount))}
-        isLast={position === record.accounts.length - 1}
+        isLast={sourceIndex === record.accounts.length - 1}
         onPress={openSheet}
       />
     );
   };
 
-  const editedSource = editedPosition === null ? undefined : record.accounts[editedPosition];
+  const editedSource = editedIndex === null ? undefined : record.accounts[editedIndex];
   return (
     <>
       {isLedgerAppExport(record) && <SectionHeader title={t('imports.destination')} />}
       {record.accounts.map(renderAccount)}
-      {editedPosition !== null && editedSource && (
+      {editedIndex !== null && editedSource && (
         <OptionSheet
           title={t('imports.destinationOf', { name: editedSource.name })}
           value={editedSource.accountId}
@@ -83,8 +85,8 @@ export function Destinations({ record, onSelect }: DestinationsProps) {
             },
             ...accounts.map(toAccountOption),
           ]}
-          onSelect={(accountId) => onSelect?.(editedPosition, accountId)}
-          onClose={() => setEditedPosition(null)}
+          onSelect={(accountId) => onSelect?.(editedIndex, accountId)}
+          onClose={() => setEditedIndex(null)}
         />
       )}
     </>

@@ -1,15 +1,16 @@
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector } from '@/ledger/hooks';
+import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
 import { selectIsPremium } from '@/ledger/selectors/snapshot';
+import { premiumPromptOpened } from '@/ledger/status-slice';
 import { Banner } from '@/shared/components/banner';
 
 import { toCountOptions } from '../lib/labels';
 
 export function HiddenRowsBanner({ hiddenCount }: { hiddenCount: number }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const isPremium = useAppSelector(selectIsPremium);
   if (isPremium || hiddenCount === 0) return null;
   return (
@@ -18,7 +19,10 @@ export function HiddenRowsBanner({ hiddenCount }: { hiddenCount: number }) {
       icon={Lock}
       className="mt-3"
       message={t('imports.hiddenRows', toCountOptions(hiddenCount))}
-      action={{ label: t('imports.learnMore'), onPress: () => router.push('/premium') }}
+      action={{
+        label: t('imports.learnMore'),
+        onPress: () => dispatch(premiumPromptOpened('history')),
+      }}
     />
   );
 }

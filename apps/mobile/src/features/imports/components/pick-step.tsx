@@ -1,19 +1,20 @@
 import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileUp from 'lucide-react-native/icons/file-up';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectIsOffline } from '@/ledger/status-slice';
-import { AppText } from '@/shared/components/app-text';
 import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
 import { IconButton } from '@/shared/components/icon-button';
 import { IconTile } from '@/shared/components/icon-tile';
 import { ListRow } from '@/shared/components/list-row';
 import { Screen } from '@/shared/components/screen';
+import { ScreenHero } from '@/shared/components/screen-hero';
+import { SecurityNote } from '@/shared/components/security-note';
 import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
 import type { ImportDraft } from '../lib/use-import-draft';
@@ -33,15 +34,13 @@ export function PickStep({ draft }: { draft: ImportDraft }) {
   const { errorMessage, isPending } = draft;
   const footer = (
     <>
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
       {isOffline && !errorMessage && (
-        <Banner tone="warning" message={t('imports.needsConnection')} />
+        <Banner tone="secondary" icon={CloudOff} message={t('imports.needsConnection')} />
       )}
-      <Button
+      <SubmitButton
         icon={FileUp}
         label={t(isPending ? 'imports.reading' : 'imports.pickFile')}
-        isLoading={isPending}
-        isDisabled={isOffline}
+        action={draft}
         onPress={draft.pickFile}
       />
     </>
@@ -55,15 +54,11 @@ export function PickStep({ draft }: { draft: ImportDraft }) {
   );
   return (
     <Screen title={t('imports.title')} right={historyButton} footer={footer}>
-      <View className="items-center gap-2 py-4">
-        <StatementIllustration />
-        <AppText variant="section" className="mt-2 text-center">
-          {t('imports.pickTitle')}
-        </AppText>
-        <AppText variant="label" tone="secondary" className="text-center">
-          {t('imports.pickMessage')}
-        </AppText>
-      </View>
+      <ScreenHero
+        image={<StatementIllustration />}
+        title={t('imports.pickTitle')}
+        message={t('imports.pickMessage')}
+      />
       {SOURCES.map(({ title, names, style }, index) => (
         <ListRow
           key={title}
@@ -74,7 +69,7 @@ export function PickStep({ draft }: { draft: ImportDraft }) {
         />
       ))}
       <View className="grow justify-end pt-3">
-        <Banner tone="secondary" icon={ShieldCheck} message={t('imports.privacy')} />
+        <SecurityNote messages={[t('imports.privacy')]} />
       </View>
     </Screen>
   );

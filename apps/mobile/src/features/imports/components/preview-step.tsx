@@ -3,12 +3,11 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectAccount } from '@/ledger/selectors/accounts';
-import { selectIsOffline } from '@/ledger/status-slice';
 import type { ImportPreviewResponse } from '@/shared/api/generated';
 import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
 import { FieldRow } from '@/shared/components/field-row';
 import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
@@ -30,20 +29,18 @@ interface PreviewStepProps {
 
 function PrimaryAction({ draft, preview }: PreviewStepProps) {
   const { t } = useTranslation();
-  const isOffline = useAppSelector(selectIsOffline);
   const source = preview.accounts[0];
   const account = useAppSelector((state) => selectAccount(state, source?.accountId ?? null));
   const hasNewerBalance =
     account?.connectionId === null && (source?.balanceDate ?? '') > account.balanceDate;
-  const state = { isLoading: draft.isPending, isDisabled: isOffline };
   if (preview.newCount > 0) {
     const label = t('imports.start', toCountOptions(preview.newCount));
-    return <Button {...state} label={label} onPress={draft.startImport} />;
+    return <SubmitButton action={draft} label={label} onPress={draft.startImport} />;
   }
   return hasNewerBalance ? (
-    <Button {...state} label={t('imports.updateBalance')} onPress={draft.startImport} />
+    <SubmitButton action={draft} label={t('imports.updateBalance')} onPress={draft.startImport} />
   ) : (
-    <Button {...state} label={t('imports.pickAnotherFile')} onPress={draft.pickFile} />
+    <SubmitButton action={draft} label={t('imports.pickAnotherFile')} onPress={draft.pickFile} />
   );
 }
 
@@ -62,12 +59,7 @@ export function PreviewStep({ draft, preview }: PreviewStepProps) {
           onPress={draft.pickFile}
         />
       }
-      footer={
-        <>
-          {draft.errorMessage && <Banner tone="danger" message={draft.errorMessage} />}
-          <PrimaryAction draft={draft} preview={preview} />
-        </>
-      }
+      footer={<PrimaryAction draft={draft} preview={preview} />}
     >
       <ImportSummary record={preview} />
       {isAllDuplicate && (

@@ -9,13 +9,12 @@ import { OptionSheet } from '@/shared/components/option-sheet';
 
 const OPTION_COUNT = 10;
 
-export function YearRow({
-  endDate,
-  onSelect,
-}: {
+interface YearRowProps {
   endDate: string;
   onSelect: (year: number) => void;
-}) {
+}
+
+export function YearRow({ endDate, onSelect }: YearRowProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const currentYear = Number(useAppSelector(selectToday).slice(0, 4));

@@ -49,10 +49,10 @@ export function useImportDraft(destination: UploadOptions) {
     await loadPreview(draft.file, { ...destination, accountId, latestYear });
   }
 
-  async function selectAccount(position: number, accountId: string | null): Promise<void> {
+  async function selectAccount(sourceIndex: number, accountId: string | null): Promise<void> {
     if (!draft) return;
     const accountIds = draft.preview.accounts.map((account, index) =>
-      index === position ? accountId : account.accountId,
+      index === sourceIndex ? accountId : account.accountId,
     );
     await action.run(async () => {
       const request = mapAccounts({ importId: draft.preview.id, accountMapping: { accountIds } });

@@ -5,10 +5,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
-import { EmptyState, ErrorState } from '@/shared/components/empty-state';
+import { EmptyState } from '@/shared/components/empty-state';
 import { IconButton } from '@/shared/components/icon-button';
+import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen, SCREEN_PADDING, useBottomPadding } from '@/shared/components/screen';
-import { ListSkeleton } from '@/shared/components/skeleton';
 
 import { HistoryRow } from '../components/history-row';
 import { useImportHistory } from '../lib/use-import-history';
@@ -29,7 +29,7 @@ export function ImportHistoryScreen() {
   if (!records) {
     return (
       <Screen {...header}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />}
+        <QueryFallback error={error} onRetry={refetch} />
       </Screen>
     );
   }

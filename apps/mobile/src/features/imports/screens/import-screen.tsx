@@ -2,15 +2,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ErrorState } from '@/shared/components/empty-state';
+import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen } from '@/shared/components/screen';
-import { ListSkeleton } from '@/shared/components/skeleton';
 
 import { Destinations } from '../components/destinations';
 import { HiddenRowsBanner } from '../components/hidden-rows-banner';
-import { ImportActions, UndoButton } from '../components/import-actions';
+import { ImportActions } from '../components/import-actions';
 import { ImportStatus } from '../components/import-status';
 import { ImportSummary } from '../components/import-summary';
+import { UndoButton } from '../components/undo-button';
 import { useImport } from '../lib/use-import';
 
 export function ImportScreen() {
@@ -20,7 +20,7 @@ export function ImportScreen() {
   if (!record) {
     return (
       <Screen title={t('imports.resultTitle')}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={4} />}
+        <QueryFallback error={error} onRetry={refetch} rowCount={4} />
       </Screen>
     );
   }

@@ -3,9 +3,9 @@ export const LEGAL_DOCUMENT_IDS = ['terms', 'aggregation', 'bank-data', 'privacy
 /** Equals the server's `CONSENT_VERSION`. Change both when a document changes. */
 export const LEGAL_VERSION = '2027-01';
 
-export type LegalDocumentId = (typeof LEGAL_DOCUMENT_IDS)[number];
+type LegalDocumentId = (typeof LEGAL_DOCUMENT_IDS)[number];
 
-export interface LegalDocument {
+interface LegalDocument {
   title: string;
   summary: string;
   sections: { heading: string; body: string }[];

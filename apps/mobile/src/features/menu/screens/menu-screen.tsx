@@ -3,10 +3,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import Crown from 'lucide-react-native/icons/crown';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Gift from 'lucide-react-native/icons/gift';
+import Layers from 'lucide-react-native/icons/layers';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
 import Target from 'lucide-react-native/icons/target';
-import Users from 'lucide-react-native/icons/users';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,18 +22,19 @@ import { ProfileCard } from '../components/profile-card';
 const SECTIONS = [
   [
     { name: 'budget', icon: Target, path: '/budget' },
-    { name: 'groups', icon: Users, path: '/groups' },
+    { name: 'groups', icon: Layers, path: '/groups' },
     { name: 'offers', icon: Gift, path: '/offers' },
     { name: 'premium', icon: Crown, path: '/premium' },
   ],
   [
     { name: 'categories', icon: Tags, path: '/categories' },
     { name: 'rules', icon: WandSparkles, path: '/rules' },
-    { name: 'imports', icon: FileUp, path: '/imports' },
+    { name: 'imports', icon: FileUp, path: '/imports/new' },
   ],
   [
     { name: 'notifications', icon: Bell, path: '/notifications/settings' },
     { name: 'settings', icon: Settings, path: '/settings' },
+    { name: 'support', icon: MessageCircle, path: '/support' },
   ],
 ] as const;
 

@@ -28,7 +28,7 @@ function BenefitRow({ name, values }: BenefitRowProps) {
       aria-label={label}
       className="min-h-11 flex-row items-center border-t border-divider py-2"
     >
-      <AppText variant="bodyStrong" className="flex-1">
+      <AppText variant="labelStrong" className="flex-1">
         {name}
       </AppText>
       <AppText variant="label" tone="secondary" className={CELL_CLASSES}>

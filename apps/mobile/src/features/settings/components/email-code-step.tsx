@@ -2,12 +2,12 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormIntroduction } from '@/features/auth/components/form-introduction';
 import { ResendCodeButton } from '@/features/auth/components/resend-code-button';
-import { SubmitButton } from '@/features/auth/components/submit-button';
 import { CODE_FIELD_PROPS } from '@/features/auth/lib/field-props';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
+import { ScreenHero } from '@/shared/components/screen-hero';
 
 import { useEmailCodeForm } from '../lib/use-email-forms';
 
@@ -23,9 +23,14 @@ export function EmailCodeStep({ title, email, successMessage, sendCode }: EmailC
   const { t } = useTranslation();
   const form = useEmailCodeForm(successMessage);
   return (
-    <Screen title={title} footer={<SubmitButton form={form} label={t('settings.email.confirm')} />}>
-      <FormIntroduction icon={MailCheck} email={email} text={t('settings.email.codeSent')} />
-      <View className="gap-3">
+    <Screen
+      title={title}
+      footer={
+        <SubmitButton label={t('settings.email.confirm')} action={form} onPress={form.submit} />
+      }
+    >
+      <ScreenHero icon={MailCheck} title={email} message={t('settings.email.codeSent')} />
+      <View className="gap-4">
         <FormTextField
           autoFocus
           control={form.control}

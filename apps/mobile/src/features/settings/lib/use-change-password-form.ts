@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { newPasswordSchema, passwordSchema } from '@/features/auth/lib/field-schemas';
-import { useServerForm } from '@/features/auth/lib/use-server-form';
+import { useServerForm } from '@/ledger/use-server-form';
 import { useChangePasswordMutation } from '@/shared/api/generated';
 import { showSuccessToast } from '@/shared/components/toast';
 import { i18n } from '@/shared/i18n/i18n';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { passwordSchema } from '@/features/auth/lib/field-schemas';
-import { useServerForm } from '@/features/auth/lib/use-server-form';
 import { useAppDispatch } from '@/ledger/hooks';
 import { eraseUserData } from '@/ledger/session/session-actions';
+import { useServerForm } from '@/ledger/use-server-form';
 import { useDeleteUserMutation } from '@/shared/api/generated';
 import { showSuccessToast } from '@/shared/components/toast';
 import { i18n } from '@/shared/i18n/i18n';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { codeSchema, emailSchema, passwordSchema } from '@/features/auth/lib/field-schemas';
-import { useServerForm } from '@/features/auth/lib/use-server-form';
+import { useServerForm } from '@/ledger/use-server-form';
 import { useConfirmEmailMutation, useRequestEmailChangeMutation } from '@/shared/api/generated';
 import { showSuccessToast } from '@/shared/components/toast';
 import { goBack } from '@/shared/lib/navigation';

@@ -19,7 +19,7 @@ export function useExport(format: ExportFormat) {
   const http = useHttpClient();
   const today = useAppSelector(selectToday);
   const { fileSharing } = useGateways();
-  const { run, isPending, errorMessage } = useServerAction();
+  const action = useServerAction();
 
   async function shareExport(): Promise<void> {
     const { url, mimeType } = EXPORTS[format];
@@ -34,5 +34,5 @@ export function useExport(format: ExportFormat) {
     await fileSharing.shareFile({ name, mimeType, bytes: new Uint8Array(data) });
   }
 
-  return { submit: () => run(shareExport), isPending, errorMessage };
+  return { action, startExport: () => action.run(shareExport) };
 }

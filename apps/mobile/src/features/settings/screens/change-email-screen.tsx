@@ -2,13 +2,13 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormIntroduction } from '@/features/auth/components/form-introduction';
-import { SubmitButton } from '@/features/auth/components/submit-button';
 import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/features/auth/lib/field-props';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectUser } from '@/ledger/selectors/snapshot';
 import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
+import { ScreenHero } from '@/shared/components/screen-hero';
 
 import { EmailCodeStep } from '../components/email-code-step';
 import { useChangeEmailForm } from '../lib/use-email-forms';
@@ -29,9 +29,12 @@ export function ChangeEmailScreen() {
     );
   }
   return (
-    <Screen title={title} footer={<SubmitButton form={form} label={t('auth.sendCode')} />}>
-      <FormIntroduction icon={Mail} email={email} text={t('settings.email.changeIntroduction')} />
-      <View className="gap-3">
+    <Screen
+      title={title}
+      footer={<SubmitButton label={t('auth.sendCode')} action={form} onPress={form.submit} />}
+    >
+      <ScreenHero icon={Mail} title={email} message={t('settings.email.changeIntroduction')} />
+      <View className="gap-4">
         <FormTextField
           control={form.control}
           name="newEmail"

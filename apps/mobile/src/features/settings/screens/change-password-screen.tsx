@@ -2,12 +2,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormIntroduction } from '@/features/auth/components/form-introduction';
-import { SubmitButton } from '@/features/auth/components/submit-button';
 import { NEW_PASSWORD_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/features/auth/lib/field-props';
 import { MIN_PASSWORD_LENGTH } from '@/features/auth/lib/field-schemas';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
+import { ScreenHero } from '@/shared/components/screen-hero';
 
 import { useChangePasswordForm } from '../lib/use-change-password-form';
 
@@ -17,10 +17,12 @@ export function ChangePasswordScreen() {
   return (
     <Screen
       title={t('settings.password.title')}
-      footer={<SubmitButton form={form} label={t('settings.password.submit')} />}
+      footer={
+        <SubmitButton label={t('settings.password.submit')} action={form} onPress={form.submit} />
+      }
     >
-      <FormIntroduction icon={KeyRound} text={t('settings.password.introduction')} />
-      <View className="gap-3">
+      <ScreenHero icon={KeyRound} message={t('settings.password.introduction')} />
+      <View className="gap-4">
         <FormTextField
           control={form.control}
           name="currentPassword"

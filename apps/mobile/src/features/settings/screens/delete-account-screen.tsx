@@ -3,17 +3,20 @@ import Crown from 'lucide-react-native/icons/crown';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { PASSWORD_FIELD_PROPS } from '@/features/auth/lib/field-props';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { AppText } from '@/shared/components/app-text';
-import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
+import { Card } from '@/shared/components/card';
 import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
+import { ScreenHero } from '@/shared/components/screen-hero';
 import { useTheme } from '@/shared/theme/theme';
 
 import { useDeletionForm } from '../lib/use-deletion-form';
@@ -38,26 +41,27 @@ export function DeleteAccountScreen() {
     void form.submit();
   };
   const footer = (
-    <>
-      {form.errorMessage !== null && <Banner tone="danger" message={form.errorMessage} />}
-      <Button
-        variant="danger"
-        label={t('settings.deletion.submit')}
-        isLoading={form.isPending}
-        onPress={askForConfirmation}
-      />
-    </>
+    <SubmitButton
+      variant="danger"
+      label={t('settings.deletion.submit')}
+      action={form}
+      onPress={askForConfirmation}
+    />
   );
   return (
     <Screen title={t('settings.deletion.title')} footer={footer}>
-      <View className="mt-1 gap-5">
-        <Banner tone="warning" message={t('settings.deletion.warning')} />
-        {CONSEQUENCES.map(({ name, icon: Icon }) => (
-          <View key={name} className="flex-row gap-3">
-            <Icon size={22} color={colors.secondary} />
-            <AppText className="flex-1">{t(`settings.deletion.${name}`)}</AppText>
-          </View>
-        ))}
+      <ScreenHero icon={TriangleAlert} tone="danger" message={t('settings.deletion.warning')} />
+      <View className="gap-4">
+        <Card className="gap-3">
+          {CONSEQUENCES.map(({ name, icon: Icon }) => (
+            <View key={name} className="flex-row gap-3">
+              <Icon size={18} color={colors.secondary} />
+              <AppText variant="label" className="flex-1">
+                {t(`settings.deletion.${name}`)}
+              </AppText>
+            </View>
+          ))}
+        </Card>
         <Button
           variant="secondary"
           icon={Download}

@@ -5,13 +5,14 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormIntroduction } from '@/features/auth/components/form-introduction';
-import { SubmitButton } from '@/features/auth/components/submit-button';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectUnsentCount } from '@/ledger/outbox/outbox-slice';
 import { Banner } from '@/shared/components/banner';
+import { IconTile } from '@/shared/components/icon-tile';
 import { ListRow } from '@/shared/components/list-row';
 import { Screen } from '@/shared/components/screen';
+import { ScreenHero } from '@/shared/components/screen-hero';
 import { useTheme } from '@/shared/theme/theme';
 
 import { type ExportFormat, useExport } from '../lib/use-export';
@@ -26,23 +27,28 @@ export function ExportScreen() {
   const { colors } = useTheme();
   const [format, setFormat] = useState<ExportFormat>('csv');
   const unsentCount = useAppSelector(selectUnsentCount);
-  const form = useExport(format);
+  const { action, startExport } = useExport(format);
   return (
     <Screen
       title={t('settings.export.title')}
-      footer={<SubmitButton form={form} label={t('settings.export.submit')} />}
+      footer={
+        <SubmitButton label={t('settings.export.submit')} action={action} onPress={startExport} />
+      }
     >
-      <FormIntroduction icon={Download} text={t('settings.export.introduction')} />
-      {FORMAT_OPTIONS.map(({ value, icon }) => (
+      <ScreenHero icon={Download} message={t('settings.export.introduction')} />
+      {FORMAT_OPTIONS.map(({ value, icon }, index) => (
         <ListRow
           key={value}
           role="radio"
           aria-checked={value === format}
-          icon={icon}
+          leading={
+            <IconTile icon={icon} color={value === format ? colors.primary : colors.secondary} />
+          }
           title={t(`settings.export.${value}`)}
           subtitle={t(`settings.export.${value}Description`)}
           trailing={value === format && <Check size={20} color={colors.primary} />}
           hasChevron={false}
+          isLast={index === FORMAT_OPTIONS.length - 1}
           onPress={() => setFormat(value)}
         />
       ))}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@/ledger/hooks';
 import { getPeriodContaining } from '@/ledger/periods';
 import { selectUser } from '@/ledger/selectors/snapshot';
-import { selectToday } from '@/ledger/status-slice';
+import { selectIsOffline, selectToday } from '@/ledger/status-slice';
 import type { BusinessDayShift } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
@@ -27,6 +27,7 @@ export function MonthStartScreen() {
   const user = useAppSelector(selectUser);
   const today = useAppSelector(selectToday);
   const { saveProfile, isPending } = useProfileUpdate();
+  const isOffline = useAppSelector(selectIsOffline);
   const [day, setDay] = useState(user.monthStartDay);
   const [shift, setShift] = useState(user.monthStartShift);
   const period = getPeriodContaining(today, day, shift);
@@ -40,7 +41,14 @@ export function MonthStartScreen() {
   return (
     <Screen
       title={t('settings.monthStart.title')}
-      footer={<Button label={t('common.save')} isLoading={isPending} onPress={saveMonthStart} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={isPending}
+          isDisabled={isOffline}
+          onPress={saveMonthStart}
+        />
+      }
     >
       <Card aria-live="polite" className="mt-1 items-center gap-1">
         <AppText variant="label" tone="secondary">

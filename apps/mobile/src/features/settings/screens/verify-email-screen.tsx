@@ -3,13 +3,13 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormIntroduction } from '@/features/auth/components/form-introduction';
-import { SubmitButton } from '@/features/auth/components/submit-button';
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectUser } from '@/ledger/selectors/snapshot';
 import { useServerAction } from '@/ledger/use-server-action';
 import { useRequestEmailVerificationMutation } from '@/shared/api/generated';
 import { Screen } from '@/shared/components/screen';
+import { ScreenHero } from '@/shared/components/screen-hero';
 import { TextButton } from '@/shared/components/text-button';
 
 import { EmailCodeStep } from '../components/email-code-step';
@@ -21,20 +21,27 @@ export function VerifyEmailScreen() {
   const [requestEmailVerification] = useRequestEmailVerificationMutation();
   const [isCodeSent, setIsCodeSent] = useState(false);
   const sendCode = () => requestEmailVerification().unwrap();
-  const submit = async () => {
+  const requestCode = async () => {
     if (await action.run(sendCode)) setIsCodeSent(true);
   };
   const title = t('settings.email.verifyTitle');
   if (isCodeSent) {
     const successMessage = t('settings.email.verified');
-    return <EmailCodeStep {...{ title, email, successMessage, sendCode }} />;
+    return (
+      <EmailCodeStep
+        title={title}
+        email={email}
+        successMessage={successMessage}
+        sendCode={sendCode}
+      />
+    );
   }
   return (
     <Screen
       title={title}
-      footer={<SubmitButton form={{ ...action, submit }} label={t('auth.sendCode')} />}
+      footer={<SubmitButton label={t('auth.sendCode')} action={action} onPress={requestCode} />}
     >
-      <FormIntroduction icon={Mail} email={email} text={t('settings.email.verifyIntroduction')} />
+      <ScreenHero icon={Mail} title={email} message={t('settings.email.verifyIntroduction')} />
       <TextButton
         label={t('settings.email.wrongAddress')}
         onPress={() => router.replace('/settings/email')}

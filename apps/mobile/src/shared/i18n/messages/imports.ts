@@ -10,7 +10,7 @@ export const imports = defineMessages({
     pickAnotherFile: '別のファイルを選ぶ',
     reading: '読み取っています',
     needsConnection: '取り込みには通信が必要です。',
-    privacy: 'ファイルそのものや、名義・口座番号・カード番号は保存しません。',
+    privacy: '名義・口座番号・カード番号や、\nファイルそのものは保存しません。',
     sources: {
       deposit: '銀行',
       depositNames: '三菱UFJ、三井住友、みずほ、ゆうちょ、楽天 ほか',
@@ -29,7 +29,7 @@ export const imports = defineMessages({
     newRows: '新規',
     addedRows: '追加',
     duplicateRows: '登録済み',
-    unreadableRows: '読み取れず',
+    unreadableRows: '読み取り不可',
     inflow: '入金',
     outflow: '出金',
     sum: '合計',
@@ -42,7 +42,7 @@ export const imports = defineMessages({
     yearValue: '{{year}}年',
     yearHint: 'このファイルの日付には年がありません。違っていたら選び直してください。',
     nothingNew: 'このファイルの明細は、すべて登録済みです。',
-    hiddenRows: '1年より前の{{number}}件も保存します。無料プランでは表示されません。',
+    hiddenRows: '1年より前の{{number}}件も保存しますが、\n無料プランでは非表示です。',
     learnMore: '詳しく',
     unreadableTitle: '読み取れない行',
     unreadableHint:
@@ -112,7 +112,7 @@ export const imports = defineMessages({
     privacy: 'We don’t keep the file, or its holder name, account number or card number.',
     sources: {
       deposit: 'Banks',
-      depositNames: 'MUFG, SMBC, Mizuho, Japan Post, Rakuten…',
+      depositNames: 'MUFG, SMBC, Mizuho, Japan Post…',
       card: 'Credit cards',
       cardNames: 'Rakuten, SMBC, JCB, PayPay, View…',
       emoney: 'E-money',

@@ -13,6 +13,7 @@ export const menu = defineMessages({
     imports: '明細の取り込み',
     notifications: '通知',
     settings: '設定',
+    support: 'お問い合わせ',
   },
   en: {
     title: 'Menu',
@@ -23,8 +24,9 @@ export const menu = defineMessages({
     premium: 'Premium',
     categories: 'Categories',
     rules: 'Category rules',
-    imports: 'Import statements',
+    imports: 'Import a statement',
     notifications: 'Notifications',
     settings: 'Settings',
+    support: 'Support',
   },
 });

@@ -206,7 +206,7 @@ export const settings = defineMessages({
       credentials: 'Your institution logins are deleted at once',
       records: 'All transactions, budgets and other records are deleted within 30 days',
       subscription: 'Cancel a Premium subscription in your app store',
-      warning: 'A deleted account cannot be restored.',
+      warning: 'A deleted account can’t be restored.',
       exportFirst: 'Export your data first',
       password: 'Enter your password to confirm',
       submit: 'Delete my account',
