@@ -138,6 +138,14 @@ describe('account detail', () => {
     expect(screen.queryByText('パン屋')).toBeNull();
   });
 
+  it('says that a balance which no statement gave is a sum of rows', async () => {
+    const accounts = [WALLET, { ...CARD, balanceDate: '1990-01-01' }];
+
+    await renderAccounts('/accounts/card', { snapshot: { accounts } });
+
+    expect(screen.getByText(/残高は明細の合計から計算しています/)).toBeVisible();
+  });
+
   it('saves a wallet shortfall as an adjustment when the switch is off', async () => {
     const { user, server } = await renderAccounts('/accounts/wallet');
     await user.press(getButton('残高を修正'));

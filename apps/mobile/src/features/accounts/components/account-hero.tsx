@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppSelector } from '@/ledger/hooks';
+import { MIN_DATE } from '@/ledger/limits';
 import type { Account } from '@/ledger/types';
 import { AppText } from '@/shared/components/app-text';
 import { Chip } from '@/shared/components/chip';
@@ -44,6 +45,11 @@ export function AccountHero({ account, onRename, onSetBalance }: AccountHeroProp
           {connection ? getSyncSummary(connection, now) : t('accounts.manual')}
         </AppText>
       </View>
+      {account.balanceDate === MIN_DATE && account.balanceJpy !== 0 && (
+        <AppText variant="meta" tone="secondary" className="text-center">
+          {t('accounts.detail.unknownBalance')}
+        </AppText>
+      )}
       <View className="mt-2 flex-row flex-wrap justify-center gap-x-2">
         {connection ? (
           <Chip

@@ -78,6 +78,7 @@ export const accounts = defineMessages({
     },
     detail: {
       setBalance: '残高を修正',
+      unknownBalance: '残高は明細の合計から計算しています。実際と違うときは修正してください。',
       rename: '名前を変更',
       renamed: '名前を変更しました',
       import: '取り込む',
@@ -200,6 +201,7 @@ export const accounts = defineMessages({
     },
     detail: {
       setBalance: 'Set balance',
+      unknownBalance: 'This balance is only the sum of the rows below. Set it if it is off.',
       rename: 'Rename',
       renamed: 'Account renamed',
       import: 'Import',
