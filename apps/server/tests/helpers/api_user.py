@@ -5,7 +5,7 @@ from fastapi.testclient import TestClient
 
 from tsuzuri.clock import get_now, get_today
 from tsuzuri.sync.revisions import begin_revision
-from tsuzuri.transactions.deduplication import find_new_rows
+from tsuzuri.transactions.deduplication import compare_with_ledger
 from tsuzuri.transactions.ingestion import IncomingRow, ingest_rows
 from tsuzuri.transactions.models import TransactionSource
 
@@ -76,7 +76,7 @@ class ApiUser(TestClient):
         """Store `rows` as a connection sync or an import would."""
         with self.context.session_factory.begin() as session:
             user = begin_revision(session, user_id=self.id)
-            new_rows = find_new_rows(session, user, rows, source=source)
+            new_rows, _ = compare_with_ledger(session, user, rows, source=source)
             return ingest_rows(session, user, new_rows, source=source)
 
     def set_premium(self, duration=timedelta(days=30)):

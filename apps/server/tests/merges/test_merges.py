@@ -167,3 +167,11 @@ def test_merging_a_typed_withdrawal_puts_the_cash_in_the_wallet_once(user):
     user.post("/merges/accept", json={"transactionId": row_id, "entryId": entry["id"]})
 
     assert (user.get_balance(bank), user.get_balance(user.wallet_id)) == (-10000, 10000)
+
+
+def test_wallet_shortfall_is_not_suggested_for_a_card_row_of_the_same_amount(user, card):
+    user.add_entry(amountJpy=-1000, categoryId="other_expense.unaccounted")
+
+    row_id = add_row(user, card, TODAY, -1000, "青空堂")
+
+    assert get_row(user, row_id)["mergeCandidateId"] is None

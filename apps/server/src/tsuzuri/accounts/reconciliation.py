@@ -7,14 +7,13 @@ from sqlalchemy.orm import Session
 from tsuzuri.accounts.models import Account, AccountType
 from tsuzuri.accounts.schemas import BalanceUpdate
 from tsuzuri.api.errors import ApiError
-from tsuzuri.categories.built_in import UNCATEGORIZED
+from tsuzuri.categories.built_in import UNACCOUNTED, UNCATEGORIZED
 from tsuzuri.clock import get_today
 from tsuzuri.transactions.models import Transaction, TransactionKind, TransactionSource
 from tsuzuri.transactions.recalculation import recalculate_ledger
 from tsuzuri.users.models import User
 
 ONE_DAY = timedelta(days=1)
-UNACCOUNTED_CATEGORY_ID = "other_expense.unaccounted"
 
 
 def anchor_balance(
@@ -50,7 +49,7 @@ def reconcile_balance(
                 amount_jpy=difference_jpy,
                 payee="",
                 payee_key="",
-                category_id=UNACCOUNTED_CATEGORY_ID if is_spending else UNCATEGORIZED,
+                category_id=UNACCOUNTED if is_spending else UNCATEGORIZED,
                 kind=TransactionKind.EXPENSE if is_spending else TransactionKind.ADJUSTMENT,
                 source=TransactionSource.MANUAL,
                 is_category_edited=True,

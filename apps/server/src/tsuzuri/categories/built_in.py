@@ -7,6 +7,7 @@ UNCATEGORIZED = "uncategorized"
 FEES = "fees"
 CARD_PAYMENT = "card_payment"
 CASH_WITHDRAWAL = "cash_withdrawal"
+UNACCOUNTED = "other_expense.unaccounted"
 INCOME_CATEGORY_IDS = {"salary", "other_income"}
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, exists, or_, select
 from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import Account
+from tsuzuri.categories.built_in import UNACCOUNTED
 from tsuzuri.merges.models import MergedEntry, MergeDismissal
 from tsuzuri.payees.dictionary import find_merchant
 from tsuzuri.transactions.bulk_update import update_transactions
@@ -69,6 +70,8 @@ def suggest_merges(
         user,
         Transaction.source.in_(ENTRY_SOURCES),
         is_countable & ~Transaction.excluded,
+        # A wallet's shortfall is cash, so no statement repeats it.
+        Transaction.category_id != UNACCOUNTED,
         start_date=start_date - MAX_GAP,
         end_date=end_date + MAX_GAP,
     )

@@ -118,14 +118,6 @@ def compare_with_ledger(
     return [row for row in unknown_rows if get_row_key(row) not in matched_keys], matches
 
 
-def find_new_rows(
-    session: Session, user: User, rows: Sequence[IncomingRow], *, source: TransactionSource
-) -> list[IncomingRow]:
-    """Return the `rows` that the ledger lacks. Writes nothing, so a preview can call it."""
-    new_rows, _ = compare_with_ledger(session, user, rows, source=source)
-    return new_rows
-
-
 def reconcile_synced_rows(
     session: Session, user: User, rows: Sequence[IncomingRow]
 ) -> list[IncomingRow]:
