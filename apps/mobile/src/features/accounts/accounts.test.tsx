@@ -90,7 +90,7 @@ describe('Accounts tab', () => {
     );
     const { user } = await renderAccounts('/accounts', { connections });
 
-    await user.press(getButton('プランを見る'));
+    await user.press(getButton('増やす'));
 
     expect(screen.getByText('連携を無制限に')).toBeVisible();
   });

@@ -35,8 +35,8 @@ export const accounts = defineMessages({
     loginFailed: '{{name}}に\nログインできませんでした',
     loginFailedSeveral: '{{name}}ほか{{count}}件に\nログインできませんでした',
     relink: '再連携',
-    limitReached: '無料プランで連携できる\n{{limit}}件に達しました',
-    upgrade: 'プランを見る',
+    limitReached: '無料プランの連携は\n{{limit}}件までです',
+    upgrade: '増やす',
     emptyTitle: '銀行やカードをつなぎましょう',
     emptyMessage: '残高と入出金が、ここに自動でまとまります。',
     options: {

@@ -6,7 +6,7 @@ export const categories = defineMessages({
     add: 'カテゴリを追加',
     addSubcategory: '小分類を追加',
     subcategories: '小分類',
-    noSubcategories: '小分類を追加すると、内訳を細かく記録できます。',
+    noSubcategories: '小分類をつくると、内訳を記録できます。',
     own: 'オリジナル',
     nameSeparator: '、',
     builtIn: '標準',

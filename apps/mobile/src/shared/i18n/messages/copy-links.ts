@@ -29,11 +29,11 @@ export const copyLinks = defineMessages({
     },
     hints: {
       checking: 'ログインを試しています',
-      copied: '入出金を自動で記録します',
-      already_linked: '同じログインIDで連携しています',
-      over_limit: 'プレミアムなら連携できます',
+      copied: '自動で記録します',
+      already_linked: '同じIDの連携あり',
+      over_limit: 'プレミアムで連携',
       login_error: 'タップして再連携',
-      unavailable: 'この連携には対応していません',
+      unavailable: '対応していません',
     },
     errors: {
       general_ledger_login_failed: 'メールアドレスまたはパスワードが違います。',

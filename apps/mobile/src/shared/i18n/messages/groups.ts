@@ -5,7 +5,7 @@ export const groups = defineMessages({
     title: 'グループ',
     allAccounts: 'すべての口座',
     summary: '{{count}}口座・{{total}}',
-    scope: '選んだグループの口座だけが、各タブに表示されます。',
+    scope: '選んだグループの口座だけを表示します。',
     locked: 'プレミアムで使えます',
     add: 'グループを追加',
     create: 'グループを作る',

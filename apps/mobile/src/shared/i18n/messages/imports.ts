@@ -4,8 +4,7 @@ export const imports = defineMessages({
   ja: {
     title: '明細を取り込む',
     pickTitle: 'CSVファイルから、家計簿へ',
-    pickMessage:
-      '銀行やカードのサイトで保存した明細を選んでください。同じ明細が二重に入ることはありません。',
+    pickMessage: '銀行やカードの明細を選んでください。\n同じ明細が二重に入ることはありません。',
     pickFile: 'ファイルを選ぶ',
     pickAnotherFile: '別のファイルを選ぶ',
     reading: '読み取っています',

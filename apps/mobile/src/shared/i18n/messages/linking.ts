@@ -24,7 +24,7 @@ export const linking = defineMessages({
     offlineMessage: '通信できるようになると、続けられます。',
     securityNote: '振込用の暗証番号や乱数表、ワンタイムパスワードをお聞きすることはありません。',
     storageNote: 'ログイン情報は暗号化してサーバーに保管し、この端末には保存しません。',
-    formHint: 'ウェブサイトのログイン情報を入力してください',
+    formHint: '金融機関のウェブサイトで使う\nログイン情報を入力してください。',
     loginId: 'ログインID',
     password: 'ログインパスワード',
     loginIdRequired: 'ログインIDを入力してください。',

@@ -46,27 +46,27 @@ export const premium = defineMessages({
       later: 'あとで',
       connections: {
         title: '連携を無制限に',
-        benefit: '銀行もカードも、すべてひとつに。',
+        benefit: '銀行もカードも、ひとつに。',
         limit: '無料プランで連携できるのは10件までです。',
       },
       groups: {
         title: 'グループを無制限に',
-        benefit: '家計と事業を、分けて見られます。',
+        benefit: '家計も事業も、分けて管理。',
         limit: '無料プランで使えるグループは1つです。',
       },
       history: {
         title: '1年より前の記録も',
-        benefit: 'これまでの家計を、すべて振り返れます。',
+        benefit: 'これまでの家計を振り返れます。',
         limit: '無料プランで見られるのは過去1年分です。',
       },
       charts: {
         title: 'すべてのグラフを',
-        benefit: '支出の内訳も、毎月の収支もひと目で。',
+        benefit: '支出の内訳も収支も、ひと目で。',
         limit: '無料プランで見られるのは総資産のグラフです。',
       },
       notifications: {
         title: '大事な動きを逃さない',
-        benefit: '大きな入出金や使いすぎをお知らせ。',
+        benefit: '大きな入出金や使いすぎを通知。',
         limit: 'この通知はプレミアムでご利用いただけます。',
       },
       other: {
@@ -84,7 +84,7 @@ export const premium = defineMessages({
     choice: {
       title: '更新を続ける連携',
       explanation:
-        '無料プランで自動更新できるのは{{limit}}件までです。選ばなかった連携も、残高と明細は残ります。',
+        '無料プランの自動更新は{{limit}}件までです。\n選ばない連携も、残高と明細は残ります。',
       selected: '{{count}} / {{limit}}件を選択中',
       overLimit: 'あと{{surplus}}件、選択を外してください',
       save: 'この連携で続ける',

@@ -73,8 +73,7 @@ export const settings = defineMessages({
     },
     export: {
       title: 'データの書き出し',
-      introduction:
-        '1年より前の履歴も含めて、すべて書き出します。\n保存先や送り先は次の画面で選べます。',
+      introduction: '1年より前の履歴も、すべて書き出します。\n保存先や送り先は次の画面で選べます。',
       csv: '明細（CSV）',
       csvDescription: 'Excelやスプレッドシートで開けます',
       json: 'すべての記録（JSON）',
@@ -94,9 +93,9 @@ export const settings = defineMessages({
     },
     deletion: {
       title: 'アカウントの削除',
-      credentials: '金融機関のログイン情報はすぐに削除されます',
-      records: 'すべての記録は30日以内に削除されます',
-      subscription: '定期購入はストアで解約してください',
+      credentials: '連携のログイン情報は即時に削除',
+      records: 'すべての記録は30日以内に削除',
+      subscription: '定期購入はストアでの解約が必要',
       warning: '削除したアカウントは元に戻せません。',
       exportFirst: '先にデータを書き出す',
       password: '確認のためパスワードを入力',
