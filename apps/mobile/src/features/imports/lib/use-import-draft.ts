@@ -39,7 +39,8 @@ export function useImportDraft(destination: UploadOptions) {
 
   async function pickFile(): Promise<void> {
     // No type filter, because file providers label CSV files inconsistently.
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: false, base64: false });
+    // Without a copy, Android cannot tell the upload the length of a streamed document.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, base64: false });
     if (assets?.[0]) await loadPreview(assets[0], destination);
   }
 
