@@ -4,6 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, BackgroundTasks, Form, UploadFile
 
 from tsuzuri.accounts.models import Account
+from tsuzuri.api.body_limit import MULTIPART_OVERHEAD_BYTES
 from tsuzuri.api.dependencies import Context, DatabaseSession
 from tsuzuri.api.schema import MAX_DATE, MIN_DATE, Uuid
 from tsuzuri.auth.dependencies import CurrentUser, LockedUser
@@ -21,7 +22,6 @@ from tsuzuri.rate_limits.service import RateLimit, enforce_rate_limit
 from tsuzuri.statements.reader import parse_statement
 from tsuzuri.statements.table import MAX_FILE_BYTES
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 UPLOAD_LIMIT = RateLimit("statement_upload", max_attempts=300, window=timedelta(hours=1))
 
 router = APIRouter(prefix="/imports", tags=["imports"])

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import Account, AccountType
-from tsuzuri.clock import TOKYO
+from tsuzuri.clock import get_tokyo_date
 from tsuzuri.payees.categorization import PAYPAY_PATTERN
 from tsuzuri.payees.movement import Movement
 from tsuzuri.payees.normalization import compact_text, fold_characters, split_words
@@ -64,7 +64,7 @@ def build_ledger_account(account: Account) -> LedgerAccount:
         institution_id=account.institution_id,
         is_wallet=account.is_wallet,
         is_paypay=is_payment_account and any(map(PAYPAY_PATTERN.search, compact_names)),
-        created_date=account.created_at.astimezone(TOKYO).date(),
+        created_date=get_tokyo_date(account.created_at),
         names=compact_names,
         counterparty_names=find_counterparty_names(names, account.type),
     )
