@@ -37,15 +37,14 @@ export function BareInput(props: TextInputProps & { ref?: Ref<TextInput> }) {
       ref={input}
       autoFocus={autoFocus && !isFocusDeferred}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.secondary}
       // Android paints the selection in this very color, which would hide the selected text.
       selectionColor={Platform.OS === 'android' ? colors.track : colors.primary}
       selectionHandleColor={colors.primary}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
-      className={clsx(
-        'min-w-0 flex-1 text-[16px] text-text outline-none placeholder:text-secondary',
-        className,
-      )}
+      // Tailwind's base styles give an empty input a gray text color of higher specificity.
+      className={clsx('min-w-0 flex-1 text-[16px] !text-text outline-none', className)}
       {...inputProps}
     />
   );
