@@ -30,8 +30,8 @@ export function CategoryTile({ label, icon, isSelected, onPress }: CategoryTileP
       <AppText
         variant="metaStrong"
         tone={isSelected ? 'primary' : 'text'}
-        numberOfLines={1}
-        className="max-w-full"
+        numberOfLines={2}
+        className="max-w-full text-center"
       >
         {label}
       </AppText>

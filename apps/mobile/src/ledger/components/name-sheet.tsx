@@ -1,14 +1,10 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { FormTextField } from '@/shared/components/form-fields';
-import { Sheet } from '@/shared/components/sheet';
 import { showSuccessToast } from '@/shared/components/toast';
 
 import { useServerForm } from '../use-server-form';
-import { SubmitButton } from './submit-button';
+import { FormSheet } from './form-sheet';
 
 interface NameSheetProps {
   title: string;
@@ -20,10 +16,8 @@ interface NameSheetProps {
   onClose: () => void;
 }
 
-/** Names a record. It stays open until the server accepts, and asks before discarding an edit. */
+/** Names a record. It stays open until the server accepts. */
 export function NameSheet(props: NameSheetProps) {
-  const { t } = useTranslation();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useServerForm({
     schema: z.object({ name: props.schema }),
     defaultValues: { name: props.name },
@@ -34,11 +28,7 @@ export function NameSheet(props: NameSheetProps) {
     },
   });
   return (
-    <Sheet
-      title={props.title}
-      onClose={form.isDirty ? () => setIsDiscarding(true) : props.onClose}
-      footer={<SubmitButton label={t('common.save')} action={form} onPress={form.submit} />}
-    >
+    <FormSheet title={props.title} form={form} onClose={props.onClose}>
       <FormTextField
         autoFocus
         control={form.control}
@@ -47,15 +37,6 @@ export function NameSheet(props: NameSheetProps) {
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-      {isDiscarding && (
-        <ConfirmSheet
-          isDestructive
-          title={t('common.discardTitle')}
-          confirmLabel={t('common.discard')}
-          onConfirm={props.onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

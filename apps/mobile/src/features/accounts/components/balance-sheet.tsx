@@ -1,12 +1,11 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton } from '@/ledger/components/submit-button';
+import { FormSheet } from '@/ledger/components/form-sheet';
 import type { Account } from '@/ledger/types';
 import { AppText } from '@/shared/components/app-text';
 import { FieldRow } from '@/shared/components/field-row';
 import { FormAmountField } from '@/shared/components/form-fields';
-import { Sheet } from '@/shared/components/sheet';
 import { SwitchRow } from '@/shared/components/switch-row';
 import { showSuccessToast } from '@/shared/components/toast';
 import { formatSignedYen, formatYen } from '@/shared/lib/money';
@@ -22,11 +21,7 @@ export function BalanceSheet({ account, onClose }: { account: Account; onClose: 
   });
   const isCashShortfall = account.type === 'cash' && differenceJpy !== null && differenceJpy < 0;
   return (
-    <Sheet
-      title={t('accounts.detail.setBalance')}
-      onClose={onClose}
-      footer={<SubmitButton label={t('common.save')} action={form} onPress={form.submit} />}
-    >
+    <FormSheet title={t('accounts.detail.setBalance')} form={form} onClose={onClose}>
       <FormAmountField
         autoFocus
         control={form.control}
@@ -57,6 +52,6 @@ export function BalanceSheet({ account, onClose }: { account: Account; onClose: 
           {t('accounts.balance.adjustmentNote')}
         </AppText>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
