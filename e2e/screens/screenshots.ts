@@ -10,19 +10,35 @@ import { createExtremeUser, logInSeedUser } from './users';
 
 const isScreenRequest = (url: URL) => url.origin === API_URL && url.pathname !== '/sync';
 
-async function captureScreens(page: Page, paths: string[], options = {}): Promise<void> {
+/** Runs in the page. A browser has no font scale, so each text element is enlarged once. */
+function scaleText(fontScale: number): void {
+  for (const element of Array.from(document.querySelectorAll<HTMLElement>('[dir=auto]'))) {
+    // An inline size marks an amount that fits itself and ignores the phone's font scale.
+    if (element.style.fontSize) continue;
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * fontScale}px`;
+  }
+}
+
+async function captureScreens(
+  page: Page,
+  paths: string[],
+  { isLoading = false, fontScale = 1 } = {},
+): Promise<void> {
   const { project, title } = test.info();
   await waitForApp(page);
   for (const path of paths) {
-    await showScreen(page, path, options);
+    await showScreen(page, path, { isLoading });
+    if (fontScale !== 1) await page.evaluate(scaleText, fontScale);
     const name = path.replace(/[0-9a-f-]{36}/, 'id').match(/[\w-]+(?<!\?.*)/g) ?? ['home'];
     await page.screenshot({ path: `screenshots/${project.name}/${title}/${name.join('-')}.png` });
   }
 }
 
-async function captureUser(page: Page, user: ApiUser): Promise<void> {
+async function captureUser(page: Page, user: ApiUser, fontScale = 1): Promise<void> {
   await openApp(page, user);
-  await captureScreens(page, await listSignedInPaths(user));
+  await captureScreens(page, await listSignedInPaths(user), { fontScale });
 }
 
 test('signed-out', async ({ page }) => {
@@ -37,6 +53,8 @@ test('filled', async ({ page }) => captureUser(page, await logInSeedUser('premiu
 test('locked', async ({ page }) => captureUser(page, await logInSeedUser('free')));
 
 test('extreme', async ({ page }) => captureUser(page, await createExtremeUser()));
+
+test('large-text', async ({ page }) => captureUser(page, await logInSeedUser('free'), 1.3));
 
 test('offline', async ({ page, context }) => {
   const user = await logInSeedUser('premium');

@@ -1,4 +1,4 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Crown from 'lucide-react-native/icons/crown';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
@@ -16,7 +16,7 @@ interface PremiumSwitchRowProps {
 
 export function PremiumBadge() {
   const { t } = useTranslation();
-  return <Badge tone="primary" icon={Sparkles} label={t('common.premium')} />;
+  return <Badge tone="primary" icon={Crown} label={t('common.premium')} />;
 }
 
 /** On the free plan it shows as off and opens the premium prompt. */
