@@ -6,17 +6,19 @@ import { createEmitter, showBanner } from './browser-notifications';
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 const taps = createEmitter();
-let timers: ReturnType<typeof setTimeout>[] = [];
+let schedule: { date: Date; timer: ReturnType<typeof setTimeout> }[] = [];
 
 export const browserReminders: ReminderGateway = {
   async replaceAll(reminders) {
-    timers.forEach(clearTimeout);
-    timers = reminders
-      .map(({ date, ...text }) => ({ text, delayMs: date.getTime() - Date.now() }))
-      .filter(({ delayMs }) => delayMs <= MAX_TIMEOUT_MS)
-      .map(({ text, delayMs }) =>
-        setTimeout(() => showBanner({ ...text, data: {} }, taps.emit), delayMs),
-      );
+    const now = Date.now();
+    // A phone has already delivered a reminder that is due, even if JavaScript was suspended.
+    schedule.filter(({ date }) => date.getTime() > now).forEach(({ timer }) => clearTimeout(timer));
+    schedule = reminders
+      .filter(({ date }) => date.getTime() - now <= MAX_TIMEOUT_MS)
+      .map(({ date, ...text }) => ({
+        date,
+        timer: setTimeout(() => showBanner({ ...text, data: {} }, taps.emit), date.getTime() - now),
+      }));
   },
   onOpen: taps.subscribe,
 };
