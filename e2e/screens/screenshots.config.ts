@@ -11,7 +11,7 @@ const VIEWPORTS = [
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
-  testMatch: 'screenshots.ts',
+  testMatch: '*screenshots.ts',
   outputDir: `../../${baseConfig.outputDir}`,
   fullyParallel: true,
   timeout: 600_000,
