@@ -1,14 +1,28 @@
 import pytest
 from fastapi.testclient import TestClient
+from time_machine import escape_hatch
 
 from dev.app import create_dev_app
 from dev.database import create_temporary_database
 from dev.settings import create_dev_settings, get_database_url
 from tests.helpers.api_user import ApiUser
 from tests.helpers.back_office import StaffClient
+from tests.helpers.clock import START_TIME
 from tests.helpers.mail import Mailbox
 from tests.helpers.processes import find_free_port
 from tsuzuri.database.migration import load_metadata
+
+
+@pytest.fixture(autouse=True)
+def fixed_clock(time_machine):
+    """Start the clock at START_TIME, so that no result depends on the date or hour of the run."""
+    time_machine.move_to(START_TIME)
+
+
+@pytest.fixture
+def real_clock(time_machine):
+    """For a test that shares the database with a subprocess, whose clock cannot be moved."""
+    time_machine.move_to(escape_hatch.time.time())
 
 
 @pytest.fixture(scope="session")

@@ -50,9 +50,7 @@ def test_code_is_single_use(user, mailbox):
     assert get_error(confirm_email(user, code)) == (422, "invalid_code")
 
 
-def test_code_expires_after_15_minutes(app, mailbox, time_machine):
-    time_machine.move_to("2027-01-10 12:00Z")
-    user = ApiUser(app)
+def test_code_expires_after_15_minutes(user, mailbox, time_machine):
     code = request_code(user, mailbox)
     time_machine.shift(timedelta(minutes=16))
 

@@ -44,7 +44,6 @@ def test_unregistered_email_is_limited_alike(client):
 
 
 def test_block_ends_after_15_minutes(client, user, time_machine):
-    time_machine.move_to("2027-01-10 12:00Z")
     fail_logins(client, user.email, attempt_count=10)
     time_machine.shift(timedelta(minutes=16))
 

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import jwt
-import pytest
 from sqlalchemy import select
 
 from tests.helpers.api_user import ApiUser
@@ -9,11 +8,6 @@ from tests.helpers.identity import build_headers, log_in
 from tests.helpers.ledger import get_error
 from tsuzuri.auth.cleanup import delete_expired_sessions_and_codes
 from tsuzuri.auth.models import AuthSession
-
-
-@pytest.fixture(autouse=True)
-def _fixed_clock(time_machine):
-    time_machine.move_to("2027-01-10 12:00Z")
 
 
 def read_claims(user):

@@ -2,7 +2,6 @@ from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
-import time_machine
 
 from tests.helpers.billing import (
     buy_in_store,
@@ -13,89 +12,84 @@ from tests.helpers.billing import (
 )
 from tsuzuri.billing.models import SubscriptionStatus
 from tsuzuri.billing.verifier import StoreUnavailableError
-from tsuzuri.clock import get_now
 
 
 @pytest.fixture
-def clock():
-    with time_machine.travel(get_now()) as traveller:
-        yield traveller
-
-
-@pytest.fixture
-def subscriber(clock, user):
+def subscriber(user):
     """A user whose period ends in 6 days, well before the bearer token does."""
     set_billing_state(user, "grace")
     return user
 
 
-def test_plan_expires_without_the_app_or_the_worker(clock, subscriber):
-    clock.shift(timedelta(days=7))
+def test_plan_expires_without_the_app_or_the_worker(time_machine, subscriber):
+    time_machine.shift(timedelta(days=7))
 
     snapshot = subscriber.get_snapshot()
 
     assert (snapshot["user"]["plan"], snapshot["subscription"]["status"]) == ("free", "expired")
 
 
-def test_plan_outlasts_the_period_while_a_renewal_may_arrive(clock, subscriber):
-    clock.shift(timedelta(days=6, minutes=30))
+def test_plan_outlasts_the_period_while_a_renewal_may_arrive(time_machine, subscriber):
+    time_machine.shift(timedelta(days=6, minutes=30))
 
     assert get_plan(subscriber) == "premium"
 
 
-def test_worker_picks_up_a_renewal(context, clock, subscriber):
-    clock.shift(timedelta(days=6))
+def test_worker_picks_up_a_renewal(context, time_machine, subscriber):
+    time_machine.shift(timedelta(days=6))
     buy_in_store(subscriber, "active")
 
     run_billing_jobs(context)
-    clock.shift(timedelta(days=1))
+    time_machine.shift(timedelta(days=1))
 
     assert get_plan(subscriber) == "premium"
 
 
-def test_worker_picks_up_a_refund_within_a_day(context, clock, subscriber):
+def test_worker_picks_up_a_refund_within_a_day(context, time_machine, subscriber):
     buy_in_store(subscriber, "expired")
-    clock.shift(timedelta(days=1))
+    time_machine.shift(timedelta(days=1))
 
     run_billing_jobs(context)
 
     assert get_plan(subscriber) == "free"
 
 
-def test_worker_ends_a_purchase_that_the_store_rejects(context, clock, subscriber):
+def test_worker_ends_a_purchase_that_the_store_rejects(context, time_machine, subscriber):
     context.adapters.purchase_verifier.purchases.clear()
-    clock.shift(timedelta(days=1))
+    time_machine.shift(timedelta(days=1))
 
     run_billing_jobs(context)
 
     assert get_plan(subscriber) == "free"
 
 
-def test_store_outage_keeps_the_plan(context, clock, subscriber, monkeypatch):
+def test_store_outage_keeps_the_plan(context, time_machine, subscriber, monkeypatch):
     def raise_outage(_purchase_token):
         raise StoreUnavailableError("timeout")
 
     monkeypatch.setattr(context.adapters.purchase_verifier, "verify_purchase", raise_outage)
-    clock.shift(timedelta(days=1))
+    time_machine.shift(timedelta(days=1))
 
     run_billing_jobs(context)
 
     assert get_plan(subscriber) == "premium"
 
 
-def test_verifier_failure_for_one_user_blocks_no_other(context, clock, subscriber, other_user):
+def test_verifier_failure_for_one_user_blocks_no_other(
+    context, time_machine, subscriber, other_user
+):
     set_billing_state(other_user, "active")
     refunded_token = buy_in_store(other_user, "expired")
     verifier = context.adapters.purchase_verifier
     verifier.verify_purchase = Mock(side_effect=[KeyError(), verifier.purchases[refunded_token]])
-    clock.shift(timedelta(days=1))
+    time_machine.shift(timedelta(days=1))
 
     run_billing_jobs(context)
 
     assert (get_plan(subscriber), get_plan(other_user)) == ("premium", "free")
 
 
-def test_late_answer_for_a_replaced_purchase_is_discarded(context, clock, subscriber):
+def test_late_answer_for_a_replaced_purchase_is_discarded(context, time_machine, subscriber):
     verifier = context.adapters.purchase_verifier
     verifier.set_purchase("new-token", SubscriptionStatus.ACTIVE)
     verify_purchase = verifier.verify_purchase
@@ -106,7 +100,7 @@ def test_late_answer_for_a_replaced_purchase_is_discarded(context, clock, subscr
         return verify_purchase(purchase_token)
 
     verifier.verify_purchase = verify_after_replacement
-    clock.shift(timedelta(days=1))
+    time_machine.shift(timedelta(days=1))
 
     run_billing_jobs(context)
 

@@ -75,6 +75,7 @@ def sync_after_lease_expiry(context):
         sync_due_connections(context)
 
 
+@pytest.mark.usefixtures("real_clock")
 def test_killed_worker_leaves_no_partial_sync(user, context):
     request_link(user)
 
@@ -83,6 +84,7 @@ def test_killed_worker_leaves_no_partial_sync(user, context):
     assert (list_linked_accounts(user), user.list_transactions()) == ([], [])
 
 
+@pytest.mark.usefixtures("real_clock")
 def test_next_worker_completes_the_sync_of_a_killed_one(user, context):
     connection_id = request_link(user).json()["id"]
     kill_worker_before_commit(context)

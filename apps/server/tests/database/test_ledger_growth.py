@@ -1,13 +1,12 @@
-from datetime import timedelta
+from datetime import date, timedelta
 
 import pytest
 
 from tests.helpers.api_user import ApiUser
 from tests.helpers.ledger import build_row, create_account, edit_row
 from tests.helpers.queries import record_row_counts
-from tsuzuri.clock import get_today
 
-TWO_YEARS_AGO = get_today() - timedelta(days=730)
+TWO_YEARS_AGO = date(2024, 6, 15)
 
 
 def create_ledger(app, *, day_count):

@@ -1,7 +1,6 @@
 import uuid
 from datetime import date
 
-import pytest
 from sqlalchemy import insert
 
 from tsuzuri.accounts.models import Account, AccountType
@@ -10,12 +9,6 @@ from tsuzuri.balances.service import update_balances
 from tsuzuri.clock import get_today
 from tsuzuri.sync.revisions import begin_revision
 from tsuzuri.transactions.models import Transaction
-
-
-@pytest.fixture(autouse=True)
-def fixed_clock(time_machine):
-    """Make today 2026-06-15 in Tokyo."""
-    time_machine.move_to("2026-06-15T03:00:00+00:00")
 
 
 def create_account(user, type=AccountType.DEPOSIT):

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.helpers.clock import TODAY
 from tests.helpers.ledger import (
     add_row,
     build_row,
@@ -11,9 +12,6 @@ from tests.helpers.ledger import (
     get_row,
     get_totals,
 )
-from tsuzuri.clock import get_today
-
-TODAY = get_today()
 
 
 @pytest.fixture

@@ -1,12 +1,10 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 import pytest
-import time_machine
 
 from tests.helpers.api_user import ApiUser
 from tests.helpers.faults import fail_statement
 from tests.helpers.notifications import list_inbox, update_preferences
-from tsuzuri.clock import TOKYO
 from tsuzuri.notifications.premium_checks import run_premium_checks
 
 WARNING_TITLE = "食費が予算の80%に達しました"
@@ -14,27 +12,22 @@ REACHED_TITLE = "食費の予算を使い切りました"
 
 
 @pytest.fixture
-def clock():
-    with time_machine.travel(datetime(2026, 3, 28, 12, tzinfo=TOKYO)) as traveller:
-        yield traveller
-
-
-@pytest.fixture
-def subscriber(clock, app):
+def subscriber(time_machine, app):
+    time_machine.move_to("2026-03-28T12:00+09:00")
     user = ApiUser(app)
     user.set_premium()
     return user
 
 
 @pytest.fixture
-def budgeter(subscriber):
+def budget_user(subscriber):
     limits = [{"categoryId": "food", "limitJpy": 30_000}]
     subscriber.put("/budgets/2026-03", json={"limits": limits}).raise_for_status()
     update_preferences(subscriber, monthlySummaryOn=False)
     return subscriber
 
 
-def spend(user, amount_jpy):
+def add_expense_and_check(user, amount_jpy):
     user.add_entry(amountJpy=-amount_jpy)
     run_premium_checks(user.context)
 
@@ -43,8 +36,8 @@ def list_titles(user):
     return [title for title, _body in list_inbox(user)]
 
 
-def move_to_april_first(clock, hour):
-    clock.move_to(datetime(2026, 4, 1, hour, tzinfo=TOKYO))
+def move_to_april_first(time_machine, hour):
+    time_machine.move_to(f"2026-04-01T{hour:02}:00+09:00")
 
 
 @pytest.mark.parametrize(
@@ -55,97 +48,99 @@ def move_to_april_first(clock, hour):
         (30_000, [(REACHED_TITLE, "予算¥30,000に対して¥30,000を使いました。")]),
     ],
 )
-def test_budget_alert_levels(budgeter, amount_jpy, expected_inbox):
-    spend(budgeter, amount_jpy)
+def test_budget_alert_levels(budget_user, amount_jpy, expected_inbox):
+    add_expense_and_check(budget_user, amount_jpy)
 
-    assert list_inbox(budgeter) == expected_inbox
+    assert list_inbox(budget_user) == expected_inbox
 
 
-def test_each_budget_level_alerts_once(budgeter):
+def test_each_budget_level_alerts_once(budget_user):
     for amount_jpy in (24_000, 1_000, 5_000, 1_000):
-        spend(budgeter, amount_jpy)
+        add_expense_and_check(budget_user, amount_jpy)
 
-    assert list_titles(budgeter) == [REACHED_TITLE, WARNING_TITLE]
-
-
-def test_no_warning_follows_reached_budget(budgeter):
-    spend(budgeter, 30_000)
-    [entry] = budgeter.list_transactions()
-
-    budgeter.patch(f"/transactions/{entry['id']}", json={"amountJpy": -25_000}).raise_for_status()
-    run_premium_checks(budgeter.context)
-
-    assert list_titles(budgeter) == [REACHED_TITLE]
+    assert list_titles(budget_user) == [REACHED_TITLE, WARNING_TITLE]
 
 
-def test_budget_alerts_again_in_next_month(budgeter, clock):
-    spend(budgeter, 24_000)
-    move_to_april_first(clock, hour=12)
+def test_no_warning_follows_reached_budget(budget_user):
+    add_expense_and_check(budget_user, 30_000)
+    [entry] = budget_user.list_transactions()
 
-    spend(budgeter, 24_000)
+    budget_user.patch(
+        f"/transactions/{entry['id']}", json={"amountJpy": -25_000}
+    ).raise_for_status()
+    run_premium_checks(budget_user.context)
 
-    assert list_titles(budgeter) == [WARNING_TITLE, WARNING_TITLE]
-
-
-def test_budget_alert_reaches_synced_device(budgeter):
-    budgeter.add_entry(amountJpy=-24_000)
-    cursor = budgeter.sync()["cursor"]
-
-    run_premium_checks(budgeter.context)
-
-    assert len(budgeter.sync(cursor)["snapshot"]["notifications"]) == 1
+    assert list_titles(budget_user) == [REACHED_TITLE]
 
 
-def test_check_without_alert_causes_no_sync(budgeter):
-    cursor = budgeter.sync()["cursor"]
+def test_budget_alerts_again_in_next_month(budget_user, time_machine):
+    add_expense_and_check(budget_user, 24_000)
+    move_to_april_first(time_machine, hour=12)
 
-    run_premium_checks(budgeter.context)
+    add_expense_and_check(budget_user, 24_000)
 
-    assert budgeter.sync(cursor)["snapshot"] is None
-
-
-def test_no_budget_alert_when_turned_off(budgeter):
-    update_preferences(budgeter, budgetAlertOn=False)
-
-    spend(budgeter, 30_000)
-
-    assert list_inbox(budgeter) == []
+    assert list_titles(budget_user) == [WARNING_TITLE, WARNING_TITLE]
 
 
-def test_no_budget_alert_on_free_plan(budgeter):
-    budgeter.set_premium(timedelta(days=-1))
+def test_budget_alert_reaches_synced_device(budget_user):
+    budget_user.add_entry(amountJpy=-24_000)
+    cursor = budget_user.sync()["cursor"]
 
-    spend(budgeter, 30_000)
+    run_premium_checks(budget_user.context)
 
-    assert list_inbox(budgeter) == []
+    assert len(budget_user.sync(cursor)["snapshot"]["notifications"]) == 1
 
 
-def test_summary_totals_previous_month(subscriber, clock):
+def test_check_without_alert_causes_no_sync(budget_user):
+    cursor = budget_user.sync()["cursor"]
+
+    run_premium_checks(budget_user.context)
+
+    assert budget_user.sync(cursor)["snapshot"] is None
+
+
+def test_no_budget_alert_when_turned_off(budget_user):
+    update_preferences(budget_user, budgetAlertOn=False)
+
+    add_expense_and_check(budget_user, 30_000)
+
+    assert list_inbox(budget_user) == []
+
+
+def test_no_budget_alert_on_free_plan(budget_user):
+    budget_user.set_premium(timedelta(days=-1))
+
+    add_expense_and_check(budget_user, 30_000)
+
+    assert list_inbox(budget_user) == []
+
+
+def test_summary_totals_previous_month(subscriber, time_machine):
     subscriber.add_entry(amountJpy=312_000, kind="income", categoryId="salary")
-    spend(subscriber, 4_280)
-    move_to_april_first(clock, hour=9)
+    add_expense_and_check(subscriber, 4_280)
+    move_to_april_first(time_machine, hour=9)
 
-    spend(subscriber, 580)
+    add_expense_and_check(subscriber, 580)
 
     assert list_inbox(subscriber) == [("3月のまとめ", "収支 +¥307,720\n収入 ¥312,000・支出 ¥4,280")]
 
 
 @pytest.mark.parametrize(("hour", "expected_titles"), [(8, []), (9, ["3月のまとめ"])])
-def test_summary_waits_until_nine_in_tokyo(subscriber, clock, hour, expected_titles):
-    spend(subscriber, 580)
-    move_to_april_first(clock, hour)
+def test_summary_waits_until_nine_in_tokyo(subscriber, time_machine, hour, expected_titles):
+    add_expense_and_check(subscriber, 580)
+    move_to_april_first(time_machine, hour)
 
     run_premium_checks(subscriber.context)
 
     assert list_titles(subscriber) == expected_titles
 
 
-def test_summary_is_sent_once(subscriber, clock):
-    spend(subscriber, 580)
-    move_to_april_first(clock, hour=9)
+def test_summary_is_sent_once(subscriber, time_machine):
+    add_expense_and_check(subscriber, 580)
+    move_to_april_first(time_machine, hour=9)
 
-    spend(subscriber, 100)
-    spend(subscriber, 200)
+    add_expense_and_check(subscriber, 100)
+    add_expense_and_check(subscriber, 200)
 
     assert list_titles(subscriber) == ["3月のまとめ"]
 

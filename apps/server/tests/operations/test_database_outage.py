@@ -1,4 +1,4 @@
-"""The API and the worker keep running while MySQL is away, and resume when it returns."""
+"""The API and the worker keep running during a MySQL outage, and resume after it."""
 
 import pytest
 
@@ -8,6 +8,8 @@ from tests.helpers.processes import build_environment, start_api, start_worker, 
 from tsuzuri.mail.queue import enqueue_email
 
 RECIPIENT = "hanako@example.com"
+
+pytestmark = pytest.mark.usefixtures("real_clock")
 
 
 @pytest.fixture

@@ -17,7 +17,6 @@ def test_limit_holds_across_processes(context):
 
 
 def test_new_window_allows_max_attempts_again(context, time_machine):
-    time_machine.move_to("2027-01-10 12:00Z")
     enforce_rate_limit(context, LIMIT, subject="a")
     time_machine.shift(timedelta(minutes=2))
     enforce_rate_limit(context, LIMIT, subject="a")

@@ -6,7 +6,7 @@ from tsuzuri.clock import get_today
 from tsuzuri.sync import service
 from tsuzuri.transactions.ingestion import IncomingRow
 
-TWO_YEARS_AGO = (get_today() - timedelta(days=730)).isoformat()
+TWO_YEARS_AGO = "2024-06-15"
 
 
 @pytest.fixture

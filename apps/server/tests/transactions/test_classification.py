@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.helpers.clock import TODAY
 from tests.helpers.ledger import (
     add_row,
     build_row,
@@ -11,9 +12,7 @@ from tests.helpers.ledger import (
     get_totals,
 )
 from tsuzuri.budgets.spending import select_category_spending
-from tsuzuri.clock import get_today
 
-TODAY = get_today()
 LAST_WEEK = TODAY - timedelta(days=7)
 
 

@@ -1,1 +1,0 @@
-from tests.helpers.planning import fixed_clock  # noqa: F401
