@@ -7,6 +7,7 @@ from tsuzuri.exports.records import EXPORTED_TABLES
 # Secrets, and bookkeeping that has no meaning outside the server.
 INTERNAL_TABLES = {
     "auth_sessions",
+    "card_bills",
     "one_time_codes",
     "pending_connection_choices",
     "peer_cohort_members",

@@ -701,6 +701,7 @@ export type AccountResponse = {
   isWallet: boolean;
   balanceJpy: number;
   balanceDate: string;
+  reconciledAt: string | null;
   groupIds: string[];
 };
 export type ErrorResponse = {
@@ -988,7 +989,7 @@ export type InstitutionListResponse = {
   institutions: InstitutionResponse[];
   directorySize: number;
 };
-export type TransactionSource = 'sync' | 'manual' | 'receipt' | 'import';
+export type TransactionSource = 'sync' | 'manual' | 'receipt' | 'import' | 'derived';
 export type TransactionKind = 'expense' | 'income' | 'transfer' | 'adjustment';
 export type TransactionResponse = {
   id: string;
@@ -1065,6 +1066,8 @@ export type RuleResponse = {
   payeeKey: string;
   isInflow: boolean;
   categoryId: string;
+  isTransfer: boolean;
+  transferAccountId: string | null;
   updatedAt: string;
 };
 export type RuleUpdate = {
@@ -1111,6 +1114,7 @@ export type UserResponse = {
   monthStartShift: BusinessDayShift;
 };
 export type Capabilities = {
+  canLinkInstitutions: boolean;
   canCopyLinks: boolean;
   canVerifyPurchases: boolean;
 };
@@ -1121,13 +1125,19 @@ export type BudgetResponse = {
   limitJpy: number;
 };
 export type NotificationKind =
-  'new_transactions' | 'login_error' | 'budget_warning' | 'budget_reached' | 'monthly_summary';
+  | 'new_transactions'
+  | 'login_error'
+  | 'budget_warning'
+  | 'budget_reached'
+  | 'monthly_summary'
+  | 'support_reply';
 export type NotificationResponse = {
   id: string;
   kind: NotificationKind;
   title: string;
   body: string;
   transactionId: string | null;
+  ticketId: string | null;
   createdAt: string;
   readAt: string | null;
 };

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum
 
 from sqlalchemy import ForeignKey, String
@@ -41,8 +41,11 @@ class Account(Base):
     # The newest known balance, at the end of `balance_date`.
     dated_balance_jpy: Mapped[int] = mapped_column(default=0)
     balance_date: Mapped[date]
-    # The day on which the user last entered the actual balance.
+    # The day and the instant at which the user last entered the actual balance.
     reconciled_date: Mapped[date | None]
+    reconciled_at: Mapped[datetime | None]
+    # The balance at `reconciled_at`. It includes that day's rows that existed by then.
+    reconciled_balance_jpy: Mapped[int | None]
     # Linked: `dated_balance_jpy`. Otherwise `dated_balance_jpy` plus the rows after its date.
     balance_jpy: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreatedAt]

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from typing import Annotated
 
 from pydantic import Field, StrictInt
@@ -20,6 +20,8 @@ class AccountResponse(ApiModel):
     is_wallet: bool
     balance_jpy: int
     balance_date: date
+    # Rows of the day after `balance_date` that were created before it do not move the balance.
+    reconciled_at: datetime | None = None
     group_ids: list[str] = []
 
 

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from tsuzuri.clock import get_now
 from tsuzuri.database.base import Base
+from tsuzuri.database.json_rows import fetch_json_rows
 from tsuzuri.users.models import User
 
 FORMAT_VERSION = 1
@@ -45,12 +46,15 @@ OMITTED_COLUMNS = {
     "purchase_token",
     # The staff member's address.
     "granted_by",
-    # Bookkeeping.
+    # Internal state.
     "user_id",
     "revision",
+    "needs_recalculation",
     "deleted_at",
     "payload",
     "duplicate_keys",
+    "file_rows",
+    "annotations",
 }
 
 
@@ -66,10 +70,12 @@ def build_owner_condition(table: Table, user: User) -> ColumnElement[bool]:
 
 
 def list_records(session: Session, user: User, table: Table) -> list[dict[str, Any]]:
-    columns = [column for column in table.c if column.name not in OMITTED_COLUMNS]
-    keys = [to_camel(column.name) for column in columns]
-    rows = session.execute(select(*columns).where(build_owner_condition(table, user)))
-    return [dict(zip(keys, row, strict=True)) for row in rows]
+    columns = [
+        column.label(to_camel(column.name))
+        for column in table.c
+        if column.name not in OMITTED_COLUMNS
+    ]
+    return fetch_json_rows(session, select(*columns).where(build_owner_condition(table, user)))
 
 
 def build_records_json(session: Session, user: User) -> bytes:

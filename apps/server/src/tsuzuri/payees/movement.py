@@ -13,6 +13,8 @@ class Movement(StrEnum):
     OWN_ACCOUNT = "own_account"
     # A payment through PayPay, which the funding card's statement repeats.
     CODE_PAYMENT = "code_payment"
+    # A bank's row for a debit card payment, which the debit card's statement repeats.
+    DEBIT = "debit"
     # A card purchase that later settlements pay off.
     INSTALMENT = "instalment"
     # The wording names no known purpose, so the row may be one side of a transfer.
@@ -21,4 +23,4 @@ class Movement(StrEnum):
 
 INTERNAL_MOVEMENTS = {Movement.SWEEP, Movement.OWN_ACCOUNT}
 SETTLEMENT_MOVEMENTS = {Movement.CARD_SETTLEMENT, Movement.BILL_PAYMENT}
-PURCHASE_MOVEMENTS = {Movement.CODE_PAYMENT, Movement.INSTALMENT}
+PURCHASE_MOVEMENTS = {Movement.CODE_PAYMENT, Movement.DEBIT, Movement.INSTALMENT}

@@ -9,6 +9,8 @@ class RuleResponse(ApiModel):
     payee_key: str
     is_inflow: bool
     category_id: str
+    is_transfer: bool
+    transfer_account_id: str | None
     updated_at: datetime.datetime
 
 

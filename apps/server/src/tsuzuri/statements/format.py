@@ -37,6 +37,8 @@ class RowRule:
     category_id: str | None = None
     kind: TransactionKind | None = None
     excluded: bool | None = None
+    # See `Transaction.funding_card`.
+    funding_card: str | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -102,6 +102,7 @@ class RowBuilder:
             category_id=rule.category_id,
             kind=rule.kind or (None if amount_jpy else TransactionKind.ADJUSTMENT),
             excluded=bool(rule.excluded),
+            funding_card=rule.funding_card,
         )
         if self.format.fee_columns:
             fee_jpy = parse_amount(join_cells(cells, self.format.fee_columns)) or 0

@@ -18,6 +18,13 @@ class StatementRow:
     fee_jpy: int = 0
     provider_id: str = ""
     is_instalment: bool = False
+    # The running balance after this row.
+    balance_jpy: int | None = None
+    # The month, from 1 to 12, in which a card bills this row.
+    billing_month: int | None = None
+    # The card has not settled this row, so a later file can spell its payee differently.
+    is_pending: bool = False
+    funding_card: str | None = None
     # Set by files that hold several accounts. The second is the destination of a transfer.
     account_name: str = ""
     transfer_account_name: str | None = None

@@ -39,6 +39,7 @@ class IncomingRow:
     excluded: bool = False
     # A card purchase paid by 分割, リボ or ボーナス払い.
     is_instalment: bool = False
+    funding_card: str | None = None
 
 
 def build_values(

@@ -35,10 +35,16 @@ class TransactionSource(StrEnum):
     MANUAL = "manual"
     RECEIPT = "receipt"
     IMPORT = "import"
+    # The part of a card's bill that no purchase in the ledger explains.
+    DERIVED = "derived"
 
 
-# Rows that the user typed or scanned. The others come from an institution or a file.
+# Rows that the user typed or scanned.
 ENTRY_SOURCES = (TransactionSource.MANUAL, TransactionSource.RECEIPT)
+# Rows from an institution or a file.
+STATEMENT_SOURCES = (TransactionSource.SYNC, TransactionSource.IMPORT)
+# The value of `funding_card` if the statement does not name the issuer.
+UNKNOWN_CARD = ""
 
 
 class Transaction(Base):
@@ -70,6 +76,8 @@ class Transaction(Base):
     excluded: Mapped[bool] = mapped_column(default=False)
     external_id: Mapped[str | None] = mapped_column(create_binary_string_type(128))
     movement: Mapped[Movement | None]
+    # The counterparty name of the credit card that paid for this e-money payment or top-up.
+    funding_card: Mapped[str | None] = mapped_column(String(30))
     # The other account of a transfer. Without `transfer_peer_id`, this row also moves that
     # account's balance by the opposite amount; with it, each row moves only its own account.
     transfer_account_id: Mapped[str | None] = mapped_column(UUID_TYPE)

@@ -58,6 +58,8 @@ class User(Base):
     month_start_shift: Mapped[BusinessDayShift] = mapped_column(default=BusinessDayShift.NONE)
     # Incremented under this row's lock by every write that the app must see.
     revision: Mapped[int] = mapped_column(default=1)
+    # Set by a migration that changes how totals are derived; the worker then clears it.
+    needs_recalculation: Mapped[bool] = mapped_column(default=False, index=True)
     # Set by account deletion; the worker then deletes the row and all that cascades from it.
     deleted_at: Mapped[datetime | None] = mapped_column(index=True)
 
