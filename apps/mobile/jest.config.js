@@ -44,6 +44,11 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     ...phoneProjects,
-    { ...sharedOptions, displayName: 'logic', testMatch: ['**/*.test.ts'] },
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/fixed-clock.ts'],
+    },
   ],
 };

@@ -44,6 +44,7 @@ export function buildAccount(overrides = {}) {
     isWallet: !('id' in overrides),
     balanceJpy: 0,
     balanceDate: '2026-01-01',
+    reconciledAt: null,
     groupIds: [],
     ...overrides,
   };
@@ -109,7 +110,7 @@ export function buildSnapshot({ user = {}, categories = [], ...overrides } = {})
       monthStartShift: 'none',
       ...user,
     },
-    capabilities: { canCopyLinks: true, canVerifyPurchases: true },
+    capabilities: { canLinkInstitutions: true, canCopyLinks: true, canVerifyPurchases: true },
     subscription: null,
     isConnectionChoicePending: false,
     connections: [],

@@ -1,10 +1,12 @@
+import { createHash } from 'node:crypto';
+
 import { AxiosError } from 'axios';
 
 import { createHttpClient } from '@/shared/api/http-client';
 
 import { buildSnapshot, buildTransaction } from './builders';
 
-/** Throw from a handler to answer with an error. */
+/** Throw from a handler to respond with an error. */
 export class Refusal {
   constructor(
     readonly status: number,
@@ -13,8 +15,13 @@ export class Refusal {
   ) {}
 }
 
+/** A handler that answers every request with the error `status` and `code`. */
+export function createRefusalHandler(status, code, details = {}) {
+  return () => Promise.reject(new Refusal(status, code, details));
+}
+
 /**
- * Answers the app's requests with canned data. It echoes transactions and holds no business rule;
+ * Responds to the app's requests with fixtures. It echoes transactions and holds no business rule;
  * the browser tests cover the real server.
  */
 export class FakeServer {
@@ -29,7 +36,7 @@ export class FakeServer {
   /** `handlers` maps `'PATCH /groups/:id'` to `({ body, params, id }) => responseBody`. */
   constructor({ snapshot = {}, transactions = [], historyStartDate = null, handlers = {} } = {}) {
     Object.assign(this, { snapshot: buildSnapshot(snapshot), transactions, historyStartDate });
-    this.http.defaults.adapter = (config) => this.answerRequest(config);
+    this.http.defaults.adapter = (config) => this.handleRequest(config);
     this.setHandlers({ ...this.createLedgerHandlers(), ...handlers });
   }
 
@@ -47,7 +54,7 @@ export class FakeServer {
     return {
       'GET /sync': ({ params }) => {
         const state = [this.snapshot, this.transactions];
-        const cursor = JSON.stringify(state);
+        const cursor = createHash('sha256').update(JSON.stringify(state)).digest('hex');
         const isChanged = params.since !== cursor;
         return {
           cursor,
@@ -75,7 +82,7 @@ export class FakeServer {
     };
   }
 
-  private async answerRequest(config) {
+  private async handleRequest(config) {
     if (this.isOffline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const line = `${config.method.toUpperCase()} ${config.url}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { selectAllRows } from '@/ledger/selectors/transactions';
 import { restoreSession } from '@/ledger/session/session-actions';
 import { createAppStore } from '@/ledger/store';
 import { syncLedger } from '@/ledger/sync/sync-ledger';
@@ -23,4 +24,8 @@ export async function openStore(options = {}) {
   await store.dispatch(restoreSession());
   if (isSynced) await store.dispatch(syncLedger());
   return { store, server, storage, tokenStorage };
+}
+
+export function listRowDates(store) {
+  return selectAllRows(store.getState()).map(({ date }) => date);
 }

@@ -46,7 +46,7 @@ const reducer = combineSlices(
 export function createAppStore(dependencies: StoreDependencies) {
   const services: Services = {
     ...dependencies,
-    cacheStorage: createCacheStorage(dependencies.storage),
+    cacheStorage: createCacheStorage(dependencies.storage, dependencies.generateId),
     outboxStorage: createOutboxStorage(dependencies.storage),
     syncTask: createSerialTask(),
   };

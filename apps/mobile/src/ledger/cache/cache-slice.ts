@@ -17,6 +17,8 @@ export interface CacheState {
   unloadedMonths: readonly string[];
   /** The last response of each query that must work offline. */
   responses: Readonly<Record<string, unknown>>;
+  /** The pages received of a reset that will replace `months`. It is never saved. */
+  rebuild: { cursor: string; months: MonthPartitions } | null;
 }
 
 export const EMPTY_CACHE: CacheState = {
@@ -27,6 +29,7 @@ export const EMPTY_CACHE: CacheState = {
   months: {},
   unloadedMonths: [],
   responses: {},
+  rebuild: null,
 };
 
 export const cacheSlice = createSlice({

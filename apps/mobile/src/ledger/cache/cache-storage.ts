@@ -4,9 +4,10 @@ import type { Snapshot } from '@/shared/api/generated';
 
 import type { KeyValueStorage, MonthPartitions, Transaction } from '../types';
 import { type CacheState, EMPTY_CACHE } from './cache-slice';
+import { createChunkedStorage } from './chunked-storage';
 
 /** Increment when a cached type changes. A cache of another version is rebuilt. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const KEY_PREFIX = 'cache:';
 const INDEX_KEY = `${KEY_PREFIX}index`;
 const SNAPSHOT_KEY = `${KEY_PREFIX}snapshot`;
@@ -38,8 +39,9 @@ function listEntries({ snapshot, months, responses }: CacheState): Map<string, u
 }
 
 /** The cache on disk. Loading throws if an entry is missing or unreadable. */
-export function createCacheStorage(storage: KeyValueStorage) {
-  /** The object behind each key on disk. Saving writes only the objects that were replaced. */
+export function createCacheStorage(storage: KeyValueStorage, generateId: () => string) {
+  const { readTexts, writeTexts, removeTexts } = createChunkedStorage(storage, generateId);
+  /** The value last read or written under each key. A save skips the identical ones. */
   const savedEntries = new Map<string, unknown>();
   let lastWrite: Promise<unknown> = Promise.resolve();
 
@@ -50,7 +52,7 @@ export function createCacheStorage(storage: KeyValueStorage) {
   }
 
   async function readEntries(names: readonly string[], getKey: (name: string) => string) {
-    const texts = new Map(names.length > 0 ? await storage.multiGet(names.map(getKey)) : []);
+    const texts = await readTexts(names.map(getKey));
     const values = names.map((name): [string, unknown] => {
       const value: unknown = JSON.parse(texts.get(getKey(name)) ?? '');
       savedEntries.set(getKey(name), value);
@@ -77,11 +79,11 @@ export function createCacheStorage(storage: KeyValueStorage) {
     const { snapshot } = await readEntries(['snapshot'], () => SNAPSHOT_KEY);
     if (!isSnapshot(snapshot)) throw new Error('The cached snapshot is malformed');
     return {
+      ...EMPTY_CACHE,
       cursor: index.cursor,
       lastSyncedAt: index.lastSyncedAt,
       historyStartDate: index.historyStartDate,
       snapshot,
-      months: {},
       unloadedMonths: index.months,
       responses: await readEntries(index.responses, getResponseKey),
     };
@@ -90,10 +92,8 @@ export function createCacheStorage(storage: KeyValueStorage) {
   async function writeChanges(userId: string, cache: CacheState): Promise<void> {
     const entries = listEntries(cache);
     const changedEntries = [...entries].filter(([key, value]) => savedEntries.get(key) !== value);
-    if (changedEntries.length > 0) {
-      await storage.multiSet(changedEntries.map(([key, value]) => [key, JSON.stringify(value)]));
-      changedEntries.forEach(([key, value]) => savedEntries.set(key, value));
-    }
+    await writeTexts(changedEntries.map(([key, value]) => [key, JSON.stringify(value)]));
+    changedEntries.forEach(([key, value]) => savedEntries.set(key, value));
 
     // The cursor is saved after the data that it covers; repeating a page is harmless.
     const index: z.infer<typeof indexSchema> = {
@@ -110,7 +110,7 @@ export function createCacheStorage(storage: KeyValueStorage) {
     const liveKeys = new Set([...entries.keys(), ...cache.unloadedMonths.map(getMonthKey)]);
     const staleKeys = [...savedEntries.keys()].filter((key) => !liveKeys.has(key));
     staleKeys.forEach((key) => savedEntries.delete(key));
-    if (staleKeys.length > 0) await storage.multiRemove(staleKeys);
+    await removeTexts(staleKeys);
   }
 
   async function removeAllEntries(): Promise<void> {

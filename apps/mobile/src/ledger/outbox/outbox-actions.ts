@@ -1,6 +1,8 @@
 import type { AppThunk, RootState } from '../store';
 import { syncLedger } from '../sync/sync-ledger';
 import {
+  applyEdit,
+  getChanges,
   isRefusedCreate,
   type NewEntry,
   type OutboxItem,
@@ -9,14 +11,21 @@ import {
 } from './outbox-item';
 import { removeItems, saveItem } from './outbox-persistence';
 
-// Each action resolves once its change is on disk and visible; the upload follows by itself.
+// Each action resolves once its change is on disk and visible; it does not await the upload.
 
 function listItems(state: RootState, transactionId: string): OutboxItem[] {
   return state.outbox.filter((item) => item.transactionId === transactionId);
 }
 
-function requeueItem({ refusal: _refusal, ...item }: OutboxItem): AppThunk {
-  return saveItem({ ...item, status: 'queued' });
+/** A refused entry is sent again with its queued edits applied, since they may correct it. */
+function requeueItem({ refusal: _refusal, operation, ...item }: OutboxItem): AppThunk {
+  return (dispatch, getState) => {
+    if (operation.type === 'create') {
+      const edits = listItems(getState(), item.transactionId).map(getChanges);
+      operation = { type: 'create', entry: edits.reduce(applyEdit, operation.entry) };
+    }
+    return dispatch(saveItem({ ...item, operation, status: 'queued' }));
+  };
 }
 
 function enqueueOperation(transactionId: string, operation: OutboxOperation): AppThunk {
@@ -39,13 +48,11 @@ export function addEntry(entry: NewEntry): AppThunk<Promise<string>> {
 
 export function editTransaction(transactionId: string, changes: TransactionChanges): AppThunk {
   return async (dispatch, getState) => {
-    // Editing a refused entry corrects it, and it is sent again.
-    const refusedItem = listItems(getState(), transactionId).find(isRefusedCreate);
-    if (refusedItem?.operation.type === 'create') {
-      const entry = { ...refusedItem.operation.entry, ...changes };
-      await dispatch(requeueItem({ ...refusedItem, operation: { type: 'create', entry } }));
-    }
     await dispatch(enqueueOperation(transactionId, { type: 'update', changes }));
+    const refusedItem = listItems(getState(), transactionId).find(isRefusedCreate);
+    if (!refusedItem) return;
+    await dispatch(requeueItem(refusedItem));
+    void dispatch(syncLedger());
   };
 }
 
@@ -66,7 +73,7 @@ export function retryRefusedChanges(transactionId: string): AppThunk {
   };
 }
 
-/** Discarding a refused entry also discards the edits that wait behind it. */
+/** Discarding a refused entry also discards the edits queued after it. */
 export function discardRefusedChanges(transactionId: string): AppThunk {
   return async (dispatch, getState) => {
     const items = listItems(getState(), transactionId);

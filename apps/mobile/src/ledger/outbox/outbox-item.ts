@@ -1,6 +1,8 @@
 import type { ApiError } from '@/shared/api/api-error';
 import type { TransactionCreate, TransactionUpdate } from '@/shared/api/generated';
 
+import type { Transaction } from '../types';
+
 export type NewEntry = Omit<TransactionCreate, 'id'>;
 
 /** The changed fields only, so that edits of other fields on another phone survive. */
@@ -18,9 +20,23 @@ export interface OutboxItem {
   transactionId: string;
   createdAt: string;
   operation: OutboxOperation;
-  /** An uploaded item stays until a sync has brought its result, so the row never flickers. */
+  /** An uploaded item stays until a download includes its result, so the row never reverts. */
   status: 'queued' | 'uploaded' | 'refused';
   refusal?: ApiError;
+}
+
+/** Applies `changes` to a row or to a new entry, as the server does. */
+export function applyEdit<Row extends NewEntry | Transaction>(
+  row: Row,
+  { applyToPayee: _applyToPayee, ...fields }: TransactionChanges,
+): Row {
+  const editedRow = { ...row, ...fields };
+  return editedRow.kind === 'transfer' ? editedRow : { ...editedRow, transferAccountId: null };
+}
+
+/** Empty unless `item` is an edit. */
+export function getChanges({ operation }: OutboxItem): TransactionChanges {
+  return operation.type === 'update' ? operation.changes : {};
 }
 
 export function isRefusedCreate(item: OutboxItem): boolean {

@@ -18,7 +18,7 @@ export function saveItem(item: OutboxItem): AppThunk {
   };
 }
 
-/** A failed write costs only a repeated upload, so full storage does not hold back the outbox. */
+/** Ignores a failed write, which causes at most a repeated upload: full storage must not block. */
 export function saveUploadResult(item: OutboxItem): AppThunk {
   return async (dispatch, getState, { outboxStorage }) => {
     const userId = selectUserId(getState());

@@ -16,7 +16,7 @@ function parseItem(text: string | null): OutboxItem[] {
   }
 }
 
-/** One key an item, so a damaged item costs no other. An unreadable one is never overwritten. */
+/** One key per item, so a corrupt item affects no other. An unreadable one is never overwritten. */
 export function createOutboxStorage(storage: KeyValueStorage) {
   let lastSequence = 0;
 

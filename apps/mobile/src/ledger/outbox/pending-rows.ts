@@ -1,6 +1,6 @@
 import { findRow } from '../cache/partitions';
 import type { MonthPartitions, Transaction } from '../types';
-import type { NewEntry, OutboxItem, TransactionChanges } from './outbox-item';
+import { applyEdit, type NewEntry, type OutboxItem } from './outbox-item';
 
 /** A row as the cache holds it and as the outbox will leave it. Undefined means "no row". */
 export interface PendingChange {
@@ -25,14 +25,6 @@ function buildRow({ transactionId, createdAt }: OutboxItem, entry: NewEntry): Tr
   };
 }
 
-function applyEdit(row: Transaction, changes: TransactionChanges): Transaction {
-  const { applyToPayee: _applyToPayee, ...fields } = changes;
-  const editedRow = { ...row, ...fields };
-  if (fields.payee !== undefined) editedRow.merchantName = null;
-  if (editedRow.kind !== 'transfer') editedRow.transferAccountId = null;
-  return editedRow;
-}
-
 function applyItem(row: Transaction | undefined, item: OutboxItem): Transaction | undefined {
   const { operation, status, refusal } = item;
   if (operation.type === 'create') {
@@ -44,7 +36,8 @@ function applyItem(row: Transaction | undefined, item: OutboxItem): Transaction 
   if (!row) return undefined;
   if (status === 'refused') return { ...row, refusal };
   if (operation.type === 'delete') return undefined;
-  return { ...applyEdit(row, operation.changes), isPending: status === 'queued' };
+  const merchantName = operation.changes.payee === undefined ? row.merchantName : null;
+  return { ...applyEdit(row, operation.changes), merchantName, isPending: status === 'queued' };
 }
 
 export function listPendingChanges(

@@ -1,5 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { isBefore, parseISO } from 'date-fns';
 import { shallowEqual } from 'react-redux';
+
+import { addDays } from '@/shared/lib/dates';
 
 import { listMovements } from '../account-movements';
 import type { PendingChange } from '../outbox/pending-rows';
@@ -10,9 +13,19 @@ import { selectActiveGroup, selectSnapshot } from './snapshot';
 
 const selectStoredAccounts = (state: RootState) => selectSnapshot(state).accounts;
 
+/** A balance that the user entered also includes the rows of its day that existed by then. */
+function isInDatedBalance({ balanceDate, reconciledAt }: Account, row: Transaction): boolean {
+  if (row.date <= balanceDate) return true;
+  return (
+    reconciledAt !== null &&
+    row.date === addDays(balanceDate, 1) &&
+    isBefore(parseISO(row.createdAt), parseISO(reconciledAt))
+  );
+}
+
 function getBalanceEffect(account: Account, row: Transaction | undefined): number {
   // A linked account's balance is what its institution reports.
-  if (!row || account.connectionId !== null || row.date <= account.balanceDate) return 0;
+  if (!row || account.connectionId !== null || isInDatedBalance(account, row)) return 0;
   return listMovements(row).find(([accountId]) => accountId === account.id)?.[1] ?? 0;
 }
 

@@ -33,7 +33,7 @@ describe('totals', () => {
   });
 
   it.each([{ kind: 'transfer' }, { kind: 'adjustment' }, { excluded: true }])(
-    'leaves out a row with %o',
+    'excludes a row with %o',
     async (row) => {
       expect((await getJanuaryTotals([row])).spendingJpy).toBe(0);
     },
@@ -58,7 +58,7 @@ describe('totals', () => {
     expect(totals.spendingJpy).toBe(320);
   });
 
-  it('leaves out a cached row that has left the viewable period', async () => {
+  it('excludes a cached row that has left the viewable period', async () => {
     const totals = await getJanuaryTotals([{ date: '2027-01-09' }], {
       historyStartDate: '2027-01-10',
     });
@@ -125,6 +125,24 @@ describe('balances', () => {
 
     expect(selectAccount(store.getState(), 'wallet').balanceJpy).toBe(1_580);
   });
+
+  it.each([
+    ['before', '2027-01-24T02:59:59Z', 1_000],
+    ['after', '2027-01-24T03:00:00.500000Z', 1_580],
+  ])(
+    'handles the deletion of a row created %s that day’s entered balance',
+    async (_order, createdAt, expectedBalanceJpy) => {
+      const reconciliation = { balanceDate: '2027-01-23', reconciledAt: '2027-01-24T03:00:00Z' };
+      const store = await openOfflineStore({
+        snapshot: { accounts: [buildAccount({ balanceJpy: 1_000, ...reconciliation })] },
+        transactions: [buildTransaction({ id: 'lunch', createdAt })],
+      });
+
+      await store.dispatch(deleteEntry('lunch'));
+
+      expect(selectTotalAssets(store.getState())).toBe(expectedBalanceJpy);
+    },
+  );
 });
 
 it('lists only the rows of the active group', async () => {

@@ -32,7 +32,7 @@ export function installInterceptors(http: AxiosInstance, { dispatch, getState }:
     const { status, code, details } = toApiError(error);
     setOffline(UNREACHABLE_STATUSES.includes(status));
     if (code === 'plan_limit') dispatch(premiumPromptOpened(String(details.limit)));
-    // A late answer to an earlier session's request must not end the current one.
+    // A late response to an earlier session's request must not end the current one.
     const authorization = getAuthorization();
     if (status === 401 && authorization && error.config?.headers.Authorization === authorization) {
       void dispatch(endSession({ isExpired: true }));

@@ -46,22 +46,20 @@ export function endSession({ isExpired }: { isExpired: boolean }): AppThunk {
     const syncStopped = syncTask.abort();
     dispatch(sessionEnded({ isExpired }));
     dispatch(baseApi.util.resetApiState());
-    await tokenStorage.clear();
-    await syncStopped;
-    await cacheStorage.erase();
+    await Promise.all([tokenStorage.clear(), syncStopped.then(cacheStorage.erase)]);
   };
 }
 
 export function signOut(): AppThunk {
   return async (dispatch, _getState, { http }) => {
-    // The request takes the token at once. Ending the session before its response keeps another
-    // request's 401 from being reported as an expiry. Offline, the server's session lapses itself.
+    // The request reads the token synchronously. The session ends before the response arrives, so
+    // that another request's 401 is not reported as an expiry. Offline, the token expires unrevoked.
     const revocation = http.post('/auth/logout').catch(() => null);
     await Promise.all([dispatch(endSession({ isExpired: false })), revocation]);
   };
 }
 
-/** After account deletion, when there is no ledger left for the outbox to reach. */
+/** After account deletion: ends the session and also erases the user's outbox. */
 export function eraseUserData(): AppThunk {
   return async (dispatch, getState, { outboxStorage }) => {
     const { session, outbox } = getState();

@@ -15,6 +15,8 @@ function renewToken(signal: AbortSignal): AppThunk {
     const { credentials } = getState().session;
     if (!credentials || !isTokenRenewalDue(credentials.token)) return;
     const { data } = await http.post<TokenResponse>('/auth/renew', undefined, { signal });
+    // Sign-out can abort the sync after the response has arrived.
+    if (signal.aborted) return;
     dispatch(sessionStarted({ ...credentials, token: data.token }));
     await tokenStorage.save(data.token);
   };

@@ -3,11 +3,11 @@ import type { AxiosInstance } from 'axios';
 import { type ApiError, toApiError } from '@/shared/api/api-error';
 import type { TransactionCreate } from '@/shared/api/generated';
 
-import { isRefusedCreate, type OutboxItem } from '../outbox/outbox-item';
+import { getChanges, isRefusedCreate, type OutboxItem } from '../outbox/outbox-item';
 import { removeItems, saveUploadResult } from '../outbox/outbox-persistence';
 import type { AppThunk } from '../store';
 
-/** 4xx statuses that say nothing about the item itself. */
+/** 4xx statuses that the item's content does not cause. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 function sendItem(http: AxiosInstance, item: OutboxItem, signal: AbortSignal): Promise<unknown> {
@@ -28,7 +28,7 @@ function isRefusal({ status }: ApiError): boolean {
   return status !== null && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }
 
-/** Returns `item` with its new status. Throws if no other item could be sent either. */
+/** Returns `item` with its new status. Throws on a failure that would affect every item. */
 async function uploadItem(
   http: AxiosInstance,
   item: OutboxItem,
@@ -39,7 +39,7 @@ async function uploadItem(
     return { ...item, status: 'uploaded' };
   } catch (error) {
     const apiError = toApiError(error);
-    // The row was deleted, here or on another phone, which settles any change to it.
+    // A deletion, on this phone or another, overrides any other change to the row.
     if (apiError.code === 'transaction_deleted') return { ...item, status: 'uploaded' };
     if (isRefusal(apiError)) return { ...item, status: 'refused', refusal: apiError };
     if (apiError.status === 500) return item;
@@ -56,7 +56,19 @@ function listAbandonedItems(items: readonly OutboxItem[]): OutboxItem[] {
   return items.filter((item) => abandonedIds.includes(item.transactionId));
 }
 
-/** Sends queued items in order. A failed item holds back only its own transaction's items. */
+/** The refused edits of a field for which the server has accepted a later value. */
+function listSupersededItems(items: readonly OutboxItem[]): OutboxItem[] {
+  const isSupersededBy = (item: OutboxItem, laterItem: OutboxItem) =>
+    laterItem.status === 'uploaded' &&
+    laterItem.sequence > item.sequence &&
+    laterItem.transactionId === item.transactionId &&
+    Object.keys(getChanges(item)).some((field) => field in getChanges(laterItem));
+  return items.filter(
+    (item) => item.status === 'refused' && items.some((other) => isSupersededBy(item, other)),
+  );
+}
+
+/** Sends queued items in order. A failed item blocks only its own transaction's items. */
 export function uploadOutbox(signal: AbortSignal): AppThunk {
   return async (dispatch, getState, { http }) => {
     const blockedTransactionIds = new Set<string>();
@@ -69,6 +81,7 @@ export function uploadOutbox(signal: AbortSignal): AppThunk {
         blockedTransactionIds.add(item.transactionId);
       }
     }
-    await dispatch(removeItems(listAbandonedItems(getState().outbox)));
+    const { outbox } = getState();
+    await dispatch(removeItems([...listAbandonedItems(outbox), ...listSupersededItems(outbox)]));
   };
 }
