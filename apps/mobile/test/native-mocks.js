@@ -11,7 +11,7 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'ja' }] }));
 
 // FlashList renders nothing until it has measured a size.

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -9,6 +9,9 @@ const WINDOW_FOCUS_DELAY_MS = 200;
 
 /** False while the enclosing window cannot open the keyboard yet. */
 export const CanOpenKeyboardContext = createContext(true);
+
+/** While true, a new overlay stays unmounted, because it would appear above the lock's cover. */
+export const IsOverlayDeferredContext = createContext(false);
 
 interface OverlayProps {
   label: string;
@@ -52,5 +55,12 @@ function DialogOverlay({ label, onRequestClose, children }: OverlayProps) {
   );
 }
 
+const PlatformOverlay = Platform.OS === 'ios' ? WindowOverlay : DialogOverlay;
+
 /** Covers the whole window, and every overlay that was mounted before it. */
-export const Overlay = Platform.OS === 'ios' ? WindowOverlay : DialogOverlay;
+export function Overlay(props: OverlayProps) {
+  const isDeferred = useContext(IsOverlayDeferredContext);
+  const [isShown, setIsShown] = useState(!isDeferred);
+  if (!isShown && !isDeferred) setIsShown(true);
+  return isShown && <PlatformOverlay {...props} />;
+}

@@ -28,7 +28,8 @@ export function BareInput(props: TextInputProps & { ref?: Ref<TextInput> }) {
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
   const canOpenKeyboard = useContext(CanOpenKeyboardContext);
-  const [isFocusDeferred] = useState(autoFocus && !canOpenKeyboard);
+  // iOS applies `selectTextOnFocus` in the `focus` command only, not with the native `autoFocus`.
+  const [isFocusDeferred] = useState(autoFocus && (!canOpenKeyboard || props.selectTextOnFocus));
   useEffect(() => {
     if (isFocusDeferred && canOpenKeyboard) input.current?.focus();
   }, [isFocusDeferred, canOpenKeyboard]);
@@ -72,6 +73,7 @@ export function TextField(props: TextFieldProps) {
         {prefix !== undefined && <AppText variant="bodyStrong">{prefix}</AppText>}
         <BareInput
           aria-label={label}
+          accessibilityHint={note}
           secureTextEntry={isPassword && !isRevealed}
           {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}

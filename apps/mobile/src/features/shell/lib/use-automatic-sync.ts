@@ -2,8 +2,8 @@ import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
-import { statusChanged } from '@/ledger/status-slice';
+import { useAppSelector, useAppStore } from '@/ledger/hooks';
+import { selectIsOffline, statusChanged } from '@/ledger/status-slice';
 import type { RootState } from '@/ledger/store';
 import { syncLedger } from '@/ledger/sync/sync-ledger';
 import { useAppForeground } from '@/shared/lib/use-app-foreground';
@@ -16,9 +16,9 @@ function selectSyncInterval({ cache, status }: RootState): number {
   return isSyncing ? SYNC_INTERVALS_MS.connectionSyncing : SYNC_INTERVALS_MS.idle;
 }
 
-/** Syncs at launch, on return to the app, on reconnection and periodically while in front. */
+/** Syncs at launch, on return to the app, on reconnection and periodically in the foreground. */
 export function useAutomaticSync(): void {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const intervalMs = useAppSelector(selectSyncInterval);
 
   useAppForeground(() => void dispatch(syncLedger()));
@@ -26,11 +26,12 @@ export function useAutomaticSync(): void {
   useEffect(() => {
     void dispatch(syncLedger());
     const subscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) void dispatch(syncLedger());
-      else dispatch(statusChanged({ isOffline: true }));
+      if (!isConnected) dispatch(statusChanged({ isOffline: true }));
+      // Android repeats the event whenever the signal strength changes, also in the background.
+      else if (selectIsOffline(getState())) void dispatch(syncLedger());
     });
     return () => subscription.remove();
-  }, [dispatch]);
+  }, [dispatch, getState]);
 
   useEffect(() => {
     const timer = setInterval(() => {

@@ -1,24 +1,29 @@
 import { startOfTomorrow } from 'date-fns';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
-import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
-import { selectToday, statusChanged } from '@/ledger/status-slice';
+import { useAppDispatch } from '@/ledger/hooks';
+import { statusChanged } from '@/ledger/status-slice';
 import { toDateString } from '@/shared/lib/dates';
 import { useAppForeground } from '@/shared/lib/use-app-foreground';
 
-/** Timers can fire slightly early. */
-const TIMER_MARGIN_MS = 500;
-
-const createTodayAction = () => statusChanged({ today: toDateString(new Date()) });
-
-/** Keeps `today` current at midnight and after time in the background, where timers pause. */
+/** Keeps `status.today` equal to the phone's local date. */
 export function useDateRollover(): void {
   const dispatch = useAppDispatch();
-  const today = useAppSelector(selectToday);
-  useAppForeground(() => dispatch(createTodayAction()));
+  const midnightTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const refreshDate = useCallback(
+    function updateToday() {
+      dispatch(statusChanged({ today: toDateString(new Date()) }));
+      clearTimeout(midnightTimer.current);
+      midnightTimer.current = setTimeout(updateToday, startOfTomorrow().getTime() - Date.now());
+    },
+    [dispatch],
+  );
+
+  // An Android timer does not count the time that the phone sleeps, so each return restarts it.
+  useAppForeground(refreshDate);
   useEffect(() => {
-    const delayMs = startOfTomorrow().getTime() - Date.now() + TIMER_MARGIN_MS;
-    const timer = setTimeout(() => dispatch(createTodayAction()), delayMs);
-    return () => clearTimeout(timer);
-  }, [dispatch, today]);
+    refreshDate();
+    return () => clearTimeout(midnightTimer.current);
+  }, [refreshDate]);
 }
