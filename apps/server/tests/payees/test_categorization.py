@@ -105,5 +105,67 @@ def test_inflow_follows_its_wording_before_its_payer(payee, expected_id):
     assert get_category_id(payee, is_inflow=True) == expected_id
 
 
-def test_taiyaki_shop_is_not_a_tyre_shop():
-    assert get_category_id("たいやき わかば") == "food.groceries"
+@pytest.mark.parametrize(
+    ("payee", "expected_id"),
+    [
+        ("たいやき わかば", "food.groceries"),
+        ("ｼｽﾃﾑﾘﾖｳﾘﾖｳ", "uncategorized"),
+        ("ｷﾔﾝﾊﾟｽﾀｳﾝ", "uncategorized"),
+        ("ﾐﾄﾞﾘｼｴｲｶﾞｽ", "utilities.gas"),
+        ("ﾋﾞﾖｳｲﾝ ｺﾊﾙ", "clothing_beauty.salon"),
+    ],
+    ids=["タイヤ", "リョウリ", "パスタ", "エイガ", "ビョウイン"],
+)
+def test_trade_word_is_not_matched_inside_another_word(payee, expected_id):
+    assert get_category_id(payee) == expected_id
+
+
+@pytest.mark.parametrize(
+    ("payee", "expected_id"),
+    [("ｶﾞｽﾄｶﾜｻｷ", "food.dining"), ("ﾆﾄﾘｼﾌﾞﾔ", "daily_goods.furniture"), ("ﾗｲﾌﾅﾝﾊﾞ", "food.groceries")],
+)
+def test_short_brand_matches_before_a_place_name(payee, expected_id):
+    assert get_category_id(payee) == expected_id
+
+
+@pytest.mark.parametrize("payee", ["ﾉｼﾞﾏ ｹﾝﾀ", "ﾓﾘﾔﾏ ｼﾖｳﾔ"])
+def test_personal_name_is_not_matched_as_a_brand(payee):
+    assert get_category_id(payee) == "uncategorized"
+
+
+@pytest.mark.parametrize(
+    ("payee", "expected_id"),
+    [
+        ("こはる洋服 市立病院前店", "clothing_beauty.clothes"),
+        ("マルエツ 日本生命丸の内店", "food.groceries"),
+        ("青葉ホテル ベーカリー", "food.groceries"),
+        ("タイムズ 青葉病院", "car.parking"),
+        ("美容室こはる イオン品川店", "clothing_beauty.salon"),
+    ],
+)
+def test_location_does_not_determine_the_category(payee, expected_id):
+    assert get_category_id(payee) == expected_id
+
+
+@pytest.mark.parametrize(
+    ("payee", "expected_id"),
+    [
+        ("ＮＴＴ東日本関東病院", "health.medical"),
+        ("ＪＲ九州ホテル", "entertainment.travel"),
+        ("青葉病院 駐車場", "car.parking"),
+    ],
+)
+def test_facility_outranks_its_operator(payee, expected_id):
+    assert get_category_id(payee) == expected_id
+
+
+@pytest.mark.parametrize(
+    ("payee", "expected_id"),
+    [
+        ("Ａｍａｚｏｎプライム年会費", "entertainment.subscriptions"),
+        ("ＡＮＡカード年会費", "fees"),
+        ("年会費", "fees"),
+    ],
+)
+def test_annual_fee_follows_its_merchant_unless_it_is_for_a_card(payee, expected_id):
+    assert get_category_id(payee) == expected_id

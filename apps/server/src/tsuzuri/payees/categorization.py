@@ -4,6 +4,7 @@ from dataclasses import dataclass, replace
 from functools import lru_cache
 
 from tsuzuri.categories.built_in import BUILT_IN_CATEGORIES, CARD_PAYMENT, FEES, UNCATEGORIZED
+from tsuzuri.payees.branches import BRANCH_SUFFIXES, remove_landmarks
 from tsuzuri.payees.dictionary import MIN_DISTINCTIVE_LENGTH, Spelling, find_spelling
 from tsuzuri.payees.movement import Movement
 from tsuzuri.payees.normalization import (
@@ -22,7 +23,9 @@ from tsuzuri.payees.wording import (
     find_rule,
 )
 
-STOREFRONT_CATEGORY_IDS = {"food.convenience", "food.dining", "food.cafe"}
+# These businesses operate inside other facilities and are named after them.
+TENANT_CATEGORY_IDS = {"food.convenience", "food.dining", "food.cafe", "car.parking"}
+FACILITY_CATEGORY_IDS = {"health.medical", "entertainment.travel"}
 UNLISTED_ISSUER_PATTERN = compile_folded_pattern(
     "^(?!.*(quo|クオ|図書|トショ|ギフト|プリペイド)).{2,}(カード|クレジット)(サービス|お?引き?落と?し?|ご?利用代金|お?支払い?)?$"
 )
@@ -52,13 +55,22 @@ def is_full_name(spelling: Spelling, words: tuple[str, ...]) -> bool:
     return spelling.text == "".join(words) or len(spelling.text) >= MIN_DISTINCTIVE_LENGTH
 
 
+def is_host_store(spelling: Spelling, key: str) -> bool:
+    """Tell whether `spelling` is part of a tenant's branch name: 美容室ルナ イオン品川店."""
+    return (
+        spelling.merchant.category_id == "food.groceries"
+        and not key.startswith(spelling.text)
+        and key.endswith(BRANCH_SUFFIXES)
+    )
+
+
 def match_merchant(words: tuple[str, ...], *, may_be_person: bool) -> PayeeMatch:
     """Try brand names, then trade words, then the brand names that are also common words."""
     spelling = find_spelling(words)
     # Many brands are surnames: マツヤ ケンジ.
     if may_be_person and spelling and not is_full_name(spelling, words):
         spelling = None
-    if spelling is None or spelling.is_ambiguous:
+    if spelling is None or spelling.is_ambiguous or is_host_store(spelling, "".join(words)):
         trade_rule = find_rule(TRADE_RULES, build_search_text(words))
         if trade_rule is not None:
             return PayeeMatch(trade_rule.category_id)
@@ -69,18 +81,20 @@ def match_merchant(words: tuple[str, ...], *, may_be_person: bool) -> PayeeMatch
     return PayeeMatch(spelling.merchant.category_id, merchant_name)
 
 
-def is_storefront(merchant: PayeeMatch) -> bool:
-    """Wording after such a merchant is part of a branch's name: ドトール 日本生命ビル店."""
-    return merchant.merchant_name is not None and merchant.category_id in STOREFRONT_CATEGORY_IDS
-
-
-def is_refinement(merchant: PayeeMatch, rule: WordingRule, *, is_inflow: bool) -> bool:
-    """Tell whether a known merchant overrides the wording: 電話 ドコモ, but not 給与 ドコモ."""
-    if merchant.merchant_name is None:
+def is_wording_in_branch_name(merchant: PayeeMatch, rule: WordingRule, *, payee_key: str) -> bool:
+    """Tell whether `rule` only matched the location of a shop: ドトール 日本生命丸の内."""
+    is_fee_or_income = rule.category_id == FEES or BUILT_IN_CATEGORIES[rule.category_id].is_income
+    if is_fee_or_income or rule.movement not in (None, Movement.SWEEP):
         return False
-    if is_storefront(merchant) and not is_inflow:
-        return rule.category_id != FEES
-    return merchant.category_id.partition(".")[0] == rule.category_id.partition(".")[0]
+    if merchant.merchant_name is None:
+        return merchant.category_id.startswith("food") and rule.category_id in FACILITY_CATEGORY_IDS
+    return merchant.category_id in TENANT_CATEGORY_IDS or payee_key.endswith(BRANCH_SUFFIXES)
+
+
+def is_refinement(merchant: PayeeMatch, rule: WordingRule) -> bool:
+    """Tell whether a known merchant overrides the wording: 電話 ドコモ, but not 給与 ドコモ."""
+    has_same_parent = merchant.category_id.partition(".")[0] == rule.category_id.partition(".")[0]
+    return merchant.merchant_name is not None and has_same_parent
 
 
 @lru_cache(maxsize=4096)
@@ -92,12 +106,12 @@ def match_words(
     rules = INFLOW_RULES if is_inflow else OUTFLOW_RULES
     rule = find_rule(rules, build_search_text(words, all_words))
     merchant = match_merchant(words, may_be_person=may_be_person)
-    if rule and rule.movement is None and not is_refinement(merchant, rule, is_inflow=is_inflow):
-        return PayeeMatch(rule.category_id)
-    if rule and rule.movement == Movement.SWEEP and is_storefront(merchant):
+    if rule and is_wording_in_branch_name(merchant, rule, payee_key=payee_key):
         return merchant
+    if rule and rule.movement is None and not is_refinement(merchant, rule):
+        return PayeeMatch(rule.category_id)
 
-    party = find_counterparty(payee_key)
+    party = find_counterparty(remove_landmarks(payee_key))
     # A carrier's other businesses, such as ドコモ・バイクシェア, are not on its bill.
     if party and (
         party.movement != Movement.BILL_PAYMENT or party.category_id == merchant.category_id

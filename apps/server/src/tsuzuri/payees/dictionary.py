@@ -1,21 +1,25 @@
 """Chains, utilities, carriers and services, found by any of their spellings."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 from itertools import accumulate
 
+from tsuzuri.payees.branches import is_branch_name
 from tsuzuri.payees.data_files import read_data_rows
-from tsuzuri.payees.normalization import compact_text, get_payee_words
+from tsuzuri.payees.normalization import compact_text, compile_folded_pattern, get_payee_words
 
 AMBIGUOUS_PREFIX = "?"
 # A spelling this long is distinctive enough to match inside a word, or when cut off.
 MIN_DISTINCTIVE_LENGTH = 7
 MIN_KANA_PREFIX_LENGTH = 4
-# Statements run a short name into its branch: ガストシンジユクテン.
-BRANCH_SUFFIXES = ("テン", "店")
-# Or into the rest of its company's name: ニトリネツト.
-COMPANY_WORDS = ("ネツト", "オンライン", "ジヤパン", "ストア", "グループ", "ドツトコム", "アプリ")
+MIN_BRANCH_PREFIX_LENGTH = 3
+KANA_PATTERN = re.compile("[ァ-ヺー]+")
+# Words that statements append to a short name without a space: ニトリネツト.
+NAME_EXTENSION_PATTERN = compile_folded_pattern(
+    "ネット|オンライン|ジャパン|ストア|グループ|ドットコム|アプリ|イオン|ゴ?リヨウ"
+)
 
 
 @dataclass(frozen=True)
@@ -56,16 +60,35 @@ SPELLINGS = load_spellings()
 SPELLINGS_BY_PREFIX = index_spellings(SPELLINGS)
 
 
+def has_branch_name(spelling: Spelling, key: str) -> bool:
+    """Tell whether `key` is `spelling` followed by a branch name: ガストシンジユク."""
+    return (
+        len(spelling.text) >= MIN_BRANCH_PREFIX_LENGTH
+        and key.startswith(spelling.text)
+        and is_branch_name(key.removeprefix(spelling.text))
+    )
+
+
+def is_ambiguous_match(spelling: Spelling, key: str, *, boundaries: set[int]) -> bool:
+    """Tell whether the common word or surname `spelling` names its merchant in `key`."""
+    is_whole_word = len(spelling.text) in boundaries
+    if spelling.text.isascii():
+        return is_whole_word
+    if has_branch_name(spelling, key):
+        return True
+    # Kana that is no branch name is a given name or another business: ノジマ ケンタ.
+    return is_whole_word and not KANA_PATTERN.fullmatch(key, len(spelling.text))
+
+
 def is_match(spelling: Spelling, key: str, *, start: int, boundaries: set[int]) -> bool:
     """Tell whether `spelling` occurs in `key` at `start`, as a name and not as part of a word."""
     text = spelling.text
     if not key.startswith(text, start):
         return False
+    if spelling.is_ambiguous:
+        return start == 0 and is_ambiguous_match(spelling, key, boundaries=boundaries)
     end = start + len(text)
     is_whole_word = start in boundaries and end in boundaries
-    has_branch = start == 0 and len(text) > 2 and key.endswith(BRANCH_SUFFIXES)
-    if spelling.is_ambiguous:
-        return start == 0 and (is_whole_word or (has_branch and not text.isascii()))
     if is_whole_word or (len(text) >= MIN_DISTINCTIVE_LENGTH and not text.isascii()):
         return True
     if start not in boundaries:
@@ -73,8 +96,12 @@ def is_match(spelling: Spelling, key: str, *, start: int, boundaries: set[int]) 
     if text[-1].isascii():
         return len(text) >= MIN_DISTINCTIVE_LENGTH
     ends_in_kanji = text[-1] >= "一"
-    has_suffix = has_branch or key.startswith(COMPANY_WORDS, end)
-    return ends_in_kanji or len(text) >= MIN_KANA_PREFIX_LENGTH or has_suffix
+    return (
+        ends_in_kanji
+        or len(text) >= MIN_KANA_PREFIX_LENGTH
+        or NAME_EXTENSION_PATTERN.match(key, end) is not None
+        or has_branch_name(spelling, key)
+    )
 
 
 def find_truncated_spelling(key: str) -> Spelling | None:

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
+from tsuzuri.payees.branches import remove_landmarks
 from tsuzuri.payees.data_files import read_data_rows
 from tsuzuri.payees.movement import Movement
 from tsuzuri.payees.normalization import compile_folded_pattern
@@ -65,7 +66,8 @@ def build_search_text(*word_lists: Sequence[str]) -> str:
 
 
 def find_rule(rules: Sequence[WordingRule], search_text: str) -> WordingRule | None:
-    return next((rule for rule in rules if rule.pattern.search(search_text)), None)
+    text = remove_landmarks(search_text)
+    return next((rule for rule in rules if rule.pattern.search(text)), None)
 
 
 @lru_cache(maxsize=4096)
