@@ -39,13 +39,17 @@ export const getPeriod = weakMapMemoize(
   }),
 );
 
+export function isInPeriod(date: string, { startDate, endDate }: Period): boolean {
+  return date >= startDate && date <= endDate;
+}
+
 export function getPeriodContaining(
   date: string,
   startDay: number,
   shift: BusinessDayShift,
 ): Period {
   let period = getPeriod(getCalendarMonth(date), startDay, shift);
-  while (date < period.startDate || date > period.endDate) {
+  while (!isInPeriod(date, period)) {
     period = getPeriod(addMonths(period.month, date < period.startDate ? -1 : 1), startDay, shift);
   }
   return period;

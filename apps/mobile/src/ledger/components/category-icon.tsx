@@ -14,7 +14,7 @@ export function CategoryIcon({ categoryId, size }: { categoryId: string; size?: 
   const topLevelId = useAppSelector((state) =>
     getTopLevelId(categoryId, selectCategoriesById(state)),
   );
-  return <IconTile {...getCategoryStyle(topLevelId)} size={size} />;
+  return <IconTile {...getCategoryStyle(topLevelId, categoryId)} size={size} />;
 }
 
 export function TransactionIcon({ row, size }: { row: Transaction; size?: number }) {

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
@@ -9,13 +8,14 @@ import { View } from 'react-native';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
 import { IconButton } from '@/shared/components/icon-button';
+import { OptionGrid } from '@/shared/components/option-grid';
 import { Sheet } from '@/shared/components/sheet';
-import { Touchable } from '@/shared/components/touchable';
 import { formatDate } from '@/shared/i18n/date-format';
 import { addMonths } from '@/shared/lib/dates';
 import { useTheme } from '@/shared/theme/theme';
 
 import { useAppSelector } from '../hooks';
+import { MAX_DATE, MIN_DATE } from '../limits';
 import { selectCurrentPeriod } from '../selectors/snapshot';
 
 interface MonthSheetProps {
@@ -47,39 +47,29 @@ export function MonthSheet({ month, firstViewableMonth, onSelect, onClose }: Mon
         <IconButton
           icon={ChevronLeft}
           label={t('ledger.previousYear')}
+          isDisabled={MIN_DATE.startsWith(`${year}`)}
           onPress={() => setYear(year - 1)}
         />
         <AppText variant="section">{t('ledger.year', { year })}</AppText>
         <IconButton
           icon={ChevronRight}
           label={t('ledger.nextYear')}
+          isDisabled={MAX_DATE.startsWith(`${year}`)}
           onPress={() => setYear(year + 1)}
         />
       </View>
-      <View className="-mx-1 flex-row flex-wrap">
-        {months.map((option) => (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-checked={option === month}
-            aria-label={formatDate(option, 'month')}
-            onPress={() => onSelect(option)}
-            className="w-1/4 p-1"
-          >
-            <View
-              className={clsx(
-                'h-12 flex-row items-center justify-center gap-1 rounded-chip',
-                option === month ? 'bg-primary' : 'bg-muted',
-              )}
-            >
-              {option < firstViewableMonth && <Lock size={12} color={colors.secondary} />}
-              <AppText variant="bodyStrong" tone={option === month ? 'onPrimary' : 'text'}>
-                {formatDate(option, 'shortMonth')}
-              </AppText>
-            </View>
-          </Touchable>
-        ))}
-      </View>
+      <OptionGrid
+        label={t('ledger.chooseMonth')}
+        columnCount={4}
+        options={months.map((option) => ({
+          value: option,
+          label: formatDate(option, 'shortMonth'),
+          accessibilityLabel: formatDate(option, 'month'),
+          icon: option < firstViewableMonth && <Lock size={12} color={colors.secondary} />,
+        }))}
+        value={month}
+        onSelect={onSelect}
+      />
     </Sheet>
   );
 }

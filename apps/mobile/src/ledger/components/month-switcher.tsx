@@ -40,10 +40,13 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps) {
   const firstViewableMonth = useAppSelector(selectFirstViewableMonth);
   const isCalendarMonth = startDate === `${month}-01` && endDate.startsWith(month);
   const selectMonth = (value: string) => {
-    playSelectionHaptic();
     setIsSheetOpen(false);
     if (value < firstViewableMonth) dispatch(premiumPromptOpened('history'));
     else onChange(value);
+  };
+  const stepMonth = (monthCount: number) => {
+    playSelectionHaptic();
+    selectMonth(addMonths(month, monthCount));
   };
   const arrowProps = { color: 'secondary', size: 20 } as const;
   return (
@@ -52,7 +55,7 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps) {
         {...arrowProps}
         icon={ChevronLeft}
         label={t('ledger.previousMonth')}
-        onPress={() => selectMonth(addMonths(month, -1))}
+        onPress={() => stepMonth(-1)}
       />
       <Touchable
         onPress={() => setIsSheetOpen(true)}
@@ -71,7 +74,7 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps) {
         {...arrowProps}
         icon={ChevronRight}
         label={t('ledger.nextMonth')}
-        onPress={() => selectMonth(addMonths(month, 1))}
+        onPress={() => stepMonth(1)}
       />
       {isSheetOpen && (
         <MonthSheet

@@ -22,7 +22,7 @@ function DayHeader({ date, netJpy }: { date: string; netJpy: number }) {
   return (
     <View className="flex-row justify-between gap-3 pb-0.5 pt-4">
       <AppText role="heading" variant="metaStrong" tone="secondary">
-        {date === today ? `${t('common.today')} ${label}` : label}
+        {date === today ? [t('common.today'), label].join(t('common.separator')) : label}
       </AppText>
       {netJpy !== 0 && (
         <AppText variant="metaStrong" tone="secondary">

@@ -30,6 +30,8 @@ const TONE_CLASSES = {
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const MAX_FONT_SCALE = 1.5;
+/** For a label in a cell of fixed width: a tab, a segment, a tile or a key. */
+export const MAX_CELL_FONT_SCALE = 1.15;
 
 export type TextTone = keyof typeof TONE_CLASSES;
 
@@ -43,6 +45,8 @@ export function AppText(props: AppTextProps) {
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // React Native's default turns off the iOS rule against a last line of one short word.
+      lineBreakStrategyIOS="standard"
       className={clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
       style={style ? [TABULAR_STYLE, style] : TABULAR_STYLE}
       {...textProps}

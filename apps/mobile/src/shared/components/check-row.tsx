@@ -23,14 +23,14 @@ export function CheckIndicator({ isChecked }: { isChecked: boolean }) {
 
 interface CheckRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'leading' | 'value' | 'isDisabled' | 'isLast'
+  'title' | 'subtitle' | 'leading' | 'value' | 'trailing' | 'isDisabled' | 'isLast'
 > {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
 /** The whole row is the checkbox. */
-export function CheckRow({ isChecked, onChange, ...rowProps }: CheckRowProps) {
+export function CheckRow({ isChecked, onChange, trailing, ...rowProps }: CheckRowProps) {
   const toggleValue = () => {
     playSelectionHaptic();
     onChange(!isChecked);
@@ -42,7 +42,12 @@ export function CheckRow({ isChecked, onChange, ...rowProps }: CheckRowProps) {
       aria-checked={isChecked}
       onPress={toggleValue}
       hasChevron={false}
-      trailing={<CheckIndicator isChecked={isChecked} />}
+      trailing={
+        <>
+          {trailing}
+          <CheckIndicator isChecked={isChecked} />
+        </>
+      }
     />
   );
 }

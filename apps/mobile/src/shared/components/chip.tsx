@@ -55,14 +55,14 @@ export function Chip(props: ChipProps) {
 }
 
 /** A row of chips that scrolls to the screen's edges. Its parent has the screen padding. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ isCentered, children }: { isCentered?: boolean; children: ReactNode }) {
   return (
     <View className="-mx-5">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-5"
+        contentContainerClassName={clsx('gap-2 px-5', isCentered && 'grow justify-center')}
       >
         {children}
       </ScrollView>

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { toApiError } from '@/shared/api/api-error';
 import { getErrorMessage } from '@/shared/api/error-message';
 import { useTheme } from '@/shared/theme/theme';
 
@@ -41,11 +43,12 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
+  const isOffline = toApiError(error).code === 'offline';
   return (
     <EmptyState
-      icon={CloudAlert}
+      icon={isOffline ? CloudOff : CloudAlert}
       title={t('common.loadFailed')}
-      message={getErrorMessage(error)}
+      message={isOffline ? t('common.loadsWhenOnline') : getErrorMessage(error)}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { playSelectionHaptic } from '@/shared/lib/haptics';
 
-import { AppText } from './app-text';
+import { AppText, MAX_CELL_FONT_SCALE } from './app-text';
 import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Value> {
@@ -20,19 +20,18 @@ export function SegmentedControl<Value extends string | number>(
     props.onChange(value);
   };
   return (
-    <View role="tablist" className="flex-row rounded-[14px] bg-muted px-[3px]">
+    <View role="tablist" className="max-w-full flex-row rounded-[14px] bg-muted px-[3px]">
       {props.options.map(({ value, label }) => (
         <Touchable
           key={value}
           role="tab"
           aria-selected={value === props.value}
           onPress={() => selectValue(value)}
-          className="min-h-11 shrink grow py-[3px]"
+          className="min-h-11 min-w-12 shrink grow py-[3px]"
         >
           <View
             className={clsx(
-              'grow items-center justify-center rounded-chip border',
-              props.options.length > 3 ? 'px-0.5' : 'px-3',
+              'grow items-center justify-center rounded-chip border px-1.5',
               value === props.value ? 'border-divider bg-raised' : 'border-transparent',
             )}
           >
@@ -40,6 +39,8 @@ export function SegmentedControl<Value extends string | number>(
               variant="labelStrong"
               tone={value === props.value ? 'text' : 'secondary'}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              className="max-w-full"
             >
               {label}
             </AppText>

@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Award from 'lucide-react-native/icons/award';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Car from 'lucide-react-native/icons/car';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Coins from 'lucide-react-native/icons/coins';
@@ -7,6 +9,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import Gift from 'lucide-react-native/icons/gift';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -15,8 +18,10 @@ import Percent from 'lucide-react-native/icons/percent';
 import Shirt from 'lucide-react-native/icons/shirt';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Star from 'lucide-react-native/icons/star';
 import Tag from 'lucide-react-native/icons/tag';
 import TrainFront from 'lucide-react-native/icons/train-front';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -55,6 +60,16 @@ const CATEGORY_STYLES: Record<string, CategoryStyle> = {
   uncategorized: { icon: CircleQuestionMark, color: NEUTRAL_COLOR },
 };
 
-export function getCategoryStyle(topLevelCategoryId: string): CategoryStyle {
-  return CATEGORY_STYLES[topLevelCategoryId] ?? USER_CATEGORY_STYLE;
+// Income has only two top-level categories, so Quick Add shows its subcategories side by side.
+const SUBCATEGORY_ICONS: Record<string, LucideIcon> = {
+  'salary.bonus': Award,
+  'other_income.business': Briefcase,
+  'other_income.benefits': HandCoins,
+  'other_income.interest': TrendingUp,
+  'other_income.points': Star,
+};
+
+export function getCategoryStyle(topLevelId: string, categoryId = topLevelId): CategoryStyle {
+  const { icon, color } = CATEGORY_STYLES[topLevelId] ?? USER_CATEGORY_STYLE;
+  return { icon: SUBCATEGORY_ICONS[categoryId] ?? icon, color };
 }

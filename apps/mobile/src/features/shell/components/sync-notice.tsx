@@ -16,7 +16,7 @@ function Notice({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
   return (
     <View
       aria-live="polite"
-      className="mx-5 mb-2 flex-row items-center justify-center gap-1.5 rounded-full bg-muted px-3 py-2"
+      className="mx-5 mb-2 flex-row items-center justify-center gap-1.5 rounded-full bg-muted px-3 py-1.5"
     >
       <Icon size={14} color={colors.secondary} />
       <AppText variant="meta" tone="secondary" className="shrink">

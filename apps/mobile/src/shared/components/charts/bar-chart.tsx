@@ -90,6 +90,8 @@ export function BarChart(props: BarChartProps) {
             className="flex-1 items-center justify-end"
           >
             <View
+              // Android drops the radius of a flattened view when it later gains a background.
+              collapsable={false}
               className={clsx(
                 'rounded-full px-1.5 py-[3px]',
                 index === selectedIndex && 'bg-primaryTint',

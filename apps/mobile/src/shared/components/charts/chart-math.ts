@@ -20,12 +20,13 @@ const UNITS = {
   ],
 } as const;
 
-/** Returns `[min, max]` of `values`, widened around its middle so that it is never empty. */
+/** Returns `[min, max]` of `values`, widened so that it is never empty, but not below zero. */
 export function getLineDomain(values: readonly number[]): [number, number] {
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const span = Math.max(MIN_SPAN, Math.max(-min, max) * MIN_RELATIVE_SPAN);
   const margin = Math.max(span - (max - min), 0) / 2;
-  return [min - margin, max + margin];
+  const lowerMargin = min < 0 ? margin : Math.min(margin, min);
+  return [min - lowerMargin, max + 2 * margin - lowerMargin];
 }
 
 /** Returns a range that holds zero and all of `values`, and is never empty. */

@@ -13,7 +13,7 @@ import {
 import { playSelectionHaptic } from '@/shared/lib/haptics';
 import { useTheme } from '@/shared/theme/theme';
 
-import { AppText } from '../app-text';
+import { AppText, MAX_CELL_FONT_SCALE } from '../app-text';
 import { useReveal } from './use-reveal';
 import { useValueAxis, VALUE_AXIS_WIDTH, ValueAxis } from './value-axis';
 
@@ -142,7 +142,12 @@ export function TimeChart(props: TimeChartProps & PlotProps) {
       {labels && (
         <View className="flex-row justify-between" style={{ marginRight: VALUE_AXIS_WIDTH }}>
           {labels.map((label, index) => (
-            <AppText key={index} variant="meta" tone="secondary" maxFontSizeMultiplier={1.1}>
+            <AppText
+              key={index}
+              variant="meta"
+              tone="secondary"
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            >
               {label}
             </AppText>
           ))}
