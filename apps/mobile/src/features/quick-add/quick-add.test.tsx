@@ -4,8 +4,8 @@ import { renderApp } from '@test/render-app';
 
 const getButton = (name) => screen.getByRole('button', { name });
 
-async function openQuickAdd(options) {
-  const app = await renderApp('/quick-add', options);
+async function openQuickAdd({ path = '/quick-add', ...options } = {}) {
+  const app = await renderApp(path, options);
   return {
     ...app,
     async pressButtons(...names) {
@@ -88,6 +88,37 @@ it('saves the chosen date', async () => {
   await pressButtons('5', '保存する');
 
   expect(listEntries()).toMatchObject([{ date: '2027-01-20' }]);
+});
+
+it('saves to the account that the route names', async () => {
+  const accounts = [buildAccount(), buildAccount({ id: 'jar', name: '貯金箱' })];
+  const path = '/quick-add?accountId=jar';
+  const { pressButtons, listEntries } = await openQuickAdd({ path, snapshot: { accounts } });
+
+  await pressButtons('5', '保存する');
+
+  expect(listEntries()).toMatchObject([{ accountId: 'jar' }]);
+});
+
+it('uses today and the wallet when the route has invalid parameters', async () => {
+  const path = '/quick-add?date=2027-02-30&accountId=unknown';
+  const { pressButtons, listEntries } = await openQuickAdd({ path });
+
+  await pressButtons('5', '保存する');
+
+  expect(listEntries()).toMatchObject([{ date: '2027-01-24', accountId: 'wallet' }]);
+});
+
+it('shows a tile for a category of recent manual entries', async () => {
+  await openQuickAdd({ transactions: [buildTransaction({ categoryId: 'social.gifts' })] });
+
+  expect(screen.getByRole('radio', { name: '交際費' })).toBeVisible();
+});
+
+it('shows no tile for a category that only synced rows use', async () => {
+  await openQuickAdd({ transactions: [buildTransaction({ categoryId: 'tax', source: 'sync' })] });
+
+  expect(screen.queryByRole('radio', { name: '税・社会保障' })).toBeNull();
 });
 
 it('takes the category of a suggested payee', async () => {

@@ -9,29 +9,15 @@ import { CategoryTile, TILE_ICON_SIZE } from '@/ledger/components/category-tile'
 import { useAppSelector } from '@/ledger/hooks';
 import { getCategoryName } from '@/ledger/names';
 import { selectCategoriesById } from '@/ledger/selectors/snapshot';
-import { type CategoriesById, getTopLevelId } from '@/ledger/totals';
+import { selectRecentRows } from '@/ledger/recent-rows';
 import { IconTile } from '@/shared/components/icon-tile';
 import { playSelectionHaptic } from '@/shared/lib/haptics';
 import { NEUTRAL_COLOR } from '@/shared/theme/category-styles';
 
-const TILE_COUNT = 7;
-
-type Scope = 'expense' | 'income';
-
-/** The selected category always has a tile: its own, its parent's, or else the last one. */
-function listTileIds(categories: CategoriesById, scope: Scope, selectedId: string): string[] {
-  const ids = [...categories.values()]
-    .filter(({ isIncome, parentId }) => (scope === 'income' ? isIncome : !isIncome && !parentId))
-    .slice(0, TILE_COUNT)
-    .map(({ id }) => id);
-  if (ids.includes(selectedId)) return ids;
-  const parentIndex = ids.indexOf(getTopLevelId(selectedId, categories));
-  ids[parentIndex < 0 ? ids.length - 1 : parentIndex] = selectedId;
-  return ids;
-}
+import { listTileIds, type TileScope } from '../lib/category-tiles';
 
 interface CategoryGridProps {
-  scope: Scope;
+  scope: TileScope;
   categoryId: string;
   onChange: (categoryId: string) => void;
 }
@@ -39,6 +25,7 @@ interface CategoryGridProps {
 export function CategoryGrid({ scope, categoryId, onChange }: CategoryGridProps) {
   const { t } = useTranslation();
   const categories = useAppSelector(selectCategoriesById);
+  const recentRows = useAppSelector(selectRecentRows);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectCategory = (id: string) => {
     playSelectionHaptic();
@@ -46,7 +33,7 @@ export function CategoryGrid({ scope, categoryId, onChange }: CategoryGridProps)
   };
   return (
     <View className="flex-row flex-wrap">
-      {listTileIds(categories, scope, categoryId).map((id) => (
+      {listTileIds({ categories, recentRows, scope, selectedId: categoryId }).map((id) => (
         <CategoryTile
           key={id}
           label={getCategoryName(categories.get(id))}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAppSelector } from '@/ledger/hooks';
 import { MAX_MEMO_LENGTH, MAX_PAYEE_LENGTH } from '@/ledger/limits';
-import { selectLatestRows } from '@/ledger/selectors/transactions';
+import { listPayees, selectRecentRows } from '@/ledger/recent-rows';
 import type { Transaction } from '@/ledger/types';
 import { Button } from '@/shared/components/button';
 import { Chip, ChipRow } from '@/shared/components/chip';
@@ -13,21 +13,14 @@ import { foldSearchText } from '@/shared/lib/search-text';
 
 import type { QuickAddValues } from '../lib/use-quick-add-form';
 
-const RECENT_ROW_COUNT = 200;
 const SUGGESTION_COUNT = 8;
 
-/** Recent payees that contain the typed text, each with its latest category. */
+/** Recent payees that contain the typed text. */
 function listSuggestions(rows: Transaction[], { kind, payee }: QuickAddValues) {
   const query = foldSearchText(payee);
-  const categoryIdsByName = new Map<string, string>();
-  for (const row of rows) {
-    const name = row.merchantName ?? row.payee;
-    const isCandidate = name !== '' && row.kind === kind && !categoryIdsByName.has(name);
-    if (isCandidate && foldSearchText(name).includes(query)) {
-      categoryIdsByName.set(name, row.categoryId);
-    }
-  }
-  return [...categoryIdsByName].slice(0, SUGGESTION_COUNT);
+  return listPayees(rows.filter((row) => row.kind === kind))
+    .filter(({ name }) => foldSearchText(name).includes(query))
+    .slice(0, SUGGESTION_COUNT);
 }
 
 interface DetailsSheetProps {
@@ -38,7 +31,7 @@ interface DetailsSheetProps {
 
 export function DetailsSheet({ values, onChange, onClose }: DetailsSheetProps) {
   const { t } = useTranslation();
-  const recentRows = useAppSelector((state) => selectLatestRows(state, RECENT_ROW_COUNT));
+  const recentRows = useAppSelector(selectRecentRows);
   const suggestions = values.kind === 'transfer' ? [] : listSuggestions(recentRows, values);
   return (
     <Sheet
@@ -55,7 +48,7 @@ export function DetailsSheet({ values, onChange, onClose }: DetailsSheetProps) {
           onChangeText={(payee) => onChange({ payee })}
         />
         <ChipRow>
-          {suggestions.map(([payee, categoryId]) => (
+          {suggestions.map(({ name: payee, categoryId }) => (
             <Chip key={payee} label={payee} onPress={() => onChange({ payee, categoryId })} />
           ))}
         </ChipRow>

@@ -3,7 +3,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AccountSheet } from '@/ledger/components/account-sheet';
 import { EntryDatePicker } from '@/ledger/components/entry-date-picker';
@@ -11,7 +10,7 @@ import { useAppSelector } from '@/ledger/hooks';
 import { getAccountLabel } from '@/ledger/names';
 import { selectAccount } from '@/ledger/selectors/accounts';
 import { selectToday } from '@/ledger/status-slice';
-import { Chip } from '@/shared/components/chip';
+import { Chip, ChipRow } from '@/shared/components/chip';
 import { formatDate } from '@/shared/i18n/date-format';
 
 import type { QuickAddValues } from '../lib/use-quick-add-form';
@@ -30,27 +29,26 @@ export function EntryOptions({ values, onChange }: EntryOptionsProps) {
   const [openField, setOpenField] = useState<'date' | 'account' | 'details' | null>(null);
   const closeField = () => setOpenField(null);
   return (
-    <View className="flex-row justify-center gap-1.5">
-      {/* The wrapper keeps the date whole while the longer chips shrink. */}
-      <View>
+    <>
+      <ChipRow isCentered>
         <Chip
           icon={Calendar}
           label={values.date === today ? t('common.today') : formatDate(values.date, 'shortDay')}
           onPress={() => setOpenField('date')}
         />
-      </View>
-      {values.kind !== 'transfer' && (
+        {values.kind !== 'transfer' && (
+          <Chip
+            icon={Wallet}
+            label={getAccountLabel(account)}
+            onPress={() => setOpenField('account')}
+          />
+        )}
         <Chip
-          icon={Wallet}
-          label={getAccountLabel(account)}
-          onPress={() => setOpenField('account')}
+          icon={Pencil}
+          label={values.payee || values.memo || t('quickAdd.details')}
+          onPress={() => setOpenField('details')}
         />
-      )}
-      <Chip
-        icon={Pencil}
-        label={values.payee || values.memo || t('quickAdd.details')}
-        onPress={() => setOpenField('details')}
-      />
+      </ChipRow>
       {openField === 'date' && (
         <EntryDatePicker
           value={values.date}
@@ -69,6 +67,6 @@ export function EntryOptions({ values, onChange }: EntryOptionsProps) {
       {openField === 'details' && (
         <DetailsSheet values={values} onChange={onChange} onClose={closeField} />
       )}
-    </View>
+    </>
   );
 }

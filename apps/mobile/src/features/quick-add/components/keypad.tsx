@@ -3,7 +3,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/shared/components/app-text';
+import { AppText, MAX_CELL_FONT_SCALE } from '@/shared/components/app-text';
 import { Touchable } from '@/shared/components/touchable';
 import { playSelectionHaptic } from '@/shared/lib/haptics';
 import { useTheme } from '@/shared/theme/theme';
@@ -54,7 +54,7 @@ export function Keypad({ onKeyPress, onClear }: KeypadProps) {
                 <AppText
                   variant="title"
                   tone={isOperator(key) ? 'primary' : 'text'}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
                   style={{ fontWeight: '600' }}
                 >
                   {key}

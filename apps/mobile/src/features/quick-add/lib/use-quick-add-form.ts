@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { UNCATEGORIZED } from '@/ledger/names';
 import { addEntry } from '@/ledger/outbox/outbox-actions';
 import type { NewEntry } from '@/ledger/outbox/outbox-item';
 import { updatePreferences } from '@/ledger/preferences/preferences-slice';
-import { selectWallet } from '@/ledger/selectors/accounts';
+import { selectAccount, selectWallet } from '@/ledger/selectors/accounts';
 import { selectCategoriesById } from '@/ledger/selectors/snapshot';
 import type { RootState } from '@/ledger/store';
 import { showErrorToast, showSuccessToast } from '@/shared/components/toast';
@@ -48,13 +49,15 @@ function selectLastCategoryId(state: RootState, kind: EntryKind): string {
   return selectCategoriesById(state).has(categoryId) ? categoryId : UNCATEGORIZED;
 }
 
-function selectDefaultValues(state: RootState): QuickAddValues {
+type RouteParams = { date?: string; accountId?: string };
+
+function selectDefaultValues(state: RootState, params: RouteParams): QuickAddValues {
   return {
     kind: 'expense',
     expression: '',
     categoryId: selectLastCategoryId(state, 'expense'),
-    date: state.status.today,
-    accountId: selectWallet(state).id,
+    date: z.iso.date().catch(state.status.today).parse(params.date),
+    accountId: (selectAccount(state, params.accountId ?? null) ?? selectWallet(state)).id,
     toAccountId: null,
     payee: '',
     memo: '',
@@ -72,13 +75,15 @@ function toEntry({ expression, toAccountId, ...values }: QuickAddValues): NewEnt
   };
 }
 
+/** The route's `date` and `accountId` parameters replace today and the wallet. */
 export function useQuickAddForm() {
   const { t } = useTranslation();
   const store = useAppStore();
   const dispatch = useAppDispatch();
+  const params = useLocalSearchParams<RouteParams>();
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: selectDefaultValues(store.getState()),
+    defaultValues: selectDefaultValues(store.getState(), params),
   });
   const values = useWatch({ control: form.control }) as QuickAddValues;
   // Set before the first `await`, and kept after success, so that a double tap saves once.

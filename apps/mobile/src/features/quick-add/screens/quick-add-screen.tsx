@@ -73,20 +73,24 @@ export function QuickAddScreen() {
         showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         className="shrink grow-0"
-        contentContainerClassName="min-h-[240px] gap-3 px-5 pb-3"
+        contentContainerClassName="gap-2 px-5 pb-1"
       >
         <EntryOptions values={values} onChange={changeValues} />
-        {values.kind === 'transfer' ? (
-          <TransferAccounts values={values} onChange={changeValues} />
-        ) : (
-          <CategoryGrid
-            scope={values.kind}
-            categoryId={values.categoryId}
-            onChange={(categoryId) => changeValues({ categoryId })}
-          />
-        )}
+        {/* The height of two rows of tiles, so that changing the kind moves nothing. */}
+        <View className="min-h-[146px]">
+          {values.kind === 'transfer' ? (
+            <TransferAccounts values={values} onChange={changeValues} />
+          ) : (
+            <CategoryGrid
+              scope={values.kind}
+              categoryId={values.categoryId}
+              onChange={(categoryId) => changeValues({ categoryId })}
+            />
+          )}
+        </View>
       </ScrollView>
-      <View className="gap-2.5 px-5 pt-2" style={{ paddingBottom: insets.bottom + 12 }}>
+      <View className="max-h-6 grow" />
+      <View className="gap-2.5 px-5 pt-1" style={{ paddingBottom: insets.bottom + 12 }}>
         <Keypad onKeyPress={pressKey} onClear={() => changeValues({ expression: '' })} />
         <Button label={t('common.save')} onPress={form.submitForm} />
       </View>

@@ -1,4 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +18,7 @@ import { EmptyState } from '@/shared/components/empty-state';
 import { Screen } from '@/shared/components/screen';
 import { SearchField } from '@/shared/components/search-field';
 
+import { SearchPrompt } from '../components/search-prompt';
 import { searchRows, selectSearchIndex } from '../lib/search-index';
 
 export function SearchScreen() {
@@ -52,7 +52,7 @@ export function SearchScreen() {
       message={t('search.noResultsMessage')}
     />
   ) : (
-    <EmptyState icon={Search} title={t('search.promptTitle')} message={t('search.promptMessage')} />
+    <SearchPrompt onSelect={setText} />
   );
   return (
     <Screen title={t('search.title')} isScrollable={false}>
