@@ -32,6 +32,7 @@ export function getAccountFullName(account: Account | undefined): string {
 }
 
 export function getRowTitle(row: Transaction, category: Category | undefined): string {
+  if (row.source === 'derived') return i18n.t('ledger.missingPurchases');
   const text = row.merchantName || row.payee || row.memo;
   if (text) return text;
   return hasCategory(row) ? getCategoryName(category) : i18n.t(`ledger.kinds.${row.kind}`);

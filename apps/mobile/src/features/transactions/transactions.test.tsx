@@ -81,6 +81,24 @@ describe('the list', () => {
     expect(screen.getByText('この月の入出金はありません')).toBeVisible();
   });
 
+  it('dates an entry for an empty past month on its first day', async () => {
+    const { user } = await renderApp('/transactions?month=2026-11');
+
+    await user.press(screen.getAllByRole('button', { name: '記録する' })[0]);
+
+    expect(getButton('11月1日')).toBeVisible();
+  });
+
+  it('dates an entry with the day selected in the calendar', async () => {
+    const { user } = await renderLedger('/transactions');
+    await user.press(getButton('カレンダーで見る'));
+    await user.press(screen.getByRole('radio', { name: '1月20日(水)' }));
+
+    await user.press(getButton('この日に記録する'));
+
+    expect(getButton('1月20日')).toBeVisible();
+  });
+
   it('renders no unrelated row when an entry is added', async () => {
     const { store, server } = await renderLedger('/transactions');
     server.isOffline = true;
@@ -92,12 +110,22 @@ describe('the list', () => {
   });
 });
 
-it('totals the search results of all months', async () => {
-  const { user } = await renderLedger('/search');
+describe('search', () => {
+  it('totals the results of all months', async () => {
+    const { user } = await renderLedger('/search');
 
-  await user.type(screen.getByRole('searchbox'), '定食');
+    await user.type(screen.getByRole('searchbox'), '定食');
 
-  expect(screen.getByLabelText('支出 ¥1,700')).toBeVisible();
+    expect(screen.getByLabelText('支出 ¥1,700')).toBeVisible();
+  });
+
+  it('searches for a frequent payee that is tapped', async () => {
+    const { user } = await renderLedger('/search');
+
+    await user.press(getButton('JR東日本'));
+
+    expect(screen.getByLabelText('支出 ¥418')).toBeVisible();
+  });
 });
 
 describe('the detail', () => {
@@ -112,6 +140,29 @@ describe('the detail', () => {
     await renderLedger('/transactions/train');
 
     expect(screen.getByText('ｼﾞｴｲｱｰﾙ')).toBeVisible();
+  });
+
+  it('leads from the part of a card bill without purchases to statement import', async () => {
+    const row = buildTransaction({ id: 'remainder', accountId: 'card', source: 'derived' });
+    const { user, getPathname } = await renderLedger('/transactions/remainder', {
+      transactions: [row],
+    });
+
+    await user.press(getButton('取り込む'));
+
+    expect(getPathname()).toBe('/imports/new');
+  });
+
+  it("marks the payee's other statement rows as transfers on request", async () => {
+    const rows = ['first', 'second'].map((id) =>
+      buildTransaction({ id, payee: '定期積金', source: 'sync' }),
+    );
+    const { user, server } = await renderLedger('/transactions/first', { transactions: rows });
+    await user.press(screen.getByRole('switch', { name: /振替にする/ }));
+
+    await user.press(getButton('変更する'));
+
+    expect(listEdits(server).at(-1)).toEqual({ kind: 'transfer', applyToPayee: true });
   });
 
   it('changes the category', async () => {

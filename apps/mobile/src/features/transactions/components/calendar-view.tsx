@@ -1,12 +1,15 @@
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TransactionList } from '@/ledger/components/transaction-list';
 import { useAppSelector } from '@/ledger/hooks';
+import { isInPeriod } from '@/ledger/periods';
 import { selectPeriod } from '@/ledger/selectors/snapshot';
 import { selectToday } from '@/ledger/status-slice';
 import type { Transaction } from '@/ledger/types';
 import { AppText } from '@/shared/components/app-text';
+import { TextButton } from '@/shared/components/text-button';
 
 import { MonthCalendar } from './month-calendar';
 
@@ -16,8 +19,10 @@ export function CalendarView({ month, rows }: { month: string; rows: readonly Tr
   const period = useAppSelector((state) => selectPeriod(state, month));
   const today = useAppSelector(selectToday);
   const [pickedDate, setPickedDate] = useState(today);
-  const isInPeriod = (date: string) => date >= period.startDate && date <= period.endDate;
-  const selectedDate = [pickedDate, today].find(isInPeriod) ?? rows[0]?.date ?? period.startDate;
+  const selectedDate =
+    [pickedDate, today].find((date) => isInPeriod(date, period)) ??
+    rows[0]?.date ??
+    period.startDate;
   const dayRows = useMemo(
     () => rows.filter(({ date }) => date === selectedDate),
     [rows, selectedDate],
@@ -33,8 +38,14 @@ export function CalendarView({ month, rows }: { month: string; rows: readonly Tr
           onSelect={setPickedDate}
         />
       }
+      footer={
+        <TextButton
+          label={t('transactions.addEntryOnDay')}
+          onPress={() => router.push({ pathname: '/quick-add', params: { date: selectedDate } })}
+        />
+      }
       emptyState={
-        <AppText variant="label" tone="secondary" className="py-8 text-center">
+        <AppText variant="label" tone="secondary" className="pt-6 text-center">
           {t('transactions.emptyDay')}
         </AppText>
       }

@@ -1,18 +1,17 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryPicker } from '@/ledger/components/category-picker';
 import { useAppSelector } from '@/ledger/hooks';
-import { getCategoryName, UNCATEGORIZED } from '@/ledger/names';
+import { getCategoryName, getCategoryPath, UNCATEGORIZED } from '@/ledger/names';
 import { selectCategoriesById } from '@/ledger/selectors/snapshot';
 import type { Category, Transaction } from '@/ledger/types';
-import { Banner } from '@/shared/components/banner';
 import { FieldRow } from '@/shared/components/field-row';
 import { showSuccessToast } from '@/shared/components/toast';
 
 import { countRecategorizableRows, selectPayeeRows } from '../lib/payee-rows';
 import { useTransactionEditor } from '../lib/use-transaction-editor';
+import { PayeeOffer } from './payee-offer';
 
 /** Changing the category teaches the payee's rule, and offers it for the payee's other rows. */
 export function CategoryField({ row }: { row: Transaction }) {
@@ -22,10 +21,6 @@ export function CategoryField({ row }: { row: Transaction }) {
   const payeeRows = useAppSelector((state) => selectPayeeRows(state, row.payeeKey));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isOfferVisible, setIsOfferVisible] = useState(false);
-  const category = categories.get(row.categoryId);
-  const parent = categories.get(category?.parentId ?? '');
-  const categoryName = getCategoryName(category);
-  const count = countRecategorizableRows(payeeRows, row);
 
   async function changeCategory(newCategory: Category): Promise<void> {
     const kind = newCategory.isIncome ? 'income' : 'expense';
@@ -35,30 +30,24 @@ export function CategoryField({ row }: { row: Transaction }) {
     const isRuleLearned = isSaved && row.payee !== '' && !isUncategorized;
     setIsOfferVisible(isRuleLearned);
     if (isRuleLearned) {
-      showSuccessToast(t('transactions.ruleLearned', { category: getCategoryName(newCategory) }));
+      showSuccessToast(t('transactions.ruleLearned', { name: getCategoryName(newCategory) }));
     }
-  }
-
-  async function applyToPayee(): Promise<void> {
-    if (!(await saveChanges({ categoryId: row.categoryId, applyToPayee: true }))) return;
-    setIsOfferVisible(false);
-    showSuccessToast(t('transactions.applied', { count }));
   }
 
   return (
     <>
       <FieldRow
         label={t('ledger.category')}
-        value={parent ? `${getCategoryName(parent)} › ${categoryName}` : categoryName}
+        value={getCategoryPath(row.categoryId, categories)}
         onPress={() => setIsPickerOpen(true)}
       />
-      {isOfferVisible && count > 0 && (
-        <Banner
-          tone="primary"
-          icon={Sparkles}
-          className="mt-3"
-          message={t('transactions.applyToPayee', { count, category: categoryName })}
-          action={{ label: t('transactions.apply'), onPress: applyToPayee }}
+      {isOfferVisible && (
+        <PayeeOffer
+          transactionId={row.id}
+          changes={{ categoryId: row.categoryId }}
+          name={getCategoryName(categories.get(row.categoryId))}
+          count={countRecategorizableRows(payeeRows, row)}
+          onApplied={() => setIsOfferVisible(false)}
         />
       )}
       {isPickerOpen && (

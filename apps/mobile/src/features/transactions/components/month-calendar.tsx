@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { partitionRowsByDate } from '@/ledger/day-groups';
-import type { Period } from '@/ledger/periods';
+import { isInPeriod, type Period } from '@/ledger/periods';
 import { sumTotals } from '@/ledger/totals';
 import type { Transaction } from '@/ledger/types';
 import { AppText } from '@/shared/components/app-text';
@@ -111,7 +111,7 @@ export function MonthCalendar({ period, rows, selectedDate, onSelect }: MonthCal
       {weeks.map((dates) => (
         <View key={dates[0]} className="flex-row gap-[3px]">
           {dates.map((date) =>
-            date < period.startDate || date > period.endDate ? (
+            !isInPeriod(date, period) ? (
               <View key={date} className="flex-1" />
             ) : (
               <DayCell

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TransactionRow } from '@/ledger/components/transaction-row';
 import { useAppSelector } from '@/ledger/hooks';
+import { isInPeriod } from '@/ledger/periods';
 import { selectPeriodContaining } from '@/ledger/selectors/snapshot';
 import { isCounted, sumTotals } from '@/ledger/totals';
 import type { Transaction } from '@/ledger/types';
@@ -22,7 +23,7 @@ export function PayeeHistory({ row }: { row: Transaction }) {
   if (otherRows.length === 0) return null;
 
   const periodRows = payeeRows.filter(
-    (other) => other.date >= period.startDate && other.date <= period.endDate && isCounted(other),
+    (other) => isInPeriod(other.date, period) && isCounted(other),
   );
   const summary = t('transactions.samePayeeTotal', {
     month: formatDate(period.month, 'shortMonth'),

@@ -21,7 +21,12 @@ export function TotalsSummary({ totals }: { totals: Totals }) {
   return (
     <View className="flex-row flex-wrap justify-around gap-x-2 pb-2">
       {figures.map(({ label, text, tone }) => (
-        <View key={label} accessible aria-label={`${label} ${text}`} className="items-center">
+        <View
+          key={label}
+          accessible
+          aria-label={`${label} ${text}`}
+          className="min-w-[28%] items-center"
+        >
           <AppText variant="meta" tone="secondary">
             {label}
           </AppText>

@@ -16,6 +16,7 @@ import { formatYen } from '@/shared/lib/money';
 
 import { useTransactionEditor } from '../lib/use-transaction-editor';
 import { CategoryField } from './category-field';
+import { TransferField } from './transfer-field';
 
 type Field = 'amount' | 'date' | 'payee' | 'memo';
 
@@ -26,7 +27,6 @@ export function TransactionFields({ row }: { row: Transaction }) {
   const closeField = () => setOpenField(null);
   const isEditable = isManualEntry(row) && row.kind !== 'adjustment';
   const isOutflow = row.amountJpy < 0;
-  const countedKind = isOutflow ? 'expense' : 'income';
 
   return (
     <View className="mt-5 border-t border-divider">
@@ -79,18 +79,11 @@ export function TransactionFields({ row }: { row: Transaction }) {
           onChange={(isIncluded) => saveChanges({ excluded: !isIncluded })}
         />
       )}
-      {row.kind !== 'adjustment' && (
-        <SwitchRow
-          title={t('transactions.markAsTransfer')}
-          subtitle={t('transactions.markAsTransferHint')}
-          isOn={row.kind === 'transfer'}
-          onChange={(isTransfer) => saveChanges({ kind: isTransfer ? 'transfer' : countedKind })}
-        />
-      )}
+      {row.kind !== 'adjustment' && row.source !== 'derived' && <TransferField row={row} />}
 
       {openField === 'amount' && (
         <AmountEditSheet
-          title={t('transactions.detail')}
+          title={t('transactions.edit.amount')}
           label={t('ledger.amount')}
           value={Math.abs(row.amountJpy)}
           onSave={(amountJpy) => saveChanges({ amountJpy: isOutflow ? -amountJpy : amountJpy })}
@@ -106,7 +99,7 @@ export function TransactionFields({ row }: { row: Transaction }) {
       )}
       {(openField === 'payee' || openField === 'memo') && (
         <TextEditSheet
-          title={t('transactions.detail')}
+          title={t(`transactions.edit.${openField}`)}
           label={t(`ledger.${openField}`)}
           value={row[openField]}
           maxLength={openField === 'memo' ? MAX_MEMO_LENGTH : MAX_PAYEE_LENGTH}

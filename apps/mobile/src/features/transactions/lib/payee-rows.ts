@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { hasCategory } from '@/ledger/row-kinds';
+import { hasCategory, isManualEntry } from '@/ledger/row-kinds';
 import { findRows, selectIsViewable, selectMonths } from '@/ledger/selectors/transactions';
 import type { RootState } from '@/ledger/store';
 import type { Transaction } from '@/ledger/types';
@@ -20,4 +20,11 @@ export function countRecategorizableRows(payeeRows: Transaction[], row: Transact
     row.amountJpy > 0 ? other.amountJpy > 0 : other.kind === 'expense';
   return payeeRows.filter((other) => other.categoryId !== row.categoryId && isAffected(other))
     .length;
+}
+
+/** The rows that marking the payee of `row` as a transfer would change. */
+export function countTransferableRows(payeeRows: Transaction[], row: Transaction): number {
+  return payeeRows.filter(
+    (other) => !isManualEntry(other) && Math.sign(other.amountJpy) === Math.sign(row.amountJpy),
+  ).length;
 }

@@ -1,5 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { selectIsViewable, selectTransaction } from '@/ledger/selectors/transact
 import type { Transaction } from '@/ledger/types';
 import { AppText } from '@/shared/components/app-text';
 import { Badge } from '@/shared/components/badge';
+import { Banner } from '@/shared/components/banner';
 import { EmptyState } from '@/shared/components/empty-state';
 import { HeroAmount } from '@/shared/components/hero-amount';
 import { Screen } from '@/shared/components/screen';
@@ -33,7 +35,7 @@ function TransactionSummary({ row }: { row: Transaction }) {
   return (
     <View className="items-center gap-1 pt-2">
       <TransactionIcon row={row} size={58} />
-      <AppText variant="section" numberOfLines={3} className="mt-1 text-center">
+      <AppText variant="section" className="mt-1 text-center">
         {title}
       </AppText>
       <HeroAmount hasPlusSign amountJpy={row.amountJpy} tone={getAmountTone(row)} />
@@ -83,6 +85,19 @@ export function TransactionDetailScreen() {
     >
       <TransactionSummary row={row} />
       <RefusalNotice row={row} />
+      {row.source === 'derived' && (
+        <Banner
+          tone="primary"
+          icon={Info}
+          className="mt-4"
+          message={t('transactions.missingPurchases')}
+          action={{
+            label: t('transactions.importStatement'),
+            onPress: () =>
+              router.push({ pathname: '/imports/new', params: { accountId: row.accountId } }),
+          }}
+        />
+      )}
       <MergePrompt row={row} />
       <TransactionFields row={row} />
       <PayeeHistory row={row} />

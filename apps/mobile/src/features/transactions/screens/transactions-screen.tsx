@@ -14,8 +14,10 @@ import { MonthSwitcher } from '@/ledger/components/month-switcher';
 import { TransactionList } from '@/ledger/components/transaction-list';
 import { useAppSelector } from '@/ledger/hooks';
 import { UNCATEGORIZED } from '@/ledger/names';
-import { selectActiveGroup, selectCategoriesById } from '@/ledger/selectors/snapshot';
+import { isInPeriod } from '@/ledger/periods';
+import { selectActiveGroup, selectCategoriesById, selectPeriod } from '@/ledger/selectors/snapshot';
 import { selectPeriodRows } from '@/ledger/selectors/transactions';
+import { selectToday } from '@/ledger/status-slice';
 import { isInCategory, sumTotals } from '@/ledger/totals';
 import { useMonthParam } from '@/ledger/use-month-param';
 import { Chip, ChipRow } from '@/shared/components/chip';
@@ -35,6 +37,8 @@ export function TransactionsScreen() {
   const [isCalendar, setIsCalendar] = useState(false);
   const activeGroup = useAppSelector(selectActiveGroup);
   const categories = useAppSelector(selectCategoriesById);
+  const today = useAppSelector(selectToday);
+  const period = useAppSelector((state) => selectPeriod(state, month));
   const monthRows = useAppSelector((state) => selectPeriodRows(state, month));
   const rows = useMemo(
     () => filterRows(monthRows, filters, categories),
@@ -44,6 +48,7 @@ export function TransactionsScreen() {
     isInCategory(row, UNCATEGORIZED, categories),
   ).length;
 
+  const entryDate = isInPeriod(today, period) ? today : period.startDate;
   const emptyState = hasFilters(filters) ? (
     <EmptyState
       icon={ListFilter}
@@ -54,7 +59,10 @@ export function TransactionsScreen() {
     <EmptyState
       icon={ReceiptText}
       title={t('transactions.emptyMonth')}
-      action={{ label: t('transactions.addEntry'), onPress: () => router.push('/quick-add') }}
+      action={{
+        label: t('transactions.addEntry'),
+        onPress: () => router.push({ pathname: '/quick-add', params: { date: entryDate } }),
+      }}
     />
   );
 

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '@/ledger/hooks';
+import { isManualEntry } from '@/ledger/row-kinds';
+import type { Transaction } from '@/ledger/types';
+import { SwitchRow } from '@/shared/components/switch-row';
+import { showSuccessToast } from '@/shared/components/toast';
+
+import { countTransferableRows, selectPayeeRows } from '../lib/payee-rows';
+import { useTransactionEditor } from '../lib/use-transaction-editor';
+import { PayeeOffer } from './payee-offer';
+
+/** Marking a statement row teaches the payee's rule, and offers it for the payee's other rows. */
+export function TransferField({ row }: { row: Transaction }) {
+  const { t } = useTranslation();
+  const saveChanges = useTransactionEditor(row.id);
+  const payeeRows = useAppSelector((state) => selectPayeeRows(state, row.payeeKey));
+  const [isOfferVisible, setIsOfferVisible] = useState(false);
+  const name = t('ledger.kinds.transfer');
+
+  async function changeKind(isTransfer: boolean): Promise<void> {
+    const countedKind = row.amountJpy < 0 ? 'expense' : 'income';
+    const isSaved = await saveChanges({ kind: isTransfer ? 'transfer' : countedKind });
+    const isRuleLearned = isSaved && isTransfer && row.payee !== '' && !isManualEntry(row);
+    setIsOfferVisible(isRuleLearned);
+    if (isRuleLearned) showSuccessToast(t('transactions.ruleLearned', { name }));
+  }
+
+  return (
+    <>
+      <SwitchRow
+        title={t('transactions.markAsTransfer')}
+        subtitle={t('transactions.markAsTransferHint')}
+        isOn={row.kind === 'transfer'}
+        onChange={changeKind}
+      />
+      {isOfferVisible && (
+        <PayeeOffer
+          transactionId={row.id}
+          changes={{ kind: 'transfer' }}
+          name={name}
+          count={countTransferableRows(payeeRows, row)}
+          onApplied={() => setIsOfferVisible(false)}
+        />
+      )}
+    </>
+  );
+}
