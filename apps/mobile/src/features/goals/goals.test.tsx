@@ -97,9 +97,26 @@ it('shows an error beside each empty field of a new goal', async () => {
   expect(screen.getAllByText('金額は1円から99,999,999円の間で入力してください。')).toHaveLength(2);
 });
 
+it('names a new goal after a tapped example', async () => {
+  const { user } = await renderGoal('/goals/edit');
+
+  await user.press(getButton('もしもの備え'));
+
+  expect(screen.getByLabelText('目標の名前')).toHaveDisplayValue('もしもの備え');
+});
+
+it('forecasts the completion month while a goal is being entered', async () => {
+  const { user } = await renderGoal('/goals/edit');
+
+  await user.paste(screen.getByLabelText('目標金額'), '120000');
+  await user.paste(screen.getByLabelText('毎月の積立額'), '10000');
+
+  expect(screen.getByText('2028年1月に達成予定')).toBeVisible();
+});
+
 it('changes a goal to follow an account', async () => {
   const { user, server } = await renderGoal('/goals/edit?id=trip');
-  await user.press(getButton(/貯まった額の数え方/));
+  await user.press(getButton(/貯まった額/));
   await user.press(screen.getByRole('radio', { name: /定期預金/ }));
 
   await user.press(getButton('保存する'));

@@ -21,7 +21,7 @@ export function AnalysisFrame({ title, children }: { title?: ReactNode; children
       title={title ?? t('analysis.title')}
       left={null}
       right={
-        <View className="pr-1.5">
+        <View className="pr-2.5">
           <TextButton label={t('budgets.title')} onPress={() => router.push('/budget')} />
         </View>
       }

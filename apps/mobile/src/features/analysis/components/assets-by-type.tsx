@@ -50,20 +50,14 @@ export function AssetsByType({ assets }: { assets: AssetHistoryResult }) {
           </AppText>
         }
       />
-      {series.length === 0 ? (
-        <AppText variant="label" tone="secondary">
-          {t('analysis.noAssets')}
-        </AppText>
-      ) : (
-        <StackedAreaChart
-          series={series}
-          height={CHART_HEIGHT}
-          labels={listTimeLabels(points)}
-          summary={t('analysis.assetsByTypeSummary', { details })}
-          animationKey={assets.key}
-          onScrub={setScrubIndex}
-        />
-      )}
+      <StackedAreaChart
+        series={series}
+        height={CHART_HEIGHT}
+        labels={listTimeLabels(points)}
+        summary={t('analysis.assetsByTypeSummary', { details })}
+        animationKey={assets.key}
+        onScrub={setScrubIndex}
+      />
       <View className="mt-2">
         {rows.map(({ type, name, amountJpy }, index) => (
           <ShareRow

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,6 +7,7 @@ import { View } from 'react-native';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectTotalAssets } from '@/ledger/selectors/accounts';
 import { AppText } from '@/shared/components/app-text';
+import { Banner } from '@/shared/components/banner';
 import { SegmentedControl } from '@/shared/components/segmented-control';
 import { formatDate } from '@/shared/i18n/date-format';
 import { formatSignedYen } from '@/shared/lib/money';
@@ -38,7 +41,7 @@ export function AssetsSection({ isPremium }: { isPremium: boolean }) {
         <AppText variant="label" tone="secondary">
           {point ? formatDate(point.date, 'fullDay') : t('ledger.totalAssets')}
         </AppText>
-        {assets.isLoaded && (
+        {assets.isLoaded && assets.hasAssets && (
           <ChangeBadge changeJpy={changeJpy} label={formatSignedYen(changeJpy)} />
         )}
       </View>
@@ -47,7 +50,16 @@ export function AssetsSection({ isPremium }: { isPremium: boolean }) {
         <TotalAssetsChart hasAxes assets={assets} height={CHART_HEIGHT} onScrub={setScrubIndex} />
       </View>
       <SegmentedControl options={options} value={range} onChange={setRange} />
-      {isPremium && assets.isLoaded && <AssetsByType assets={assets} />}
+      {assets.isLoaded && !assets.hasAssets && (
+        <Banner
+          tone="primary"
+          icon={Link}
+          className="mt-4"
+          message={t('analysis.linkPrompt')}
+          action={{ label: t('analysis.linkAccount'), onPress: () => router.push('/link') }}
+        />
+      )}
+      {isPremium && assets.isLoaded && assets.hasAssets && <AssetsByType assets={assets} />}
     </View>
   );
 }

@@ -26,7 +26,6 @@ export function HomeAssets() {
   const assets = useAssetHistory(RANGE_MONTHS);
   const [point, setScrubIndex] = useScrubbedPoint(assets.points);
   const changeJpy = totalJpy - getSnapshotOn(assets.history, addDays(startDate, -1)).totalJpy;
-  const hasAssets = assets.points.some((snapshot) => snapshot.totalJpy !== 0);
   return (
     <View>
       <View className="items-center">
@@ -35,7 +34,7 @@ export function HomeAssets() {
         </AppText>
         <AnimatedAmount amountJpy={point?.totalJpy ?? totalJpy} />
       </View>
-      {hasAssets && (
+      {assets.hasAssets && (
         <>
           <View className="my-1 min-h-6 items-center">
             {point && <Badge tone="secondary" label={formatDate(point.date, 'fullDay')} />}

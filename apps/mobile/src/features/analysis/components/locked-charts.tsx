@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { useAppDispatch } from '@/ledger/hooks';
 import { premiumPromptOpened } from '@/ledger/status-slice';
-import { AppText } from '@/shared/components/app-text';
+import { AppText, MAX_CELL_FONT_SCALE } from '@/shared/components/app-text';
 import { Touchable } from '@/shared/components/touchable';
 import { useTheme } from '@/shared/theme/theme';
 
@@ -31,12 +31,16 @@ export function LockedCharts() {
           className="flex-1 items-center justify-between gap-1 rounded-input border border-divider bg-surface px-1 py-3"
         >
           <Icon size={28} strokeWidth={1.6} color={colors.secondary} />
-          <AppText variant="metaStrong" className="text-center">
+          <AppText
+            variant="metaStrong"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            className="text-center"
+          >
             {t(titleKey)}
           </AppText>
           <View className="flex-row flex-wrap items-center justify-center gap-x-1">
             <Lock size={11} color={colors.primary} />
-            <AppText variant="meta" tone="primary">
+            <AppText variant="meta" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} tone="primary">
               {t('common.premium')}
             </AppText>
           </View>

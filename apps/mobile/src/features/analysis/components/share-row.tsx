@@ -21,7 +21,7 @@ export function ShareRow({ icon, share, amountJpy, ...props }: ShareRowProps) {
       {...props}
       leading={icon}
       trailing={
-        <View className="max-w-[54%] flex-row flex-wrap items-center justify-end gap-x-3">
+        <View className="max-w-[48%] flex-row flex-wrap items-center justify-end gap-x-3">
           <AppText variant="meta" tone="secondary">
             {share}
           </AppText>

@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { LineChart } from '@/shared/components/charts/line-chart';
+import { InlineError } from '@/shared/components/inline-error';
+import { Skeleton } from '@/shared/components/skeleton';
 
 import { listTimeLabels, summarizeTotalAssets } from '../lib/asset-labels';
 import type { AssetHistoryResult } from '../lib/use-asset-history';
-import { HistoryPlaceholder } from './history-placeholder';
 
 interface TotalAssetsChartProps {
   assets: AssetHistoryResult;
@@ -14,17 +17,33 @@ interface TotalAssetsChartProps {
 }
 
 export function TotalAssetsChart({ assets, height, hasAxes, onScrub }: TotalAssetsChartProps) {
+  const { t } = useTranslation();
   const { points } = assets;
   const values = useMemo(() => points.map(({ totalJpy }) => totalJpy), [points]);
-  if (!assets.isLoaded) return <HistoryPlaceholder assets={assets} height={height} />;
+  if (assets.isLoaded) {
+    return (
+      <LineChart
+        values={values}
+        height={height}
+        labels={hasAxes ? listTimeLabels(points) : undefined}
+        summary={summarizeTotalAssets(points)}
+        animationKey={assets.key}
+        onScrub={onScrub}
+      />
+    );
+  }
+  if (assets.error) {
+    return (
+      <InlineError
+        message={t('analysis.historyFailed')}
+        minHeight={height}
+        onRetry={assets.refetch}
+      />
+    );
+  }
   return (
-    <LineChart
-      values={values}
-      height={height}
-      labels={hasAxes ? listTimeLabels(points) : undefined}
-      summary={summarizeTotalAssets(points)}
-      animationKey={assets.key}
-      onScrub={onScrub}
-    />
+    <Skeleton>
+      <View className="rounded-input bg-divider" style={{ height }} />
+    </Skeleton>
   );
 }

@@ -11,6 +11,7 @@ import {
   type AssetHistory,
   type AssetRange,
   createAssetHistory,
+  listTypeSeries,
   sampleHistory,
 } from './asset-series';
 
@@ -20,6 +21,8 @@ export interface AssetHistoryResult {
   points: AssetSnapshot[];
   /** Identifies the group and the range. */
   key: string;
+  /** False if every balance in the range is ¥0. */
+  hasAssets: boolean;
   isLoaded: boolean;
   error: unknown;
   refetch: () => unknown;
@@ -39,7 +42,16 @@ export function useAssetHistory(range: AssetRange): AssetHistoryResult {
     [accounts, data, today],
   );
   const points = useMemo(() => sampleHistory(history, range), [history, range]);
-  return { history, points, key: `${name}-${range}`, isLoaded: data !== undefined, error, refetch };
+  const hasAssets = useMemo(() => listTypeSeries(points).length > 0, [points]);
+  return {
+    history,
+    points,
+    key: `${name}-${range}`,
+    hasAssets,
+    isLoaded: data !== undefined,
+    error,
+    refetch,
+  };
 }
 
 /** Returns the point under the finger, if any, and the chart's `onScrub` handler. */

@@ -7,9 +7,7 @@ import { getCategoryName } from '@/ledger/names';
 import { selectCategoriesById } from '@/ledger/selectors/snapshot';
 import type { BudgetSuggestion } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
-import { CheckIndicator } from '@/shared/components/check-row';
-import { ListRow } from '@/shared/components/list-row';
-import { playSelectionHaptic } from '@/shared/lib/haptics';
+import { CheckRow } from '@/shared/components/check-row';
 import { formatYen } from '@/shared/lib/money';
 
 import { selectMonthBudget } from '../lib/budget';
@@ -17,10 +15,10 @@ import { selectMonthBudget } from '../lib/budget';
 function SuggestedAmount({ suggestedJpy, limitJpy }: { suggestedJpy: number; limitJpy?: number }) {
   const { t } = useTranslation();
   return (
-    <View className="mr-1 items-end gap-0.5">
+    <View className="max-w-[44%] items-end gap-0.5">
       <AppText variant="bodyStrong">{formatYen(suggestedJpy)}</AppText>
       {limitJpy !== undefined && (
-        <AppText variant="meta" tone="secondary">
+        <AppText variant="meta" tone="secondary" className="text-right">
           {t('budgets.currentLimit', { amount: formatYen(limitJpy) })}
         </AppText>
       )}
@@ -41,30 +39,26 @@ export function SuggestionList({ month, suggestions, skippedIds, onChange }: Sug
   const { limitedCategories } = useAppSelector((state) => selectMonthBudget(state, month));
   const limits = new Map(limitedCategories.map((item) => [item.categoryId, item.limitJpy]));
   const sources = new Set(suggestions.map(({ source }) => source));
-  const toggleCategory = (categoryId: string) => {
-    playSelectionHaptic();
-    const otherIds = skippedIds.filter((id) => id !== categoryId);
-    onChange(skippedIds.includes(categoryId) ? otherIds : [...otherIds, categoryId]);
-  };
   return (
     <View>
       {suggestions.map(({ categoryId, suggestedJpy, source }, index) => (
-        <ListRow
+        <CheckRow
           key={categoryId}
-          role="checkbox"
-          aria-checked={!skippedIds.includes(categoryId)}
           title={getCategoryName(categories.get(categoryId))}
           subtitle={t(`budgets.sources.${source}`)}
-          leading={<CategoryIcon categoryId={categoryId} />}
+          leading={<CategoryIcon categoryId={categoryId} size={36} />}
           trailing={
-            <>
-              <SuggestedAmount suggestedJpy={suggestedJpy} limitJpy={limits.get(categoryId)} />
-              <CheckIndicator isChecked={!skippedIds.includes(categoryId)} />
-            </>
+            <SuggestedAmount suggestedJpy={suggestedJpy} limitJpy={limits.get(categoryId)} />
           }
-          hasChevron={false}
           isLast={index === suggestions.length - 1}
-          onPress={() => toggleCategory(categoryId)}
+          isChecked={!skippedIds.includes(categoryId)}
+          onChange={(isChecked) =>
+            onChange(
+              isChecked
+                ? skippedIds.filter((id) => id !== categoryId)
+                : [...skippedIds, categoryId],
+            )
+          }
         />
       ))}
       <View className="mt-3 gap-2">

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { differenceInCalendarDays } from 'date-fns';
 
-import type { Period } from '@/ledger/periods';
+import { isInPeriod, type Period } from '@/ledger/periods';
 import { selectCategoriesById, selectPeriod, selectSnapshot } from '@/ledger/selectors/snapshot';
 import { listPeriodRows, selectIsViewable, selectMonths } from '@/ledger/selectors/transactions';
 import type { RootState } from '@/ledger/store';
@@ -83,8 +83,9 @@ export const selectMonthBudget = createSelector(
 );
 
 /** Returns null unless `today` lies in the period. */
-export function getPace({ startDate, endDate }: Period, today: string): Pace | null {
-  if (today < startDate || today > endDate) return null;
+export function getPace(period: Period, today: string): Pace | null {
+  if (!isInPeriod(today, period)) return null;
+  const { startDate, endDate } = period;
   const elapsedDays = differenceInCalendarDays(parseDate(today), parseDate(startDate)) + 1;
   const remainingDays = differenceInCalendarDays(parseDate(endDate), parseDate(today)) + 1;
   return { remainingDays, elapsedRatio: elapsedDays / (elapsedDays + remainingDays - 1) };

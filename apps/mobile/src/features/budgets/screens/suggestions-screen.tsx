@@ -14,7 +14,7 @@ import { formatDate } from '@/shared/i18n/date-format';
 import { formatYen } from '@/shared/lib/money';
 import { goBack } from '@/shared/lib/navigation';
 
-import { HouseholdCard } from '../components/household-card';
+import { HouseholdSection } from '../components/household-section';
 import { SuggestionList } from '../components/suggestion-list';
 import { useSetLimits, useSuggestions } from '../lib/use-budget-requests';
 
@@ -40,13 +40,12 @@ export function SuggestionsScreen() {
       action={action}
       label={t('budgets.adopt')}
       isDisabled={limits.length === 0 || (isFetching && !action.isPending)}
-
       onPress={adoptSuggestions}
     />
   );
   return (
     <Screen title={t('budgets.suggestionsTitle')} footer={footer}>
-      <HouseholdCard />
+      <HouseholdSection />
       {error !== undefined && <ErrorState error={error} onRetry={refetch} />}
       {!hasSuggestions && isFetching && <ListSkeleton />}
       {hasSuggestions && (

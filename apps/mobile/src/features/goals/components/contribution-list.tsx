@@ -12,8 +12,9 @@ import {
 } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { IconButton } from '@/shared/components/icon-button';
-import { QueryFallback } from '@/shared/components/query-fallback';
+import { InlineError } from '@/shared/components/inline-error';
 import { SectionHeader } from '@/shared/components/section-header';
+import { ListSkeleton } from '@/shared/components/skeleton';
 import { formatDate } from '@/shared/i18n/date-format';
 import { formatSignedYen, formatYen } from '@/shared/lib/money';
 
@@ -33,7 +34,12 @@ export function ContributionList({ goalId }: { goalId: string }) {
   return (
     <View>
       <SectionHeader title={t('goals.contributions')} />
-      {!data && <QueryFallback error={error} onRetry={refetch} rowCount={3} />}
+      {!data &&
+        (error ? (
+          <InlineError message={t('goals.contributionsFailed')} onRetry={refetch} />
+        ) : (
+          <ListSkeleton rowCount={3} />
+        ))}
       {data?.length === 0 && (
         <AppText variant="label" tone="secondary">
           {t('goals.noContributions')}

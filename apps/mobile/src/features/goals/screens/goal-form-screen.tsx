@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,14 +7,17 @@ import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectAccounts } from '@/ledger/selectors/accounts';
 import { selectCurrentPeriod } from '@/ledger/selectors/snapshot';
-import { Banner } from '@/shared/components/banner';
+import { Chip, ChipRow } from '@/shared/components/chip';
 import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormAmountField, FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
 
+import { GoalPreview } from '../components/goal-preview';
 import { ProgressSourceField } from '../components/progress-source-field';
-import { formatForecast, getForecast, getSavedAmount, selectGoal } from '../lib/goal-progress';
+import { getForecast, getSavedAmount, selectGoal } from '../lib/goal-progress';
 import { MAX_NAME_LENGTH, useGoalForm } from '../lib/use-goal-form';
+
+const NAME_EXAMPLES = ['trip', 'emergency', 'home', 'education', 'car'] as const;
 
 /** Edits the goal of the `id` parameter, or creates a goal without it. */
 export function GoalFormScreen() {
@@ -26,38 +28,50 @@ export function GoalFormScreen() {
   const { month } = useAppSelector(selectCurrentPeriod);
   const form = useGoalForm(goal);
   const { control } = form;
-  const { targetJpy, monthlyJpy, accountId = null } = useWatch({ control });
+  const { name = '', targetJpy, monthlyJpy, accountId = null } = useWatch({ control });
   const savedJpy = getSavedAmount(
     { accountId, contributedJpy: goal?.contributedJpy ?? 0 },
     accounts,
   );
+  const forecast =
+    targetJpy && monthlyJpy ? getForecast(targetJpy - savedJpy, monthlyJpy, month) : null;
+  const fillName = (value: string) =>
+    form.setValue('name', value, { shouldDirty: true, shouldValidate: true });
   return (
     <Screen
       title={t(goal ? 'goals.editGoal' : 'goals.addGoal')}
       footer={<SubmitButton action={form} label={t('common.save')} onPress={form.submit} />}
     >
       <View className="gap-4 pt-2">
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('goals.name')}
-          placeholder={t('goals.namePlaceholder')}
-          maxLength={MAX_NAME_LENGTH}
-          {...form.getNextFieldProps('targetJpy')}
-        />
+        <GoalPreview name={name.trim()} targetJpy={targetJpy ?? 0} forecast={forecast} />
+        <View className="gap-1">
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('goals.name')}
+            placeholder={t('goals.namePlaceholder')}
+            maxLength={MAX_NAME_LENGTH}
+            {...form.getNextFieldProps('targetJpy')}
+          />
+          {!goal && (
+            <ChipRow>
+              {NAME_EXAMPLES.map((key) => t(`goals.nameExamples.${key}`)).map((example) => (
+                <Chip
+                  key={example}
+                  label={example}
+                  isSelected={example === name}
+                  onPress={() => fillName(example)}
+                />
+              ))}
+            </ChipRow>
+          )}
+        </View>
         <FormAmountField control={control} name="targetJpy" label={t('goals.target')} />
         <FormAmountField control={control} name="monthlyJpy" label={t('goals.monthly')} />
         <ProgressSourceField
           accountId={accountId}
           onChange={(value) => form.setValue('accountId', value, { shouldDirty: true })}
         />
-        {targetJpy && monthlyJpy ? (
-          <Banner
-            tone="primary"
-            icon={CalendarCheck}
-            message={formatForecast(getForecast(targetJpy - savedJpy, monthlyJpy, month))}
-          />
-        ) : null}
       </View>
       <DiscardGuard hasInput={form.isDirty} isSaved={form.isSaved} />
     </Screen>

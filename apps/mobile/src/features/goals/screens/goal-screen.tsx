@@ -27,7 +27,7 @@ export function GoalScreen() {
   const refreshControl = useRefreshControl();
   if (!goal) {
     return (
-      <Screen title={t('goals.title')}>
+      <Screen title={t('goals.detailTitle')}>
         <EmptyState
           icon={PiggyBank}
           title={t('goals.notFound')}
@@ -40,7 +40,7 @@ export function GoalScreen() {
   const closeSheet = () => setSheet(null);
   return (
     <Screen
-      title={t('goals.title')}
+      title={t('goals.detailTitle')}
       right={
         <>
           <IconButton

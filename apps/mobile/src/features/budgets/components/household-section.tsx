@@ -1,3 +1,4 @@
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,44 +9,15 @@ import { selectUser } from '@/ledger/selectors/snapshot';
 import { useServerAction } from '@/ledger/use-server-action';
 import { type AgeBand, useUpdateProfileMutation } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
-import { Card } from '@/shared/components/card';
-import { Chip } from '@/shared/components/chip';
 import { FieldRow } from '@/shared/components/field-row';
+import { OptionGrid } from '@/shared/components/option-grid';
+import { ScreenHero } from '@/shared/components/screen-hero';
 import {
   AGE_BANDS,
   formatAgeBand,
   formatHouseholdSize,
   HOUSEHOLD_SIZES,
 } from '@/shared/i18n/household';
-
-interface ChoiceGroupProps<Value> {
-  label: string;
-  values: readonly Value[];
-  value: Value | null;
-  format: (value: Value) => string;
-  onChange: (value: Value) => void;
-}
-
-function ChoiceGroup<Value extends string | number>(props: ChoiceGroupProps<Value>) {
-  return (
-    <View role="radiogroup" aria-label={props.label}>
-      <AppText variant="label" tone="secondary">
-        {props.label}
-      </AppText>
-      <View className="flex-row flex-wrap gap-x-2">
-        {props.values.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={props.format(value)}
-            isSelected={value === props.value}
-            onPress={() => props.onChange(value)}
-          />
-        ))}
-      </View>
-    </View>
-  );
-}
 
 function HouseholdForm({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation();
@@ -59,43 +31,47 @@ function HouseholdForm({ onSaved }: { onSaved: () => void }) {
     if (await action.run(() => updateProfile({ profileUpdate }).unwrap())) onSaved();
   };
   return (
-    <Card className="gap-3">
-      <View className="gap-0.5">
-        <AppText role="heading" variant="section">
-          {t('budgets.householdTitle')}
-        </AppText>
-        <AppText variant="label" tone="secondary">
-          {t('budgets.householdMessage')}
-        </AppText>
-      </View>
-      <ChoiceGroup
+    <View>
+      <ScreenHero
+        icon={Users}
+        title={t('budgets.householdTitle')}
+        message={t('budgets.householdMessage')}
+      />
+      <AppText variant="label" tone="secondary">
+        {t('settings.profile.householdSize')}
+      </AppText>
+      <OptionGrid
         label={t('settings.profile.householdSize')}
-        values={HOUSEHOLD_SIZES}
+        columnCount={3}
+        options={HOUSEHOLD_SIZES.map((value) => ({ value, label: formatHouseholdSize(value) }))}
         value={householdSize}
-        format={formatHouseholdSize}
-        onChange={setHouseholdSize}
+        onSelect={setHouseholdSize}
       />
-      <ChoiceGroup
+      <AppText variant="label" tone="secondary" className="mt-4">
+        {t('settings.profile.ageBand')}
+      </AppText>
+      <OptionGrid
         label={t('settings.profile.ageBand')}
-        values={AGE_BANDS}
+        columnCount={3}
+        options={AGE_BANDS.map((value) => ({ value, label: formatAgeBand(value) }))}
         value={ageBand}
-        format={formatAgeBand}
-        onChange={setAgeBand}
+        onSelect={setAgeBand}
       />
-      <SubmitButton
-        action={action}
-        variant="secondary"
-        label={t('budgets.showSuggestions')}
-        isDisabled={householdSize === null || ageBand === null}
-
-        onPress={saveProfile}
-      />
-    </Card>
+      <View className="mt-5 gap-2">
+        <SubmitButton
+          action={action}
+          variant="secondary"
+          label={t('budgets.showSuggestions')}
+          isDisabled={householdSize === null || ageBand === null}
+          onPress={saveProfile}
+        />
+      </View>
+    </View>
   );
 }
 
 /** Asks for the household size and age band where one is missing, and otherwise shows them. */
-export function HouseholdCard() {
+export function HouseholdSection() {
   const { t } = useTranslation();
   const { householdSize, ageBand } = useAppSelector(selectUser);
   const [isEditing, setIsEditing] = useState(false);
