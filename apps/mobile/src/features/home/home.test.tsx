@@ -23,3 +23,9 @@ it('lists the latest five transactions', async () => {
   const titles = screen.getAllByText(/^店\d$/).map((text) => text.props.children);
   expect(titles).toEqual(['店6', '店5', '店4', '店3', '店2']);
 });
+
+it('promises no automatic entries when the server has no connector', async () => {
+  await renderApp('/', { snapshot: { capabilities: { canLinkInstitutions: false } } });
+
+  expect(screen.getByText(/明細を取り込むと/)).toBeVisible();
+});

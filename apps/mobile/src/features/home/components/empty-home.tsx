@@ -4,6 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useAppSelector } from '@/ledger/hooks';
+import { selectSnapshot } from '@/ledger/selectors/snapshot';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
 import { HeroAmount } from '@/shared/components/hero-amount';
@@ -15,6 +17,7 @@ const MIN_ILLUSTRATED_HEIGHT = 660;
 
 export function EmptyHome() {
   const { t } = useTranslation();
+  const { canLinkInstitutions } = useAppSelector(selectSnapshot).capabilities;
   const isCompact = useWindowDimensions().height < MIN_ILLUSTRATED_HEIGHT;
   return (
     <>
@@ -31,7 +34,7 @@ export function EmptyHome() {
             {t('home.emptyTitle')}
           </AppText>
           <AppText tone="secondary" className="text-center">
-            {t('home.emptyMessage')}
+            {t(canLinkInstitutions ? 'home.emptyMessage' : 'home.emptyImportMessage')}
           </AppText>
         </View>
         <View className="gap-2.5">

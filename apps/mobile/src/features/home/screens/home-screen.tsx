@@ -9,7 +9,6 @@ import { HomeBudget } from '@/features/budgets/components/home-budget';
 import { GroupSwitcher } from '@/features/groups/components/group-switcher';
 import { InboxButton } from '@/features/notifications/components/inbox-button';
 import { HomeOffer } from '@/features/offers/components/home-offer';
-import { useOffers } from '@/features/offers/lib/use-offers';
 import { DowngradeBanner } from '@/features/premium/components/downgrade-banner';
 import { VerifyEmailBanner } from '@/features/settings/components/verify-email-banner';
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
@@ -38,8 +37,6 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isEmpty = useAppSelector(selectIsLedgerEmpty);
-  // Offers load at launch also while Home is empty and shows no offer card.
-  useOffers();
   const refreshControl = useRefreshControl(() => dispatch(refetchActiveQueries()));
   return (
     <Screen
