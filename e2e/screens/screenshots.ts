@@ -4,9 +4,17 @@ import type { Page } from '@playwright/test';
 import { API_URL } from '../support/addresses';
 import type { ApiUser } from '../support/api-user';
 import { openApp, test } from '../support/fixtures';
+import { saveScreenshot } from './capture';
 import { showScreen, waitForApp } from './navigation';
 import { listSignedInPaths, REMOTE_PATHS, SIGNED_OUT_PATHS } from './routes';
 import { createExtremeUser, logInSeedUser } from './users';
+
+interface CaptureOptions {
+  isLoading?: boolean;
+  fontScale?: number;
+  /** Also captures the end of a screen that scrolls, as `<screen>-end.png`. */
+  capturesEnd?: boolean;
+}
 
 const isScreenRequest = (url: URL) => url.origin === API_URL && url.pathname !== '/sync';
 
@@ -21,24 +29,42 @@ function scaleText(fontScale: number): void {
   }
 }
 
+/** Runs in the page. Returns false if the visible screen fits without scrolling. */
+function scrollToEnd(): boolean {
+  const scrollView = document
+    .elementsFromPoint(innerWidth / 2, innerHeight / 2)
+    .find((element) => getComputedStyle(element).overflowY === 'auto');
+  if (!scrollView) return false;
+  scrollView.scrollTop = scrollView.scrollHeight;
+  return scrollView.scrollTop > 0;
+}
+
+/** `/goals/<uuid>?a=b` becomes `goals-id`. */
+function getScreenName(path: string): string {
+  const pathname = path.replace(/\?.*/, '').replace(/[0-9a-f-]{36}/, 'id');
+  return pathname.slice(1).replaceAll('/', '-') || 'home';
+}
+
 async function captureScreens(
   page: Page,
   paths: string[],
-  { isLoading = false, fontScale = 1 } = {},
+  { isLoading = false, fontScale = 1, capturesEnd = false }: CaptureOptions = {},
 ): Promise<void> {
-  const { project, title } = test.info();
+  const state = test.info().title;
   await waitForApp(page);
   for (const path of paths) {
     await showScreen(page, path, { isLoading });
     if (fontScale !== 1) await page.evaluate(scaleText, fontScale);
-    const name = path.replace(/[0-9a-f-]{36}/, 'id').match(/[\w-]+(?<!\?.*)/g) ?? ['home'];
-    await page.screenshot({ path: `screenshots/${project.name}/${title}/${name.join('-')}.png` });
+    const name = getScreenName(path);
+    await saveScreenshot(page, state, name);
+    if (capturesEnd && (await page.evaluate(scrollToEnd)))
+      await saveScreenshot(page, state, `${name}-end`);
   }
 }
 
-async function captureUser(page: Page, user: ApiUser, fontScale = 1): Promise<void> {
+async function captureUser(page: Page, user: ApiUser, options: CaptureOptions = {}): Promise<void> {
   await openApp(page, user);
-  await captureScreens(page, await listSignedInPaths(user), { fontScale });
+  await captureScreens(page, await listSignedInPaths(user), options);
 }
 
 test('signed-out', async ({ page }) => {
@@ -48,13 +74,15 @@ test('signed-out', async ({ page }) => {
 
 test('empty', ({ page, user }) => captureUser(page, user));
 
-test('filled', async ({ page }) => captureUser(page, await logInSeedUser('premium')));
+test('filled', async ({ page }) =>
+  captureUser(page, await logInSeedUser('premium'), { capturesEnd: true }));
 
 test('locked', async ({ page }) => captureUser(page, await logInSeedUser('free')));
 
 test('extreme', async ({ page }) => captureUser(page, await createExtremeUser()));
 
-test('large-text', async ({ page }) => captureUser(page, await logInSeedUser('free'), 1.3));
+test('large-text', async ({ page }) =>
+  captureUser(page, await logInSeedUser('free'), { fontScale: 1.3 }));
 
 test('offline', async ({ page, context }) => {
   const user = await logInSeedUser('premium');

@@ -42,7 +42,7 @@ test('transaction list', async ({ page, t, tapControl, captureStep }) => {
   await tapControl(t('common.close'));
 
   await tapControl(t('transactions.search'));
-  await page.getByRole('searchbox').fill('ろーそん');
+  await page.getByRole('searchbox').fill('らいふ');
   await captureStep('search-results');
   await page.getByRole('searchbox').fill('zzz');
   await captureStep('search-no-results');
