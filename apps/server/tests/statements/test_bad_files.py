@@ -21,6 +21,9 @@ def get_error(content):
         ("1899/12/31,ガス料,8400,", "date"),
         ("#####,ガス料,8400,", "date"),
         (",ガス料,8400,", "date"),
+        ("#####,総合計画事務所,8400,", "date"),
+        (",TOTAL FITNESS,8400,", "date"),
+        ("2025/03/27,ガス料,8,400", "amount"),
         ("2025/03/27;ガス料;8400;", "date"),
         ("2025/03/27,ガス料,,", "amount"),
         ("2025/03/27,ガス料,#VALUE!,", "amount"),
@@ -44,11 +47,30 @@ def test_unreadable_line_is_reported_with_its_cause(line, expected_cause):
         (build_file(HEADER), "statement_empty"),
         (build_file("氏名,住所", "綴 花子,東京都"), "statement_format_unknown"),
         (build_file("日付,内容,入金金額", VALID_LINE), "statement_format_unknown"),
+        (
+            build_file("日付,内容,金額(米ドル)", "2025/03/25,利息,1.00"),
+            "statement_foreign_currency",
+        ),
+        (build_file(HEADER, "07-03-25,給与,,280000"), "statement_date_ambiguous"),
         (b"PK\x03\x04\x81\x20\xeb\x01\x85", "statement_not_csv"),
     ],
 )
 def test_unreadable_file_is_refused_with_its_cause(content, expected_code):
     assert get_error(content).code == expected_code
+
+
+def test_row_in_a_foreign_currency_is_unreadable():
+    statement = parse_file(build_file("日付,内容,通貨,金額", "2025/03/25,利息,USD,1.00"))
+
+    assert statement.unreadable_rows == [UnreadableRow(2, "amount")]
+
+
+def test_row_under_the_header_of_another_layout_is_unreadable():
+    other_lines = ["利用日,利用先,承認番号,利用金額", "2025/03/27,青空堂,123456,"]
+
+    statement = parse_file(build_file(HEADER, VALID_LINE, *other_lines))
+
+    assert statement.unreadable_rows == [UnreadableRow(4, "column_count")]
 
 
 def test_unclosed_quote_names_its_line():

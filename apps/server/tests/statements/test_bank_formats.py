@@ -135,3 +135,9 @@ def test_carried_forward_balance_is_a_row_of_zero_yen():
     content = build_bank_file("2025/3/1,繰越,,,,900")
 
     assert list_rows(parse_file(content)) == [("2025-03-01", 0, "繰越")]
+
+
+def test_carried_forward_balance_in_the_deposit_column_is_not_a_deposit():
+    content = build_bank_file("2025/3/1,前月繰越,,,900,900")
+
+    assert list_rows(parse_file(content)) == [("2025-03-01", 0, "前月繰越")]

@@ -91,6 +91,14 @@ def test_payment_type_marks_instalments(payment_type, expected):
     assert parse_file(content).rows[0].is_instalment is expected
 
 
+def test_refund_section_ends_at_the_header_of_a_concatenated_file():
+    lines = CARD_FILES["rakuten_card"]
+
+    statement = parse_file(build_file(*lines, *lines))
+
+    assert [row.amount_jpy for row in statement.rows] == [-1650, 4900, -1650, 4900]
+
+
 def test_unlisted_card_is_read_by_usage_date_and_amount():
     content = build_file(
         "お支払日,ご利用店名（海外都市名）,ご利用日,ご利用金額（円）,今回ご請求金額",

@@ -934,7 +934,7 @@ export type ImportResponse = {
   errorCode: string | null;
   createdAt: string;
 };
-export type UnreadableCause = 'date' | 'amount' | 'column_count';
+export type UnreadableCause = 'date' | 'amount' | 'direction' | 'column_count';
 export type UnreadableRowResponse = {
   lineNumber: number;
   cause: UnreadableCause;

@@ -1,6 +1,7 @@
 import re
 import unicodedata
 from collections.abc import Mapping
+from contextlib import suppress
 
 from tsuzuri.statements.format import AmountColumns, Sign
 
@@ -34,11 +35,18 @@ def parse_amount(cell: str) -> int | None:
     return -magnitude if negative else magnitude
 
 
+def parse_balance(cell: str) -> int | None:
+    """Return None for an unreadable balance too, because the row itself is still complete."""
+    with suppress(ValueError):
+        return parse_amount(cell)
+    return None
+
+
 def apply_sign(value: int, sign: Sign) -> int:
     match sign:
-        case Sign.AS_WRITTEN:
+        case Sign.AS_WRITTEN | Sign.UNSTATED | Sign.UNKNOWN:
             return value
-        case Sign.INVERTED:
+        case Sign.INVERTED | Sign.WITHDRAWAL | Sign.CHARGE:
             return -value
         case Sign.OUTFLOW:
             return -abs(value)
@@ -46,11 +54,16 @@ def apply_sign(value: int, sign: Sign) -> int:
             return abs(value)
 
 
-def sum_amounts(record: Mapping[str, str], columns: AmountColumns) -> int | None:
-    """Return the signed sum of `columns`, or None if all of them are empty."""
-    values = [
-        apply_sign(value, sign)
-        for column, sign in columns.items()
-        if (value := parse_amount(record.get(column, ""))) is not None
-    ]
-    return sum(values) if values else None
+def read_signed_amount(cells: Mapping[str, str], columns: AmountColumns) -> tuple[int, Sign] | None:
+    """Return the signed sum of `columns` and the `Sign` applied, or None if all are empty."""
+    result = None
+    for column, sign in columns.items():
+        value = parse_amount(cells.get(column, ""))
+        if value is None or (result and not value):
+            continue
+        previous_jpy, previous_sign = result or (0, sign)
+        # An unquoted `8,400` shifts its last digits into the next column.
+        if previous_jpy and Sign.WITHDRAWAL in (previous_sign, sign):
+            raise ValueError("The line has both a withdrawal and a deposit")
+        result = previous_jpy + apply_sign(value, sign), sign
+    return result

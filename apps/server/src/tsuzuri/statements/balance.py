@@ -1,48 +1,64 @@
-from collections.abc import Sequence
-from contextlib import suppress
+"""Uses the running balance that a file prints beside its rows."""
+
+from collections.abc import Container, Sequence
 from itertools import pairwise
 
-from tsuzuri.statements.amounts import parse_amount
+from tsuzuri.statements.rows import ParsedLine
 from tsuzuri.statements.statement import ClosingBalance, StatementRow
 
-# A row and the balance that is printed beside it.
-RowWithBalance = tuple[StatementRow, int | None]
 
-
-def parse_balance(cell: str) -> int | None:
-    """Return None for an unreadable balance too: the row itself is still complete."""
-    with suppress(ValueError):
-        return parse_amount(cell)
-    return None
-
-
-def count_reconciled_rows(rows: Sequence[RowWithBalance]) -> int:
-    """Count the rows whose balance follows from the row before."""
-    return sum(
-        previous_balance is not None and previous_balance + row.amount_jpy == balance
-        for (_, previous_balance), (row, balance) in pairwise(rows)
+def count_reconciled_rows(lines: Sequence[ParsedLine]) -> tuple[int, int]:
+    """Count the rows whose amount is the change in balance: in either sign, and in their own."""
+    pairs = [
+        (row.balance_jpy - previous.balance_jpy, row.amount_jpy)
+        for previous, row in pairwise(line.row for line in lines)
+        if previous.balance_jpy is not None and row.balance_jpy is not None
+    ]
+    return (
+        sum(abs(change_jpy) == abs(amount_jpy) for change_jpy, amount_jpy in pairs),
+        sum(change_jpy == amount_jpy for change_jpy, amount_jpy in pairs),
     )
 
 
-def sort_oldest_first(
-    rows: Sequence[RowWithBalance], *, is_newest_first: bool
-) -> list[RowWithBalance]:
-    """Order the rows within each day by their balances, else as the file runs."""
-    if rows[0][0].date != rows[-1][0].date:
-        is_newest_first = rows[0][0].date > rows[-1][0].date
-    orders = [rows[::-1], rows] if is_newest_first else [rows, rows[::-1]]
-    sorted_orders = [sorted(order, key=lambda pair: pair[0].date) for order in orders]
+def sort_oldest_first(lines: list[ParsedLine], *, is_newest_first: bool) -> list[ParsedLine]:
+    """Order each day's rows by their balances, else by `lines`. Without balances, do not sort."""
+    if all(line.row.balance_jpy is None for line in lines):
+        return lines
+    first_date, last_date = lines[0].row.date, lines[-1].row.date
+    if first_date != last_date:
+        is_newest_first = first_date > last_date
+    orders = [lines[::-1], lines] if is_newest_first else [lines, lines[::-1]]
+    sorted_orders = [sorted(order, key=lambda line: line.row.date) for order in orders]
     return max(sorted_orders, key=count_reconciled_rows)
 
 
-def find_closing_balance(
-    rows: Sequence[RowWithBalance], *, is_newest_first: bool
-) -> ClosingBalance | None:
+def derive_amounts(
+    sorted_lines: Sequence[ParsedLine], uncertain_lines: Container[ParsedLine]
+) -> dict[ParsedLine, int]:
+    """Return the signed amount of each uncertain line that two printed balances determine."""
+    amounts = {}
+    expected_balance_jpy = None
+    pending_lines = []
+    for line in sorted_lines:
+        if line in uncertain_lines:
+            pending_lines.append(line)
+        elif expected_balance_jpy is not None:
+            expected_balance_jpy += line.row.amount_jpy
+        if line.row.balance_jpy is None:
+            continue
+        if expected_balance_jpy is not None and len(pending_lines) == 1:
+            change_jpy = line.row.balance_jpy - expected_balance_jpy
+            if abs(change_jpy) == abs(pending_lines[0].row.amount_jpy):
+                amounts[pending_lines[0]] = change_jpy
+        expected_balance_jpy, pending_lines = line.row.balance_jpy, []
+    return amounts
+
+
+def find_closing_balance(sorted_rows: Sequence[StatementRow]) -> ClosingBalance | None:
     """Return the last printed balance plus the rows after it."""
-    if all(balance is None for _, balance in rows):
-        return None
-    sorted_rows = sort_oldest_first(rows, is_newest_first=is_newest_first)
-    balance_jpy = 0
-    for row, balance in sorted_rows:
-        balance_jpy = balance_jpy + row.amount_jpy if balance is None else balance
-    return ClosingBalance(sorted_rows[-1][0].date, balance_jpy)
+    later_sum_jpy = 0
+    for row in reversed(sorted_rows):
+        if row.balance_jpy is not None:
+            return ClosingBalance(sorted_rows[-1].date, row.balance_jpy + later_sum_jpy)
+        later_sum_jpy += row.amount_jpy
+    return None

@@ -14,6 +14,7 @@ from tsuzuri.statements.table import MAX_FILE_BYTES
 CAUSE_MESSAGES = {
     UnreadableCause.DATE: "the date is missing or invalid",
     UnreadableCause.AMOUNT: "the amount is missing or is not whole yen",
+    UnreadableCause.DIRECTION: "nothing shows whether the amount is an inflow or an outflow",
     UnreadableCause.COLUMN_COUNT: "the cells do not fit the columns; check commas and quotes",
 }
 

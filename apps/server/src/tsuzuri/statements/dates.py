@@ -84,6 +84,15 @@ def choose_order(line_numbers: Mapping[DateFields, int], today: date) -> FieldOr
                     "or day first; save the dates as yyyy/mm/dd",
                     line=line_numbers[fields],
                 )
+    max_ambiguous_year = max(12, today.year - ERA_YEAR_OFFSETS["r"])
+    years = [int(fields[0]) for fields in open_fields if apply_order(fields, YEAR_FIRST)]
+    if order == YEAR_FIRST and years and max(years) <= max_ambiguous_year:
+        line_number = min(line_numbers[fields] for fields in open_fields)
+        raise AmbiguousDateError(
+            f"Line {line_number}: the date can start with a year of the Reiwa era, a month or a "
+            "day; save the dates as yyyy/mm/dd",
+            line=line_number,
+        )
     return order
 
 

@@ -27,6 +27,10 @@ class UnknownFormatError(StatementError):
     code = "statement_format_unknown"
 
 
+class ForeignCurrencyError(StatementError):
+    code = "statement_foreign_currency"
+
+
 class EmptyStatementError(StatementError):
     code = "statement_empty"
 

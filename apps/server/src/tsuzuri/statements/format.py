@@ -18,6 +18,15 @@ class Sign(Enum):
     # The next two ignore the written sign.
     OUTFLOW = auto()
     INFLOW = auto()
+    # The rest are first guesses, which signs.py checks against the whole file.
+    # An outflow if it has the sign of most withdrawals in the file, else a reversal.
+    WITHDRAWAL = auto()
+    # Like INVERTED, unless the file writes its purchases negative.
+    CHARGE = auto()
+    # Like AS_WRITTEN, unless the file writes its outflows positive.
+    UNSTATED = auto()
+    # Only the running balance can decide.
+    UNKNOWN = auto()
 
 
 AmountColumns = Mapping[str, Sign]
@@ -37,6 +46,7 @@ class RowRule:
     category_id: str | None = None
     kind: TransactionKind | None = None
     excluded: bool | None = None
+    is_pending: bool | None = None
     # See `Transaction.funding_card`.
     funding_card: str | None = None
 
@@ -58,10 +68,12 @@ class StatementFormat:
     signature_columns: tuple[str, ...] = ()
     memo_columns: tuple[str, ...] = ()
     balance_column: str | None = None
+    # A row in a currency other than yen is unreadable.
+    currency_column: str | None = None
     fee_columns: tuple[str, ...] = ()
     # Only for ids that survive a spreadsheet, which rounds long numbers.
     provider_id_column: str | None = None
-    # Tells 分割, リボ and ボーナス払い from a single payment.
+    # Distinguishes 分割, リボ and ボーナス払い from a single payment.
     payment_type_column: str | None = None
     # The first of these that is filled names the row's account.
     account_columns: tuple[str, ...] = ()
@@ -69,16 +81,12 @@ class StatementFormat:
     # Later rules take precedence.
     rules: tuple[RowRule, ...] = ()
 
-    # Settles the order of a file whose dates and balances leave it open.
+    # The order of a file whose dates and balances do not determine it.
     is_newest_first: bool = False
-    # The header leaves open whether a positive amount is a deposit or a purchase.
-    may_be_unsigned: bool = False
     # The oldest row of a transit card's history has a balance but no amount.
     allows_empty_amount: bool = False
     # An undated line without an amount continues the memo of the row above.
     has_continuation_lines: bool = False
-    # The rows after a line that contains this text are refunds written like purchases.
-    refund_section_title: str | None = None
 
     # A file without a header is recognized by a line that matches one of `marker_patterns`. Each
     # of `line_patterns` names the columns with its groups. Both apply to the tab-joined cells.

@@ -1,13 +1,16 @@
 import datetime
+from collections.abc import Iterable, Mapping
 from itertools import islice
 
-from tsuzuri.statements.balance import RowWithBalance, find_closing_balance, parse_balance
+from tsuzuri.statements.balance import find_closing_balance, sort_oldest_first
 from tsuzuri.statements.dates import resolve_dates
 from tsuzuri.statements.errors import EmptyStatementError, TooManyRowsError
+from tsuzuri.statements.format import StatementFormat
+from tsuzuri.statements.formats.unlisted import refine_account_type
 from tsuzuri.statements.recognition import Layout, recognize_layout
-from tsuzuri.statements.records import read_records
-from tsuzuri.statements.rows import RowBuilder
-from tsuzuri.statements.signs import negate_unsigned_purchases
+from tsuzuri.statements.records import Record, read_records
+from tsuzuri.statements.rows import ParsedLine, RowBuilder
+from tsuzuri.statements.signs import resolve_signs
 from tsuzuri.statements.statement import Statement, UnreadableCause, UnreadableRow
 from tsuzuri.statements.table import Line, decode_file, read_lines
 
@@ -25,6 +28,26 @@ def read_body_lines(text: str, layout: Layout) -> list[Line]:
     return first_lines
 
 
+def parse_records(
+    records: Iterable[Record],
+    dates: Mapping[int, datetime.date | None],
+    statement_format: StatementFormat,
+) -> tuple[list[ParsedLine], list[UnreadableRow]]:
+    builder = RowBuilder(statement_format)
+    lines = []
+    unreadable_rows = []
+    for record in records:
+        date = dates[record.line_number]
+        if date is None:
+            unreadable_rows.append(UnreadableRow(record.line_number, UnreadableCause.DATE))
+            continue
+        try:
+            lines.append(builder.parse_record(record, date))
+        except ValueError:
+            unreadable_rows.append(UnreadableRow(record.line_number, UnreadableCause.AMOUNT))
+    return lines, unreadable_rows
+
+
 def parse_statement(
     content: bytes, *, today: datetime.date, latest_year: int | None = None
 ) -> Statement:
@@ -39,28 +62,20 @@ def parse_statement(
 
     fields_by_line = {record.line_number: record.date_fields for record in records}
     dates = resolve_dates(fields_by_line, today=today, latest_year=latest_year)
-    builder = RowBuilder(layout.format)
-    balance_column = layout.format.balance_column
-    rows: list[RowWithBalance] = []
-    for record in records:
-        date = dates[record.line_number]
-        if date is None:
-            unreadable_rows.append(UnreadableRow(record.line_number, UnreadableCause.DATE))
-            continue
-        try:
-            row = builder.build_row(record, date)
-        except ValueError:
-            unreadable_rows.append(UnreadableRow(record.line_number, UnreadableCause.AMOUNT))
-            continue
-        balance = parse_balance(record.cells.get(balance_column, "")) if balance_column else None
-        rows.append((row, balance))
-    if layout.format.may_be_unsigned:
-        negate_unsigned_purchases([row for row, _ in rows])
-
+    lines, invalid_rows = parse_records(records, dates, layout.format)
+    sorted_lines = sort_oldest_first(lines, is_newest_first=layout.format.is_newest_first)
+    undecidable_lines = set(resolve_signs(sorted_lines))
+    unreadable_rows += invalid_rows
+    unreadable_rows += (
+        UnreadableRow(line.number, UnreadableCause.DIRECTION) for line in undecidable_lines
+    )
+    rows = [line.row for line in lines if line not in undecidable_lines]
     return Statement(
-        format=layout.format,
-        rows=[row for row, _ in rows],
+        format=refine_account_type(layout.format, rows),
+        rows=rows,
         unreadable_rows=sorted(unreadable_rows, key=lambda row: row.line_number),
-        closing_balance=find_closing_balance(rows, is_newest_first=layout.format.is_newest_first),
+        closing_balance=find_closing_balance(
+            [line.row for line in sorted_lines if line not in undecidable_lines]
+        ),
         is_year_inferred=any(len(fields) == 2 for fields in fields_by_line.values()),
     )

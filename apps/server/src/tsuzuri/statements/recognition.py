@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import islice
 
-from tsuzuri.statements.errors import EmptyStatementError, UnknownFormatError
+from tsuzuri.statements.errors import EmptyStatementError, ForeignCurrencyError, UnknownFormatError
 from tsuzuri.statements.format import StatementFormat
 from tsuzuri.statements.formats.banks import BANK_FORMATS
 from tsuzuri.statements.formats.cards import CARD_FORMATS
@@ -22,15 +22,19 @@ MAX_PREAMBLE_LINES = 50
 MAX_COLUMN_NAME_LENGTH = 60
 DATE_UNIT_PATTERN = re.compile(r"\(([年月日])\)")
 ANNOTATION_PATTERN = re.compile(r"\([^)]*\)|\[[^\]]*\]|【[^】]*】|\s")
+FOREIGN_CURRENCY_PATTERN = re.compile(
+    r"ドル|ユーロ|ポンド|フラン|ランド|人民元|[$€£]|\b(?!JPY|YEN)[A-Z]{3}\)"
+)
 
 
 @dataclass(frozen=True)
 class Layout:
     format: StatementFormat
     delimiter: str
-    # Empty and 0 for a format without a header.
+    # The rest are empty for a format without a header.
     columns: Sequence[str] = ()
     header_line_number: int = 0
+    title_lines: Sequence[Line] = ()
 
 
 def normalize_columns(cells: Sequence[str]) -> list[str]:
@@ -70,16 +74,25 @@ def find_headerless_format(line: Line) -> StatementFormat | None:
     return None
 
 
+def refuse_foreign_currency(header: Line, layout: Layout) -> None:
+    for cell, column in zip(header.cells, layout.columns, strict=True):
+        name = unicodedata.normalize("NFKC", cell)
+        if column in layout.format.amounts and FOREIGN_CURRENCY_PATTERN.search(name):
+            raise ForeignCurrencyError(f"Line {header.number}: the column {column} is not in yen")
+
+
 def recognize_layout(text: str) -> Layout:
     if not text.strip():
         raise EmptyStatementError("The file is empty")
     for delimiter in DELIMITERS:
         lines = read_lines(text, delimiter=delimiter, is_strict=False)
         first_lines = list(islice(lines, MAX_PREAMBLE_LINES))
-        for line in first_lines:
+        for index, line in enumerate(first_lines):
             columns = normalize_columns(line.cells)
             if header_format := find_header_format(columns):
-                return Layout(header_format, delimiter, columns, line.number)
+                layout = Layout(header_format, delimiter, columns, line.number, first_lines[:index])
+                refuse_foreign_currency(line, layout)
+                return layout
         for line in first_lines:
             if headerless_format := find_headerless_format(line):
                 return Layout(headerless_format, delimiter)

@@ -4,13 +4,15 @@ import datetime
 import re
 import unicodedata
 from collections.abc import Iterable, Mapping
-from dataclasses import replace
+from dataclasses import dataclass, replace
 from functools import lru_cache
 from itertools import compress
 
-from tsuzuri.statements.amounts import parse_amount, sum_amounts
+from tsuzuri.accounts.models import AccountType
+from tsuzuri.statements.amounts import parse_amount, parse_balance, read_signed_amount
+from tsuzuri.statements.billing_months import read_billing_month
 from tsuzuri.statements.categories import assign_category
-from tsuzuri.statements.format import RowRule, StatementFormat
+from tsuzuri.statements.format import RowRule, Sign, StatementFormat
 from tsuzuri.statements.records import Record
 from tsuzuri.statements.statement import StatementRow
 from tsuzuri.transactions.models import MAX_MEMO_LENGTH, MAX_PAYEE_LENGTH, TransactionKind
@@ -19,11 +21,21 @@ MAX_NAME_LENGTH = 30
 MAX_RULE_CELL_LENGTH = 100
 # Leaves out what a spreadsheet makes of an id: `#NAME?` and `1.2E+15`.
 PROVIDER_ID_PATTERN = re.compile(r"(?!-$)[\w=/+-]{1,100}", re.ASCII)
-INSTALMENT_PATTERN = r"分割|ボ|^([2-9]|[1-9]\d)(回|$)"
+INSTALMENT_PATTERN = r"分割|ボ|スキップ|^([2-9]|[1-9]\d)(回|$)"
+CARRIED_BALANCE_PATTERN = re.compile(r"([前次][月回頁日期](より|から|へ)?)?お?繰越(金|額|残高)?")
+YEN_PATTERN = r"(?i)^-?$|JPY|円"
 # Card and account numbers, whole or masked.
 NUMBER_PATTERN = re.compile(r"[(（]?[\d*＊•-]{4,}[)）]?")
 
 Cells = Mapping[str, str]
+
+
+@dataclass(slots=True, eq=False)
+class ParsedLine:
+    number: int
+    row: StatementRow
+    # How the amount of `row` got its sign.
+    sign: Sign
 
 
 @lru_cache(maxsize=4096)
@@ -70,15 +82,25 @@ class RowBuilder:
             self.rules_by_matches[matches] = self.merge_rules(compress(self.format.rules, matches))
         return self.rules_by_matches[matches]
 
-    def read_amount(self, record: Record, rule: RowRule) -> int:
-        amount_jpy = sum_amounts(record.cells, rule.amounts or self.format.amounts)
-        if amount_jpy is not None:
-            return abs(amount_jpy) if record.is_refund else amount_jpy
-        is_carried_forward = any("繰越" in cell for cell in record.cells.values())
-        has_balance = bool(record.cells.get(self.format.balance_column or ""))
-        if has_balance and (is_carried_forward or self.format.allows_empty_amount):
-            return 0
-        raise ValueError(f"Line {record.line_number} has no amount")
+    def read_amount(self, record: Record, rule: RowRule, *, payee: str) -> tuple[int, Sign]:
+        cells = record.cells
+        if (column := self.format.currency_column) and not matches_pattern(
+            YEN_PATTERN, get_name(cells, column)
+        ):
+            raise ValueError(f"Line {record.line_number} is not in yen")
+        signed_amount = read_signed_amount(cells, rule.amounts or self.format.amounts)
+        if cells.get(self.format.balance_column or ""):
+            # Some banks repeat a carried-forward balance in the deposit column.
+            is_carried_forward = CARRIED_BALANCE_PATTERN.fullmatch(payee) or (
+                signed_amount is None and any("繰越" in cell for cell in cells.values())
+            )
+            if is_carried_forward or (signed_amount is None and self.format.allows_empty_amount):
+                return 0, Sign.AS_WRITTEN
+        if signed_amount is None:
+            raise ValueError(f"Line {record.line_number} has no amount")
+        if record.section.refund_title_index is not None:
+            return abs(signed_amount[0]), Sign.INFLOW
+        return signed_amount
 
     def read_texts(self, record: Record, rule: RowRule) -> tuple[str, str]:
         """Return the payee and the memo. A column that supplies the payee stays out of the memo."""
@@ -88,12 +110,12 @@ class RowBuilder:
         memo = f"{join_cells(record.cells, memo_columns)} {record.continuation}"
         return payee.strip()[:MAX_PAYEE_LENGTH], memo.strip()[:MAX_MEMO_LENGTH]
 
-    def build_row(self, record: Record, date: datetime.date) -> StatementRow:
+    def parse_record(self, record: Record, date: datetime.date) -> ParsedLine:
         """Raise ValueError if the amount of `record` is missing or invalid."""
         cells = record.cells
         rule = self.get_rule(cells)
-        amount_jpy = self.read_amount(record, rule)
         payee, memo = self.read_texts(record, rule)
+        amount_jpy, sign = self.read_amount(record, rule, payee=payee)
         row = StatementRow(
             date,
             amount_jpy,
@@ -102,6 +124,7 @@ class RowBuilder:
             category_id=rule.category_id,
             kind=rule.kind or (None if amount_jpy else TransactionKind.ADJUSTMENT),
             excluded=bool(rule.excluded),
+            is_pending=bool(rule.is_pending),
             funding_card=rule.funding_card,
         )
         if self.format.fee_columns:
@@ -109,6 +132,11 @@ class RowBuilder:
             row.fee_jpy = -abs(fee_jpy) if amount_jpy > 0 else fee_jpy
         if column := self.format.payment_type_column:
             row.is_instalment = matches_pattern(INSTALMENT_PATTERN, get_name(cells, column))
+        # Several bills list an instalment purchase.
+        if self.format.account_type == AccountType.CARD and not row.is_instalment:
+            row.billing_month = read_billing_month(cells) or record.section.billing_month
+        if column := self.format.balance_column:
+            row.balance_jpy = parse_balance(cells.get(column, ""))
         if (column := self.format.provider_id_column) and (
             match := PROVIDER_ID_PATTERN.fullmatch(cells.get(column, ""))
         ):
@@ -120,4 +148,4 @@ class RowBuilder:
         if self.format.category_columns and row.kind is None:
             category, subcategory = self.format.category_columns
             assign_category(row, get_name(cells, category), get_name(cells, subcategory))
-        return row
+        return ParsedLine(record.line_number, row, sign)

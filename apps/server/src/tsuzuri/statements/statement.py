@@ -38,6 +38,7 @@ class StatementRow:
 class UnreadableCause(StrEnum):
     DATE = "date"
     AMOUNT = "amount"
+    DIRECTION = "direction"
     COLUMN_COUNT = "column_count"
 
 

@@ -20,7 +20,7 @@ VPASS_SETTLED_LINE = (
 # Store, cardholder, payment type, payment number, billing month, amount used, amount billed.
 VPASS_UNSETTLED_LINE = (
     rf"{VPASS_START}\t(?=ご?(?:本人|家族)|{CELL}\t{CELL}払)[^\t\d]{{0,30}}\t(?P<type>{CELL})"
-    rf"\t{CELL}\t{CELL}\t(?P<used>{CELL})\t(?P<billed>{CELL})"
+    rf"\t{CELL}\t(?P<billing_month>{CELL})\t(?P<used>{CELL})\t(?P<billed>{CELL})"
 )
 VPASS_HOLDER_LINE = rf"{CELL}様\t[\d*＊-]{{16,}}(?:\t|$)"
 VPASS_SINGLE_PAYMENT_LINE = rf"{VPASS_START}\t{NUMBER}\t[1１]\t[1１]\t{NUMBER}"
@@ -39,7 +39,7 @@ CARD_FORMATS = [
         fee_columns=("支払手数料", "手数料/利息"),
         payment_type_column="支払方法",
         has_continuation_lines=True,
-        refund_section_title="ご利用キャンセル",
+        rules=(RowRule("利用店名・商品名", "国内利用", is_pending=True),),
     ),
     StatementFormat(
         id="vpass",
@@ -50,7 +50,10 @@ CARD_FORMATS = [
         payee_columns=("store",),
         memo_columns=("note",),
         payment_type_column="type",
-        rules=(RowRule("used", "^$", amounts={"billed": Sign.INVERTED}),),
+        rules=(
+            RowRule("used", "^$", amounts={"billed": Sign.INVERTED}),
+            RowRule("billing_month", ".", is_pending=True),
+        ),
         marker_patterns=(VPASS_HOLDER_LINE, VPASS_UNSETTLED_LINE, VPASS_SINGLE_PAYMENT_LINE),
         line_patterns=(VPASS_UNSETTLED_LINE, VPASS_PAID_IN_FULL_LINE, VPASS_SETTLED_LINE),
     ),

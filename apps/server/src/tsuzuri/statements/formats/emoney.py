@@ -1,5 +1,6 @@
 from tsuzuri.accounts.models import AccountType
 from tsuzuri.statements.format import RowRule, Sign, StatementFormat
+from tsuzuri.transactions.models import UNKNOWN_CARD
 
 SUICA_TOP_UP = "Suica チャージ"
 SUICA_PURCHASE = "Suica 物販"
@@ -20,6 +21,12 @@ EMONEY_FORMATS = [
             RowRule("取引内容", "送った|受け取った", payee_prefix="送金"),
             RowRule("取引内容", "口座送金|出金", payee_prefix="口座送金"),
             RowRule("取引内容", "獲得", category_id="other_income.points"),
+            RowRule("取引方法", "(?i)カード|visa|master|jcb", funding_card=UNKNOWN_CARD),
+            RowRule(
+                "取引方法",
+                "PayPayカード|クレジット(?!カード)|あと払い",
+                funding_card="PayPayカード",
+            ),
         ),
     ),
     StatementFormat(
@@ -42,6 +49,8 @@ EMONEY_FORMATS = [
                 payee_prefix=SUICA_TOP_UP,
                 payee_columns=("種別", "利用場所"),
             ),
+            RowRule("種別", "カード", funding_card=UNKNOWN_CARD),
+            RowRule("種別", "オート|VIEW", funding_card="ビューカード"),
         ),
     ),
     StatementFormat(
@@ -65,6 +74,7 @@ EMONEY_FORMATS = [
                 payee_prefix=SUICA_TOP_UP,
                 payee_columns=("入場駅/事業者名",),
             ),
+            RowRule("メモ", "オートチャージ", funding_card=UNKNOWN_CARD),
         ),
     ),
     StatementFormat(
