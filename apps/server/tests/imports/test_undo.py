@@ -1,5 +1,6 @@
 import pytest
 
+from tests.helpers.ledger import create_account
 from tests.helpers.statements import (
     build_bank_file,
     build_card_file,
@@ -156,3 +157,27 @@ def test_repeated_import_does_not_block_the_undo_of_the_first(user):
     undo_import(user, result)
 
     assert list_amounts(user) == []
+
+
+@pytest.mark.parametrize("step", [1, -1], ids=["oldest_first", "newest_first"])
+def test_undo_of_both_overlapping_imports_deletes_their_account(user, step):
+    results = [import_file(user, MARCH_FILE), import_file(user, OVERLAPPING_FILE)]
+
+    for result in results[::step]:
+        undo_import(user, result)
+
+    assert list_account_names(user) == ["財布"]
+
+
+def test_undo_keeps_an_account_that_the_user_created(user):
+    account_id = create_account(user, "生活費", "deposit")
+
+    undo_import(user, import_file(user, MARCH_FILE, accountId=account_id))
+
+    assert list_account_names(user) == ["財布", "生活費"]
+
+
+def test_import_without_a_readable_row_can_be_undone(user):
+    result = import_file(user, build_bank_file("2025/3/32,給与,,,280000"))
+
+    assert undo_import(user, result)["status"] == "undone"

@@ -1,6 +1,6 @@
 """Turns a statement into ledger rows. The preview and the import share it."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from typing import NamedTuple
 
@@ -10,7 +10,7 @@ from tsuzuri.imports.models import StatementImport
 from tsuzuri.plans.limits import get_history_start_date
 from tsuzuri.statements.statement import Statement, StatementRow
 from tsuzuri.transactions.deduplication import compare_with_ledger
-from tsuzuri.transactions.external_ids import ExternalIdGenerator
+from tsuzuri.transactions.external_ids import ExternalIdGenerator, RowDetails
 from tsuzuri.transactions.ingestion import IncomingRow
 from tsuzuri.transactions.models import MAX_PAYEE_LENGTH, TransactionSource
 from tsuzuri.transactions.row_matching import RowMatch
@@ -37,6 +37,18 @@ def expand_row(row: StatementRow) -> Iterator[StatementRow]:
         yield replace(row, amount_jpy=-row.amount_jpy, account_name=row.transfer_account_name)
 
 
+def build_external_id(generator: ExternalIdGenerator, row: StatementRow, account_id: str) -> str:
+    if row.provider_id:
+        return generator.format_provider_id(row.provider_id)
+    return generator.generate_fingerprint_id(
+        account_id=account_id,
+        date=row.date,
+        amount_jpy=row.amount_jpy,
+        payee=row.payee,
+        details=RowDetails(row.balance_jpy, row.billing_month, row.is_pending),
+    )
+
+
 def build_incoming_rows(
     statement_import: StatementImport, statement: Statement
 ) -> list[IncomingRow]:
@@ -46,38 +58,26 @@ def build_incoming_rows(
         for account in statement_import.accounts
     }
     id_generator = ExternalIdGenerator(statement.format.origin)
-    incoming_rows = []
-    for statement_row in statement.rows:
-        for row in expand_row(statement_row):
-            account_id = account_ids[row.account_name]
-            external_id = (
-                id_generator.format_provider_id(row.provider_id)
-                if row.provider_id
-                else id_generator.generate_fingerprint(
-                    account_id=account_id, date=row.date, amount_jpy=row.amount_jpy, payee=row.payee
-                )
-            )
-            incoming_rows.append(
-                IncomingRow(
-                    account_id=account_id,
-                    external_id=external_id,
-                    date=row.date,
-                    amount_jpy=row.amount_jpy,
-                    payee=row.payee,
-                    memo=row.memo,
-                    category_id=row.category_id,
-                    kind=row.kind,
-                    excluded=row.excluded,
-                    is_instalment=row.is_instalment,
-                )
-            )
-    return incoming_rows
+    return [
+        IncomingRow(
+            account_id=account_ids[row.account_name],
+            external_id=build_external_id(id_generator, row, account_ids[row.account_name]),
+            date=row.date,
+            amount_jpy=row.amount_jpy,
+            payee=row.payee,
+            memo=row.memo,
+            category_id=row.category_id,
+            kind=row.kind,
+            excluded=row.excluded,
+            is_instalment=row.is_instalment,
+            funding_card=row.funding_card,
+        )
+        for statement_row in statement.rows
+        for row in expand_row(statement_row)
+    ]
 
 
-def compare_statement(
-    session: Session, user: User, statement_import: StatementImport, statement: Statement
-) -> Comparison:
-    rows = build_incoming_rows(statement_import, statement)
+def compare_rows(session: Session, user: User, rows: Sequence[IncomingRow]) -> Comparison:
     new_rows, matches = compare_with_ledger(session, user, rows, source=TransactionSource.IMPORT)
     # By identity, because a file can hold one external id twice.
     new_row_ids = set(map(id, new_rows))

@@ -38,8 +38,11 @@ class StatementImport(Base):
     format_name: Mapped[str] = mapped_column(String(32))
     # The parsed statement, until the import completes.
     payload: Mapped[bytes | None] = mapped_column(LONGBLOB, deferred=True)
-    # The keys of the stored rows that the file repeats; see overlaps.py.
+    # The next two let the undo of an overlapping import keep this file's rows; see overlaps.py.
     duplicate_keys: Mapped[bytes | None] = mapped_column(LONGBLOB, deferred=True)
+    file_rows: Mapped[bytes | None] = mapped_column(LONGBLOB, deferred=True)
+    # The changes that the file made to stored rows; see annotations.py.
+    annotations: Mapped[bytes | None] = mapped_column(LONGBLOB, deferred=True)
     start_date: Mapped[datetime.date | None]
     end_date: Mapped[datetime.date | None]
     new_count: Mapped[int] = mapped_column(default=0)

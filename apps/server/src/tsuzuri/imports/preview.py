@@ -7,9 +7,9 @@ from tsuzuri.accounts.models import Account
 from tsuzuri.api.errors import ApiError
 from tsuzuri.database.ownership import get_owned
 from tsuzuri.imports.errors import ImportStateError
-from tsuzuri.imports.ledger_rows import compare_statement, record_totals
+from tsuzuri.imports.ledger_rows import build_incoming_rows, compare_rows, record_totals
 from tsuzuri.imports.models import ImportAccount, ImportStatus, StatementImport
-from tsuzuri.imports.payload import encode_statement, load_statement
+from tsuzuri.imports.payload import STATEMENT_CODEC, load_statement
 from tsuzuri.imports.schemas import ImportPreviewResponse, ImportResponse
 from tsuzuri.statements.statement import Statement
 from tsuzuri.users.models import User
@@ -23,7 +23,7 @@ def build_preview(
     session: Session, user: User, statement_import: StatementImport, statement: Statement
 ) -> ImportPreviewResponse:
     session.flush()
-    comparison = compare_statement(session, user, statement_import, statement)
+    comparison = compare_rows(session, user, build_incoming_rows(statement_import, statement))
     record_totals(statement_import, user, comparison)
     return ImportPreviewResponse.model_validate(
         {
@@ -54,7 +54,7 @@ def create_preview(
         user_id=user.id,
         format_id=statement.format.id,
         format_name=statement.format.name,
-        payload=encode_statement(statement),
+        payload=STATEMENT_CODEC.encode(statement),
         start_date=min(dates, default=None),
         end_date=max(dates, default=None),
         unreadable_count=len(statement.unreadable_rows),

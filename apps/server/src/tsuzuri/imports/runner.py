@@ -8,17 +8,16 @@ from tsuzuri.accounts.models import Account
 from tsuzuri.accounts.service import TooManyAccountsError, create_manual_account
 from tsuzuri.balances.service import update_balances
 from tsuzuri.context import AppContext
-from tsuzuri.imports.annotations import annotate_duplicates
+from tsuzuri.imports.annotations import annotate_duplicates, record_annotations
 from tsuzuri.imports.balances import apply_closing_balance
 from tsuzuri.imports.custom_categories import assign_custom_categories
 from tsuzuri.imports.errors import ImportStateError
-from tsuzuri.imports.ledger_rows import compare_statement, record_totals
+from tsuzuri.imports.ledger_rows import build_incoming_rows, compare_rows, record_totals
 from tsuzuri.imports.models import ImportStatus, StatementImport
 from tsuzuri.imports.overlaps import record_overlap
 from tsuzuri.imports.payload import load_statement
 from tsuzuri.institutions.directory import get_directory
 from tsuzuri.sync.revisions import begin_revision
-from tsuzuri.transactions.external_ids import ImportOrigin
 from tsuzuri.transactions.ingestion import ingest_rows
 from tsuzuri.transactions.models import TransactionSource
 from tsuzuri.users.models import User
@@ -79,10 +78,10 @@ def write_import(
     statement = load_statement(statement_import)
     prepare_accounts(context, session, user, statement_import)
     assign_custom_categories(session, user, statement.rows)
-    comparison = compare_statement(session, user, statement_import, statement)
+    rows = build_incoming_rows(statement_import, statement)
+    comparison = compare_rows(session, user, rows)
     new_rows = comparison.new_rows
-    if comparison.matches and statement.format.origin != ImportOrigin.STATEMENT:
-        annotate_duplicates(session, user, comparison)
+    annotations = annotate_duplicates(session, user, comparison)
     ingest_rows(
         session,
         user,
@@ -96,7 +95,8 @@ def write_import(
     if not new_rows and statement.closing_balance:
         update_balances(session, user, start_date=statement.closing_balance.date)
     record_totals(statement_import, user, comparison)
-    record_overlap(statement_import, comparison)
+    record_overlap(statement_import, rows, comparison)
+    record_annotations(statement_import, annotations)
     statement_import.processed_count = len(new_rows)
     statement_import.status = ImportStatus.COMPLETED
     statement_import.payload = None

@@ -6,11 +6,13 @@ from sqlalchemy import ColumnElement, Row, bindparam, false, or_, select, update
 from sqlalchemy.orm import Session
 
 from tsuzuri.payees.normalization import normalize_payee
+from tsuzuri.transactions.comparable_row import ComparableRow
 from tsuzuri.transactions.date_range import select_date_range
-from tsuzuri.transactions.external_ids import get_import_origin, is_fingerprint
+from tsuzuri.transactions.external_ids import get_import_origin, parse_fingerprint_id
+from tsuzuri.transactions.file_evidence import apply_file_evidence
 from tsuzuri.transactions.ingestion import IncomingRow
 from tsuzuri.transactions.models import Transaction, TransactionSource
-from tsuzuri.transactions.row_matching import ComparableRow, RowMatch, match_rows
+from tsuzuri.transactions.row_matching import RowMatch, match_rows
 from tsuzuri.users.models import User
 
 # Manual and receipt entries are absent: the user confirms those merges.
@@ -19,7 +21,17 @@ COMPARED_SOURCES = {
     TransactionSource.IMPORT: [TransactionSource.IMPORT, TransactionSource.SYNC],
 }
 
-# Beyond this, reading all ids of the accounts is faster than binding the incoming ones.
+STORED_COLUMNS = (
+    Transaction.source,
+    Transaction.import_id,
+    Transaction.payee_key,
+    Transaction.account_id,
+    Transaction.external_id,
+    Transaction.date,
+    Transaction.amount_jpy,
+)
+
+# Above this count, reading all ids of the accounts is faster than binding the incoming ones.
 MAX_BOUND_ID_COUNT = 5_000
 
 RowKey = tuple[str, str]
@@ -59,46 +71,39 @@ def drop_known_ids(session: Session, rows: Sequence[IncomingRow]) -> list[Incomi
 def build_comparable_row(
     row: IncomingRow | Row[*tuple[Any, ...]], *, payee_key: str, source: TransactionSource
 ) -> ComparableRow:
-    is_imported = source == TransactionSource.IMPORT
-    return ComparableRow(
-        account_id=row.account_id,
-        external_id=row.external_id,
-        date=row.date,
-        amount_jpy=row.amount_jpy,
-        payee_key=payee_key,
-        origin=get_import_origin(row.external_id) if is_imported else source,
-        has_provider_id=not (is_imported and is_fingerprint(row.external_id)),
+    comparable = ComparableRow(
+        row.account_id, row.external_id, row.date, row.amount_jpy, payee_key, origin=source
     )
+    if source == TransactionSource.IMPORT:
+        comparable.origin = get_import_origin(row.external_id)
+        comparable.fingerprint, details = parse_fingerprint_id(row.external_id)
+        comparable.balance_jpy, comparable.billing_month, comparable.is_pending = details
+    return comparable
 
 
-def load_candidates(
+def load_stored_rows(
     session: Session, user: User, rows: Sequence[IncomingRow], *, source: TransactionSource
 ) -> list[ComparableRow]:
-    """Return the stored rows within the period of `rows` that no id in `rows` refers to.
+    """Return the stored rows within the period of `rows`, matched if `rows` has their id.
 
-    A row outside that period is never a candidate: a file that ends the day before a sync starts
+    A row outside that period is never compared: a file that ends the day before a sync starts
     holds other transactions, however similar they are.
     """
     dates = [row.date for row in rows]
-    columns = (
-        Transaction.source,
-        Transaction.payee_key,
-        Transaction.account_id,
-        Transaction.external_id,
-        Transaction.date,
-        Transaction.amount_jpy,
-    )
-    query = select_date_range(user, *columns, start_date=min(dates), end_date=max(dates)).where(
+    query = select_date_range(user, *STORED_COLUMNS, start_date=min(dates), end_date=max(dates))
+    query = query.where(
         Transaction.account_id.in_({row.account_id for row in rows}),
         Transaction.source.in_(COMPARED_SOURCES[source]),
         Transaction.external_id.is_not(None),
     )
     incoming_keys = {get_row_key(row) for row in rows}
-    candidates = (
-        build_comparable_row(row, payee_key=row.payee_key, source=row.source)
-        for row in session.execute(query)
-    )
-    return [candidate for candidate in candidates if get_row_key(candidate) not in incoming_keys]
+    stored_rows = []
+    for row in session.execute(query):
+        comparable = build_comparable_row(row, payee_key=row.payee_key, source=row.source)
+        comparable.import_id = row.import_id
+        comparable.is_matched = get_row_key(comparable) in incoming_keys
+        stored_rows.append(comparable)
+    return stored_rows
 
 
 def compare_with_ledger(
@@ -106,24 +111,33 @@ def compare_with_ledger(
 ) -> tuple[list[IncomingRow], list[RowMatch]]:
     """Return the new rows, and the matches of those that the ledger has under another id."""
     unknown_rows = drop_known_ids(session, rows)
-    candidates = load_candidates(session, user, rows, source=source) if unknown_rows else []
-    if not candidates:
+    stored_rows = load_stored_rows(session, user, rows, source=source) if unknown_rows else []
+    if all(row.is_matched for row in stored_rows):
         return unknown_rows, []
-    comparable_rows = [
-        build_comparable_row(row, payee_key=normalize_payee(row.payee), source=source)
-        for row in unknown_rows
+    # By identity, because `rows` can hold one external id twice.
+    unknown_row_ids = set(map(id, unknown_rows))
+    incoming_rows = []
+    for row in rows:
+        comparable = build_comparable_row(row, payee_key=normalize_payee(row.payee), source=source)
+        comparable.is_instalment = row.is_instalment
+        comparable.is_matched = id(row) not in unknown_row_ids
+        incoming_rows.append(comparable)
+    apply_file_evidence(incoming_rows, stored_rows)
+    matches = match_rows(incoming_rows, stored_rows)
+    new_rows = [
+        row
+        for row, comparable in zip(rows, incoming_rows, strict=True)
+        if not comparable.is_matched
     ]
-    matches = match_rows(comparable_rows, candidates)
-    matched_keys = {get_row_key(row) for match in matches for row in match.incoming_rows}
-    return [row for row in unknown_rows if get_row_key(row) not in matched_keys], matches
+    return new_rows, matches
 
 
 def reconcile_synced_rows(
     session: Session, user: User, rows: Sequence[IncomingRow]
 ) -> list[IncomingRow]:
-    """Return the synced `rows` that the ledger lacks, and turn imported twins into synced rows.
+    """Return the synced `rows` that the ledger lacks, and give imported duplicates their ids.
 
-    A twin takes the institution's id, so it cannot absorb a second identical purchase in a later
+    Such a duplicate becomes a synced row, so it cannot match a second identical purchase in a later
     sync, and undoing its import no longer deletes it.
     """
     new_rows, matches = compare_with_ledger(session, user, rows, source=TransactionSource.SYNC)
@@ -132,18 +146,18 @@ def reconcile_synced_rows(
         synced_ids = (row.external_id for row in match.incoming_rows)
         parameters += [
             {
-                "twin_account_id": twin.account_id,
-                "twin_external_id": twin.external_id,
-                "external_id": next(synced_ids, twin.external_id),
+                "stored_account_id": stored.account_id,
+                "stored_external_id": stored.external_id,
+                "external_id": next(synced_ids, stored.external_id),
             }
-            for twin in match.stored_rows
+            for stored in match.stored_rows
         ]
     if parameters:
         statement = (
             update(Transaction)
             .where(
-                Transaction.account_id == bindparam("twin_account_id"),
-                Transaction.external_id == bindparam("twin_external_id"),
+                Transaction.account_id == bindparam("stored_account_id"),
+                Transaction.external_id == bindparam("stored_external_id"),
             )
             .values(source=TransactionSource.SYNC, import_id=None, revision=user.revision)
         )

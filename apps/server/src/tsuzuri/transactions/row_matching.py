@@ -1,52 +1,37 @@
 """Pairs incoming rows with stored rows that record the same transaction under another id."""
 
-import datetime
 from collections import defaultdict
-from collections.abc import Callable, Iterable, Iterator, Sequence
+from collections.abc import Callable, Hashable, Iterable, Iterator, Sequence
 from dataclasses import dataclass
+from functools import partial
 
 from tsuzuri.payees.dictionary import find_merchant
-from tsuzuri.transactions.external_ids import ImportOrigin
+from tsuzuri.transactions.comparable_row import ComparableRow
+from tsuzuri.transactions.external_ids import LEDGER_APP_ORIGINS
 
-# These export a receipt as one row per item.
-ITEMIZING_ORIGINS = {ImportOrigin.MONEY_FORWARD, ImportOrigin.ZAIM}
 # Services date one card purchase by its use or by its posting.
 NEARBY_DAY_OFFSETS = (-1, 1, -2, 2, -3, 3)
 # Keeps matching linear when a file repeats one date and amount.
-MAX_CANDIDATES_PER_DAY = 50
+MAX_CANDIDATES_PER_KEY = 50
 
-
-@dataclass(slots=True, eq=False)
-class ComparableRow:
-    account_id: str
-    external_id: str
-    date: datetime.date
-    amount_jpy: int
-    payee_key: str
-    origin: str
-    has_provider_id: bool
-    is_matched: bool = False
+RowGroup = list[ComparableRow]
 
 
 @dataclass(frozen=True, slots=True)
 class RowMatch:
     """One side has several rows if it lists the items of a purchase separately."""
 
-    incoming_rows: list[ComparableRow]
-    stored_rows: list[ComparableRow]
+    incoming_rows: RowGroup
+    stored_rows: RowGroup
 
 
-RowGroup = list[ComparableRow]
-Predicate = Callable[[ComparableRow, ComparableRow], bool]
+def has_other_origin(incoming: ComparableRow, stored: ComparableRow) -> bool:
+    return incoming.origin != stored.origin
 
 
-def has_other_origin(first: ComparableRow, second: ComparableRow) -> bool:
-    return first.origin != second.origin
-
-
-def has_same_payee(first: ComparableRow, second: ComparableRow) -> bool:
+def has_same_payee(incoming: ComparableRow, stored: ComparableRow) -> bool:
     """Compare by containment, because statements truncate payees and add branch names."""
-    shorter_key, longer_key = sorted((first.payee_key, second.payee_key), key=len)
+    shorter_key, longer_key = sorted((incoming.payee_key, stored.payee_key), key=len)
     if shorter_key in longer_key:
         return bool(shorter_key)
     # A card prints a pending purchase in Latin letters and the settled one in kana.
@@ -54,71 +39,110 @@ def has_same_payee(first: ComparableRow, second: ComparableRow) -> bool:
     return merchant is not None and merchant == find_merchant(longer_key)
 
 
-def is_reworded_row(first: ComparableRow, second: ComparableRow) -> bool:
-    """Two ids that one provider assigned always mean two transactions."""
-    has_distinct_ids = first.has_provider_id and second.has_provider_id
-    return (has_other_origin(first, second) or not has_distinct_ids) and has_same_payee(
-        first, second
+def has_conflict(first: int | None, second: int | None) -> bool:
+    return first is not None and second is not None and first != second
+
+
+def may_be_same_row(incoming: ComparableRow, stored: ComparableRow) -> bool:
+    """Return False if one origin gives the rows two ids, balances or billing months."""
+    if has_other_origin(incoming, stored):
+        return True
+    has_provider_ids = incoming.fingerprint is None and stored.fingerprint is None
+    # A pending purchase can move to a later bill when it settles.
+    has_other_bill = incoming.is_pending == stored.is_pending and has_conflict(
+        incoming.billing_month, stored.billing_month
+    )
+    has_other_balance = has_conflict(incoming.balance_jpy, stored.balance_jpy)
+    return not (has_provider_ids or has_other_bill or has_other_balance)
+
+
+def is_reworded_row(incoming: ComparableRow, stored: ComparableRow) -> bool:
+    return may_be_same_row(incoming, stored) and has_same_payee(incoming, stored)
+
+
+def is_reissued_row(incoming: ComparableRow, stored: ComparableRow) -> bool:
+    """Return True if the incoming file would list `stored`, so its payee must have changed."""
+    is_same_bill = incoming.billing_month is not None and (
+        incoming.billing_month == stored.billing_month
+    )
+    return may_be_same_row(incoming, stored) and (
+        is_same_bill or stored.is_overlapped or incoming.is_pending != stored.is_pending
     )
 
 
-def is_redated_row(first: ComparableRow, second: ComparableRow) -> bool:
-    return has_other_origin(first, second) and has_same_payee(first, second)
+def is_redated_row(incoming: ComparableRow, stored: ComparableRow) -> bool:
+    return has_other_origin(incoming, stored) and has_same_payee(incoming, stored)
 
 
-def list_unmatched_rows(rows: Iterable[ComparableRow]) -> list[RowGroup]:
-    return [[row] for row in rows if not row.is_matched]
+def group_single_rows(rows: Iterable[ComparableRow]) -> list[RowGroup]:
+    return [[row] for row in rows]
 
 
-def list_unmatched_purchases(rows: Iterable[ComparableRow]) -> list[RowGroup]:
-    """Group itemized rows by store and day. Any other row is a group of its own."""
-    groups: defaultdict[object, RowGroup] = defaultdict(list)
+def group_receipt_items(rows: Iterable[ComparableRow]) -> list[RowGroup]:
+    """Group a ledger app's rows by store and day. Any other row is a group of its own."""
+    groups: defaultdict[Hashable, RowGroup] = defaultdict(list)
     for row in rows:
-        if not row.is_matched:
-            purchase_key = (row.account_id, row.date, row.payee_key, row.origin)
-            groups[purchase_key if row.origin in ITEMIZING_ORIGINS else row].append(row)
+        purchase_key = (row.account_id, row.date, row.payee_key, row.origin)
+        groups[purchase_key if row.origin in LEDGER_APP_ORIGINS else row].append(row)
     return list(groups.values())
 
 
-def build_group_key(group: RowGroup, day_offset: int = 0) -> tuple[str, int, int]:
+def build_fingerprint_key(group: RowGroup) -> Hashable:
+    return group[0].account_id, group[0].fingerprint or group[0]
+
+
+def build_amount_key(group: RowGroup, day_offset: int = 0) -> Hashable:
     amount_jpy = sum(row.amount_jpy for row in group)
     return group[0].account_id, group[0].date.toordinal() + day_offset, amount_jpy
 
 
-def pair_groups(
-    incoming_groups: Sequence[RowGroup],
-    stored_groups: Sequence[RowGroup],
-    predicate: Predicate,
-    day_offset: int = 0,
-) -> Iterator[RowMatch]:
-    """Pair, one to one, groups of one account and sum that are `day_offset` days apart."""
-    candidates_by_key: defaultdict[tuple[str, int, int], list[RowGroup]] = defaultdict(list)
-    for group in stored_groups:
-        candidates_by_key[build_group_key(group)].append(group)
-    for group in incoming_groups:
-        candidates = candidates_by_key.get(build_group_key(group, day_offset), [])
-        for index in range(len(candidates))[::-1][:MAX_CANDIDATES_PER_DAY]:
-            if predicate(group[0], candidates[index][0]):
-                match = RowMatch(incoming_rows=group, stored_rows=candidates.pop(index))
-                for row in (*match.incoming_rows, *match.stored_rows):
-                    row.is_matched = True
-                yield match
-                break
+@dataclass(frozen=True)
+class MatchingPass:
+    """Pairs, one to one, the groups whose keys are equal and whose first rows satisfy `is_pair`."""
+
+    is_pair: Callable[[ComparableRow, ComparableRow], bool]
+    build_incoming_key: Callable[[RowGroup], Hashable] = build_amount_key
+    build_stored_key: Callable[[RowGroup], Hashable] = build_amount_key
+    group_rows: Callable[[Iterable[ComparableRow]], list[RowGroup]] = group_single_rows
+
+    def find_matches(self, incoming_rows: RowGroup, stored_rows: RowGroup) -> Iterator[RowMatch]:
+        candidates_by_key = defaultdict(list)
+        for group in self.group_rows(stored_rows):
+            candidates_by_key[self.build_stored_key(group)].append(group)
+        for group in self.group_rows(incoming_rows):
+            candidates = candidates_by_key.get(self.build_incoming_key(group), [])
+            for index in reversed(range(len(candidates))[-MAX_CANDIDATES_PER_KEY:]):
+                if self.is_pair(group[0], candidates[index][0]):
+                    yield RowMatch(incoming_rows=group, stored_rows=candidates.pop(index))
+                    break
+
+
+# From the strongest evidence to the weakest.
+MATCHING_PASSES = [
+    MatchingPass(may_be_same_row, build_fingerprint_key, build_fingerprint_key),
+    MatchingPass(is_reworded_row),
+    MatchingPass(is_reissued_row),
+    MatchingPass(has_other_origin),
+    MatchingPass(has_other_origin, group_rows=group_receipt_items),
+    *(
+        MatchingPass(is_redated_row, partial(build_amount_key, day_offset=day_offset))
+        for day_offset in NEARBY_DAY_OFFSETS
+    ),
+]
 
 
 def match_rows(
     incoming_rows: Sequence[ComparableRow], stored_rows: Sequence[ComparableRow]
 ) -> list[RowMatch]:
-    """Run the passes from the strongest evidence to the weakest. A row matches at most once."""
-    passes = [
-        (list_unmatched_rows, is_reworded_row, 0),
-        (list_unmatched_rows, has_other_origin, 0),
-        (list_unmatched_purchases, has_other_origin, 0),
-        *((list_unmatched_rows, is_redated_row, offset) for offset in NEARBY_DAY_OFFSETS),
-    ]
-    matches: list[RowMatch] = []
-    for list_groups, predicate, day_offset in passes:
-        matches += pair_groups(
-            list_groups(incoming_rows), list_groups(stored_rows), predicate, day_offset
-        )
+    """Pair the rows without `is_matched`, each at most once, and set it on them."""
+    matches = []
+    for matching_pass in MATCHING_PASSES:
+        incoming_rows = [row for row in incoming_rows if not row.is_matched]
+        stored_rows = [row for row in stored_rows if not row.is_matched]
+        if not (incoming_rows and stored_rows):
+            break
+        for match in matching_pass.find_matches(incoming_rows, stored_rows):
+            for row in (*match.incoming_rows, *match.stored_rows):
+                row.is_matched = True
+            matches.append(match)
     return matches
