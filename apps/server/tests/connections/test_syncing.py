@@ -28,6 +28,11 @@ def disable_all_connections(user):
         disable_connections(session, begin_revision(session, user_id=user.id), keep_ids=[])
 
 
+def enable_all_connections(user):
+    with user.context.session_factory.begin() as session:
+        enable_connections(session, begin_revision(session, user_id=user.id))
+
+
 def test_refresh_adds_no_duplicate(user):
     refresh_connection(user, link_institution(user))
 
@@ -155,11 +160,33 @@ def test_enabled_connection_syncs_again(user, context):
     connection_id = link_institution(user)
     disable_all_connections(user)
 
-    with context.session_factory.begin() as session:
-        enable_connections(session, begin_revision(session, user_id=user.id))
+    enable_all_connections(user)
     sync_due_connections(context)
 
     assert get_connection(user, connection_id)["status"] == "ok"
+
+
+def test_enabled_connection_does_not_retry_a_rejected_login(user):
+    connection_id = link_institution(user, password="wrong")
+    disable_all_connections(user)
+
+    enable_all_connections(user)
+
+    connection = get_connection(user, connection_id)
+    assert (connection["status"], connection["nextSyncAt"]) == ("login_error", None)
+
+
+def test_relinked_connection_syncs_after_it_is_enabled_again(user):
+    connection_id = link_institution(user, password="wrong")
+    disable_all_connections(user)
+    enable_all_connections(user)
+    credentials = {"loginId": "demo", "password": "demo-password"}
+    user.put(f"/connections/{connection_id}/credentials", json=credentials).raise_for_status()
+    disable_all_connections(user)
+
+    enable_all_connections(user)
+
+    assert get_connection(user, connection_id)["status"] == "syncing"
 
 
 def test_backfilled_rows_cause_no_notification(user):

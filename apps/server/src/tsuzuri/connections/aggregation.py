@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from tsuzuri.api.schema import MIN_DATE
 from tsuzuri.clock import get_today, get_tokyo_date
 from tsuzuri.connections.attachment import attach_accounts
+from tsuzuri.connections.cancellation import cancel_rows
 from tsuzuri.connections.connector import FetchedAccount
 from tsuzuri.connections.fetching import FetchResult, LoginRejected, Unavailable
 from tsuzuri.connections.leases import Lease
@@ -28,11 +29,18 @@ def store_accounts(
 ) -> None:
     today = get_today()
     rows = []
+    cancelled_keys = []
     accounts = attach_accounts(session, connection, fetched_accounts)
     for account, fetched in zip(accounts, fetched_accounts, strict=True):
         account.dated_balance_jpy = fetched.balance_jpy
         account.balance_date = today
-        rows += [IncomingRow(account.id, **row.model_dump()) for row in fetched.transactions]
+        rows += [
+            IncomingRow(account.id, **row.model_dump())
+            for row in fetched.transactions
+            if row.external_id not in fetched.cancelled_external_ids
+        ]
+        cancelled_keys += [(account.id, id_) for id_ in fetched.cancelled_external_ids]
+    cancel_rows(session, user, cancelled_keys)
     new_rows = reconcile_synced_rows(session, user, rows)
     transaction_ids = ingest_rows(session, user, new_rows, source=TransactionSource.SYNC)
 

@@ -49,6 +49,9 @@ class FetchedAccount(FetchedModel):
     # Negative for a card's unpaid amount. Points are converted to yen.
     balance_jpy: AmountJpy
     transactions: Sequence[FetchedTransaction] = ()
+    # Rows of earlier fetches that the institution has withdrawn. A revised row is cancelled here,
+    # and returned in `transactions` under a new external id.
+    cancelled_external_ids: frozenset[ExternalId] = frozenset()
 
 
 @dataclass(frozen=True)

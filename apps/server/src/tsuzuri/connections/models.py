@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import String
+from sqlalchemy import String, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tsuzuri.database.base import (
@@ -37,6 +37,8 @@ class Connection(Base):
     next_sync_at: Mapped[datetime | None] = mapped_column(index=True)
     # Identifies the one claim whose result may be stored.
     lease_id: Mapped[str | None] = mapped_column(UUID_TYPE)
+    # Set when a connection in `login_error` is disabled, so that enabling restores that status.
+    is_login_rejected: Mapped[bool] = mapped_column(default=False, server_default=false())
     # Consecutive failed fetches, which set the backoff.
     failure_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreatedAt]

@@ -43,5 +43,14 @@ def mark_login_error(connection: Connection) -> None:
     set_status(connection, ConnectionStatus.LOGIN_ERROR, next_sync_at=None)
 
 
+def mark_enabled(connection: Connection) -> None:
+    """Resume a disabled connection. A rejected login is not tried again until a relink."""
+    if connection.is_login_rejected:
+        mark_login_error(connection)
+    else:
+        request_sync(connection)
+
+
 def mark_disabled(connection: Connection) -> None:
+    connection.is_login_rejected |= connection.status == ConnectionStatus.LOGIN_ERROR
     set_status(connection, ConnectionStatus.DISABLED, next_sync_at=None)

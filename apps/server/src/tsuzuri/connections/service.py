@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from tsuzuri.api.errors import ApiError
 from tsuzuri.connections.models import Connection, ConnectionStatus
-from tsuzuri.connections.scheduling import mark_disabled, request_sync
+from tsuzuri.connections.scheduling import mark_disabled, mark_enabled, request_sync
 from tsuzuri.context import AppContext
 from tsuzuri.database.ownership import get_owned
 from tsuzuri.institutions.directory import is_linkable
@@ -79,7 +79,7 @@ def create_connection(
         session, context, connections, institution_id=institution.id, credentials=credentials
     )
     active_count = sum(other.status != ConnectionStatus.DISABLED for other in connections)
-    enforce_connection_limit(user, active_connection_count=active_count)
+    enforce_connection_limit(user, new_active_count=active_count + 1)
     connection = Connection(
         user_id=user.id,
         institution_id=institution.id,
@@ -124,6 +124,7 @@ def relink_connection(
     connection.credential_ref = vault.store_credentials(
         session, context.settings, user_id=user.id, credentials=credentials
     )
+    connection.is_login_rejected = False
     request_sync(connection)
 
 
@@ -133,13 +134,13 @@ def disable_connections(session: Session, user: User, *, keep_ids: Collection[st
         if connection.id not in keep_ids:
             mark_disabled(connection)
         elif connection.status == ConnectionStatus.DISABLED:
-            request_sync(connection)
+            mark_enabled(connection)
 
 
 def enable_connections(session: Session, user: User) -> None:
     for connection in lock_connections(session, user):
         if connection.status == ConnectionStatus.DISABLED:
-            request_sync(connection)
+            mark_enabled(connection)
 
 
 def delete_all_credentials(session: Session, user: User) -> None:
