@@ -1,6 +1,6 @@
 import { expect, getVisibleText, openApp, test } from '../support/fixtures';
 
-test('sorting a payee into a new category teaches a rule that can be deleted', async ({
+test('assigning a payee to a new category creates a rule that can be deleted', async ({
   page,
   user,
 }) => {
@@ -9,7 +9,7 @@ test('sorting a payee into a new category teaches a rule that can be deleted', a
   await user.addBankTransaction(connectionId, { amountJpy: -4_000, payee: 'ﾎｼｿﾞﾗｼﾖｳｶｲ' });
   await openApp(page, user, '/categories');
   const clickButton = (name: string | RegExp) => page.getByRole('button', { name }).click();
-  const countSortedRows = async () => {
+  const countCategorizedRows = async () => {
     const { transactions, categories } = await user.getLedger();
     const categoryId = categories.find(({ name }) => name === '推し活')?.id;
     return transactions.filter((row) => row.categoryId === categoryId).length;
@@ -21,7 +21,7 @@ test('sorting a payee into a new category teaches a rule that can be deleted', a
   await clickButton(/^未分類を整理/);
   await expect(getVisibleText(page, '−¥7,000')).toBeVisible();
   await page.getByRole('radio', { name: '推し活' }).click();
-  await expect.poll(countSortedRows).toBe(2);
+  await expect.poll(countCategorizedRows).toBe(2);
 
   await clickButton('戻る');
   await clickButton('自動分類のルール');

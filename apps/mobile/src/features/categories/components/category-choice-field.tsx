@@ -12,19 +12,24 @@ interface CategoryChoiceFieldProps extends Pick<
   'scope' | 'excludedCategoryId'
 > {
   label: string;
-  categoryId: string;
+  categoryId: string | null;
+  /** Shown while `categoryId` is null. */
+  placeholder?: string;
   onChange: (categoryId: string) => void;
 }
 
-export function CategoryChoiceField({ label, onChange, ...pickerProps }: CategoryChoiceFieldProps) {
+export function CategoryChoiceField(props: CategoryChoiceFieldProps) {
+  const { label, placeholder, onChange, ...pickerProps } = props;
+  const { categoryId } = pickerProps;
   const categories = useAppSelector(selectCategoriesById);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
       <FieldRow
         label={label}
-        value={getCategoryPath(pickerProps.categoryId, categories)}
-        valueIcon={<CategoryIcon categoryId={pickerProps.categoryId} size={28} />}
+        value={categoryId ? getCategoryPath(categoryId, categories) : ''}
+        placeholder={placeholder}
+        valueIcon={categoryId && <CategoryIcon categoryId={categoryId} size={28} />}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -16,7 +16,7 @@ import { NEUTRAL_COLOR } from '@/shared/theme/category-styles';
 import { listTopLevelCategories } from '../lib/category-tree';
 import type { Choice } from '../lib/payee-groups';
 
-/** With the two other tiles, this fills five rows. */
+/** With the transfer tile and the picker tile, 18 categories fill five rows of four. */
 const MAX_CATEGORY_COUNT = 18;
 
 interface ChoiceGridProps {
@@ -51,7 +51,7 @@ export function ChoiceGrid({ isInflow, choice, onChoose }: ChoiceGridProps) {
         onPress={() => onChoose('transfer')}
       />
       <CategoryTile
-        label={t('categories.triage.more')}
+        label={t('categories.queue.more')}
         icon={<IconTile icon={Ellipsis} color={NEUTRAL_COLOR} size={TILE_ICON_SIZE} />}
         onPress={() => setIsPickerOpen(true)}
       />

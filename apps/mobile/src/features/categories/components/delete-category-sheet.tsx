@@ -5,12 +5,13 @@ import { DeleteSheet } from '@/ledger/components/delete-sheet';
 import { useAppSelector } from '@/ledger/hooks';
 import { UNCATEGORIZED } from '@/ledger/names';
 import { selectCategories } from '@/ledger/selectors/snapshot';
-import { findRows, selectMonths } from '@/ledger/selectors/transactions';
 import type { Category } from '@/ledger/types';
 import { useDeleteCategoryMutation } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
+import { toCountOptions } from '@/shared/i18n/count-options';
 
 import { listSubcategories } from '../lib/category-tree';
+import { selectRowCount } from '../lib/category-usage';
 import { CategoryChoiceField } from './category-choice-field';
 
 interface DeleteCategorySheetProps {
@@ -24,10 +25,7 @@ export function DeleteCategorySheet({ category, onDeleted, onClose }: DeleteCate
   const { t } = useTranslation();
   const [deleteCategory] = useDeleteCategoryMutation();
   const subcategories = listSubcategories(useAppSelector(selectCategories), category.id);
-  const categoryIds = new Set([category, ...subcategories].map(({ id }) => id));
-  const count = findRows(useAppSelector(selectMonths), (row) =>
-    categoryIds.has(row.categoryId),
-  ).length;
+  const rowCount = useAppSelector((state) => selectRowCount(state, [category, ...subcategories]));
   const [destinationId, setDestinationId] = useState(
     category.parentId ?? (category.isIncome ? 'other_income' : 'other_expense'),
   );
@@ -37,8 +35,8 @@ export function DeleteCategorySheet({ category, onDeleted, onClose }: DeleteCate
       title={t('categories.deleteTitle', { name: category.name })}
       message={
         destinationId === UNCATEGORIZED
-          ? t('categories.deleteMessageUncategorized', { count })
-          : t('categories.deleteMessage', { count })
+          ? t('categories.deleteMessageUncategorized', toCountOptions(rowCount))
+          : t('categories.deleteMessage', toCountOptions(rowCount))
       }
       successMessage={t('categories.deleted')}
       sendRequest={() => deleteCategory({ categoryId: category.id, destinationId }).unwrap()}

@@ -4,25 +4,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CategoryIcon } from '@/ledger/components/category-icon';
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { useAppSelector } from '@/ledger/hooks';
-import { getCategoryPath } from '@/ledger/names';
-import { selectCategoriesById } from '@/ledger/selectors/snapshot';
 import { selectIsOffline } from '@/ledger/status-slice';
 import type { RuleResponse } from '@/shared/api/generated';
-import { Badge } from '@/shared/components/badge';
+import { AppText } from '@/shared/components/app-text';
 import { EmptyState } from '@/shared/components/empty-state';
-import { ListRow } from '@/shared/components/list-row';
 import { SCREEN_PADDING, useBottomPadding } from '@/shared/components/screen';
 import { SearchField } from '@/shared/components/search-field';
 import { foldSearchText } from '@/shared/lib/search-text';
 
+import { RuleRow } from './rule-row';
 import { RuleSheet } from './rule-sheet';
 
 export function RuleList({ rules }: { rules: RuleResponse[] }) {
   const { t } = useTranslation();
-  const categories = useAppSelector(selectCategoriesById);
   const isOffline = useAppSelector(selectIsOffline);
   const [query, setQuery] = useState('');
   const [editedRule, setEditedRule] = useState<RuleResponse | null>(null);
@@ -41,17 +37,19 @@ export function RuleList({ rules }: { rules: RuleResponse[] }) {
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <ListRow
-            title={item.payee}
-            subtitle={getCategoryPath(item.categoryId, categories)}
-            leading={<CategoryIcon categoryId={item.categoryId} />}
-            trailing={
-              item.isInflow && <Badge tone="success" label={t('categories.rules.inflow')} />
-            }
+          <RuleRow
+            rule={item}
             isLast={index === matches.length - 1}
             onPress={isOffline ? undefined : () => setEditedRule(item)}
           />
         )}
+        ListFooterComponent={
+          matches.length > 0 ? (
+            <AppText variant="meta" tone="secondary" className="py-4 text-center">
+              {t('categories.rules.hint')}
+            </AppText>
+          ) : null
+        }
         ListEmptyComponent={<EmptyState icon={SearchX} title={t('categories.rules.noMatch')} />}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={useRefreshControl()}

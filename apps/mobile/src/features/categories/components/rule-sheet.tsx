@@ -27,11 +27,12 @@ export function RuleSheet({ rule, onClose }: RuleSheetProps) {
   const [updateRule] = useUpdateRuleMutation();
   const [deleteRule] = useDeleteRuleMutation();
   const action = useServerAction();
-  const [categoryId, setCategoryId] = useState(rule.categoryId);
+  const [categoryId, setCategoryId] = useState(rule.isTransfer ? null : rule.categoryId);
   const [applyToPayee, setApplyToPayee] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function saveRule(): Promise<void> {
+    if (categoryId === null) return;
     const ruleUpdate = { categoryId, applyToPayee };
     if (!(await action.run(() => updateRule({ ruleId: rule.id, ruleUpdate }).unwrap()))) return;
     onClose();
@@ -44,7 +45,12 @@ export function RuleSheet({ rule, onClose }: RuleSheetProps) {
       onClose={onClose}
       footer={
         <>
-          <SubmitButton label={t('common.save')} action={action} onPress={saveRule} />
+          <SubmitButton
+            label={t('common.save')}
+            action={action}
+            isDisabled={categoryId === null}
+            onPress={saveRule}
+          />
           <Button
             variant="danger"
             label={t('categories.rules.delete')}
@@ -57,6 +63,7 @@ export function RuleSheet({ rule, onClose }: RuleSheetProps) {
         label={t('ledger.category')}
         scope={rule.isInflow ? 'all' : 'expense'}
         categoryId={categoryId}
+        placeholder={t('ledger.kinds.transfer')}
         excludedCategoryId={UNCATEGORIZED}
         onChange={setCategoryId}
       />

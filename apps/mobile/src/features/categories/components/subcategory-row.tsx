@@ -3,28 +3,40 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CategoryIcon } from '@/ledger/components/category-icon';
 import { useAppSelector } from '@/ledger/hooks';
 import { getCategoryName } from '@/ledger/names';
 import { selectIsOffline } from '@/ledger/status-slice';
 import type { Category } from '@/ledger/types';
 import { IconButton } from '@/shared/components/icon-button';
 import { ListRow } from '@/shared/components/list-row';
+import { toCountOptions } from '@/shared/i18n/count-options';
+
+import { selectRowCount } from '../lib/category-usage';
 
 interface SubcategoryRowProps {
   category: Category;
+  isLast: boolean;
   onRename: () => void;
   onDelete: () => void;
 }
 
-export function SubcategoryRow({ category, onRename, onDelete }: SubcategoryRowProps) {
+export function SubcategoryRow({ category, isLast, onRename, onDelete }: SubcategoryRowProps) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const name = getCategoryName(category);
-  if (!category.userDefined) return <ListRow title={name} value={t('categories.builtIn')} />;
+  const rowCount = useAppSelector((state) => selectRowCount(state, [category]));
+  const rowProps = {
+    title: name,
+    subtitle: t('categories.rowCount', toCountOptions(rowCount)),
+    leading: <CategoryIcon categoryId={category.id} size={36} />,
+    isLast,
+  };
+  if (!category.userDefined) return <ListRow {...rowProps} />;
   const buttonProps = { size: 20, color: 'secondary', isDisabled: isOffline } as const;
   return (
     <ListRow
-      title={name}
+      {...rowProps}
       trailing={
         <View className="-my-2 -mr-2.5 flex-row">
           <IconButton

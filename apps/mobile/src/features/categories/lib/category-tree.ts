@@ -1,7 +1,7 @@
 import { UNCATEGORIZED } from '@/ledger/names';
 import type { Category } from '@/ledger/types';
 
-/** The user's own come first; Uncategorized is a state, not a category to manage. */
+/** User-defined categories come first. Uncategorized is omitted because it cannot be edited. */
 export function listTopLevelCategories(categories: Category[], isIncome: boolean): Category[] {
   return categories
     .filter(({ id, parentId }) => parentId === null && id !== UNCATEGORIZED)

@@ -40,7 +40,7 @@ function groupRows(rows: Transaction[]): PayeeGroup['rows'][] {
   return [...rowsByKey.values()];
 }
 
-/** The payee with the most rows comes first, because it saves the most work. */
+/** Ordered by row count and then by absolute total, both descending. */
 export const selectPayeeGroups = createSelector(
   [selectUncategorizedRows, selectMonths],
   (uncategorizedRows, months): PayeeGroup[] => {

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
@@ -20,8 +19,8 @@ import { Screen } from '@/shared/components/screen';
 import { SegmentedControl } from '@/shared/components/segmented-control';
 
 import { CategoryNameSheet } from '../components/category-name-sheet';
+import { UncategorizedRow } from '../components/uncategorized-row';
 import { listSubcategories, listTopLevelCategories } from '../lib/category-tree';
-import { selectUncategorizedCount } from '../lib/payee-groups';
 
 const KINDS = ['expense', 'income'] as const;
 
@@ -49,7 +48,6 @@ function CategoryRow({ category, isLast }: { category: Category; isLast: boolean
 export function CategoriesScreen() {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
-  const uncategorizedCount = useAppSelector(selectUncategorizedCount);
   const [kind, setKind] = useState<(typeof KINDS)[number]>('expense');
   const [isAdding, setIsAdding] = useState(false);
   const isIncome = kind === 'income';
@@ -66,14 +64,7 @@ export function CategoriesScreen() {
         />
       }
     >
-      <ListRow
-        icon={ListChecks}
-        title={t('categories.triage.title')}
-        trailing={
-          uncategorizedCount > 0 && <Badge tone="warning" label={String(uncategorizedCount)} />
-        }
-        onPress={() => router.push('/uncategorized')}
-      />
+      <UncategorizedRow />
       <ListRow
         isLast
         icon={WandSparkles}

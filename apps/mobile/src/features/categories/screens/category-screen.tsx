@@ -1,27 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
+import ListTree from 'lucide-react-native/icons/list-tree';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CategoryIcon } from '@/ledger/components/category-icon';
 import { useAppSelector } from '@/ledger/hooks';
-import { getCategoryName } from '@/ledger/names';
 import { selectCategories, selectCategoriesById } from '@/ledger/selectors/snapshot';
 import { selectIsOffline } from '@/ledger/status-slice';
 import type { Category } from '@/ledger/types';
-import { AppText } from '@/shared/components/app-text';
+import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
-import { Chip } from '@/shared/components/chip';
 import { EmptyState } from '@/shared/components/empty-state';
 import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
-import { HERO_ICON_SIZE, ScreenHero } from '@/shared/components/screen-hero';
 import { SectionHeader } from '@/shared/components/section-header';
 import { goBack } from '@/shared/lib/navigation';
 
+import { CategoryHero } from '../components/category-hero';
 import { CategoryNameSheet, type CategoryTarget } from '../components/category-name-sheet';
 import { DeleteCategorySheet } from '../components/delete-category-sheet';
 import { SubcategoryRow } from '../components/subcategory-row';
@@ -57,31 +54,23 @@ function CategoryDetails({ category }: { category: Category }) {
         />
       }
     >
-      <ScreenHero
-        image={<CategoryIcon categoryId={category.id} size={HERO_ICON_SIZE} />}
-        title={getCategoryName(category)}
-      >
-        {category.userDefined && (
-          <Chip
-            icon={Pencil}
-            label={t('categories.rename')}
-            onPress={() => setNameTarget(category)}
-          />
-        )}
-      </ScreenHero>
-      <SectionHeader title={t('categories.subcategories')} />
-      {subcategories.map((subcategory) => (
+      <CategoryHero
+        category={category}
+        subcategories={subcategories}
+        onRename={() => setNameTarget(category)}
+      />
+      {subcategories.length > 0 && <SectionHeader title={t('categories.subcategories')} />}
+      {subcategories.map((subcategory, index) => (
         <SubcategoryRow
           key={subcategory.id}
           category={subcategory}
+          isLast={index === subcategories.length - 1}
           onRename={() => setNameTarget(subcategory)}
           onDelete={() => setDeletedCategory(subcategory)}
         />
       ))}
       {subcategories.length === 0 && (
-        <AppText variant="label" tone="secondary">
-          {t('categories.noSubcategories')}
-        </AppText>
+        <Banner tone="secondary" icon={ListTree} message={t('categories.noSubcategories')} />
       )}
       {nameTarget && <CategoryNameSheet target={nameTarget} onClose={() => setNameTarget(null)} />}
       {deletedCategory && (

@@ -1,16 +1,17 @@
 import { useRef, useState } from 'react';
 
-import { useAppDispatch } from '@/ledger/hooks';
+import { useAppDispatch, useAppStore } from '@/ledger/hooks';
 import { editTransaction } from '@/ledger/outbox/outbox-actions';
 import { showErrorToast } from '@/shared/components/toast';
 import { playSelectionHaptic } from '@/shared/lib/haptics';
 
-import { type Choice, listEdits, type PayeeGroup } from './payee-groups';
+import { type Choice, listEdits, type PayeeGroup, selectPayeeGroups } from './payee-groups';
 
-/** Steps through `initialGroups`, which stay fixed so that an earlier choice can be corrected. */
-export function useTriage(initialGroups: PayeeGroup[]) {
+/** Steps through the groups that exist on mount, so that an earlier choice can be corrected. */
+export function usePayeeQueue() {
+  const store = useAppStore();
   const dispatch = useAppDispatch();
-  const [groups] = useState(initialGroups);
+  const [groups] = useState(() => selectPayeeGroups(store.getState()));
   const [index, setIndex] = useState(0);
   const [choices, setChoices] = useState<ReadonlyMap<PayeeGroup, Choice>>(new Map());
   const isSaving = useRef(false);
@@ -38,9 +39,11 @@ export function useTriage(initialGroups: PayeeGroup[]) {
     index,
     groupCount: groups.length,
     choice: group && choices.get(group),
-    sortedRowCount: [...choices.keys()].reduce((count, { rows }) => count + rows.length, 0),
+    categorizedRowCount: [...choices.keys()].reduce((count, { rows }) => count + rows.length, 0),
     saveChoice,
     showPrevious: () => setIndex(index - 1),
     showNext: () => setIndex(index + 1),
   };
 }
+
+export type PayeeQueueState = ReturnType<typeof usePayeeQueue>;
