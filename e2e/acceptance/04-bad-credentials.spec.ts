@@ -11,7 +11,7 @@ test('a wrong password gives login_error and a relink banner', async ({ page, us
   await page.getByRole('button', { name: 'あとで再連携する' }).click();
 
   await expect(page.getByRole('button', { name: /みずほ銀行/ })).toContainText('ログインエラー');
-  await expect(page.getByRole('alert')).toContainText('みずほ銀行に ログインできませんでした');
+  await expect(page.getByRole('alert')).toContainText('みずほ銀行にログインできません');
   await expect(page.getByRole('button', { name: '再連携', exact: true })).toBeVisible();
 });
 

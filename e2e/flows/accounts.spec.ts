@@ -2,7 +2,6 @@ import { expect, getVisibleText, openApp, test } from '../support/fixtures';
 
 test('a new manual account appears with its balance', async ({ page, user }) => {
   await openApp(page, user, '/accounts');
-  await page.getByRole('button', { name: '口座を追加' }).click();
   await page.getByRole('button', { name: /手入力の口座をつくる/ }).click();
 
   await page.getByLabel('口座の名前').fill('旅行の封筒');
@@ -33,5 +32,7 @@ test('unlinking keeps the account as a manual one', async ({ page, user }) => {
   await page.getByRole('button', { name: '連携を解除する' }).click();
   await page.getByRole('button', { name: '解除する', exact: true }).click();
 
-  await expect(page.getByRole('button', { name: /普通預金.*手入力/ })).toContainText('¥842,300');
+  await expect(page.getByRole('button', { name: /普通預金.*手動で更新/ })).toContainText(
+    '¥842,300',
+  );
 });

@@ -1,32 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { addMonths, getCalendarMonth } from '@/shared/lib/dates';
-
-import { getToday } from '../support/api-user';
 import { expect, getVisibleText, openApp, test } from '../support/fixtures';
+import { BANK_LINES, CARD_LINES, MONEY_FORWARD_LINES, pickStatement } from '../support/statements';
 
-const MONTH = addMonths(getCalendarMonth(getToday()), -1);
-
-// ¥16,450 in all.
-const CARD_LINES = [
-  '利用日,利用店名・商品名,利用者,支払方法,利用金額,支払手数料,支払総額',
-  `${MONTH}-02,セブン－イレブン,本人,1回払い,650,0,650`,
-  `${MONTH}-03,ユニクロ,本人,1回払い,3990,0,3990`,
-  `${MONTH}-04,ヨドバシカメラ,本人,1回払い,11810,0,11810`,
-];
-
-const BANK_LINES = [
-  '日付,摘要,摘要内容,支払い金額,預かり金額,差引残高,メモ,未資金化区分,入払区分',
-  `${MONTH}-10,口座振替３,トウキヨウガス,"4,120",,"95,880",,,振替支払い`,
-  `${MONTH}-25,給料,,,"280,000","375,880",,,振替入金`,
-  `${MONTH}-27,口座振替３,ラクテンカードサービス,"16,450",,"359,430",,,振替支払い`,
-];
-
-async function pickFile(page: Page, lines: string[]): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'ファイルを選ぶ', exact: true }).click();
-  const buffer = Buffer.from(lines.join('\r\n'));
-  await (await fileChooser).setFiles({ name: 'statement.csv', mimeType: 'text/csv', buffer });
+function pickFile(page: Page, lines: string[]): Promise<void> {
+  return pickStatement(page.getByRole('button', { name: 'ファイルを選ぶ', exact: true }), lines);
 }
 
 async function importFile(page: Page, lines: string[]): Promise<void> {
@@ -39,7 +17,7 @@ test('a bank and a card statement count the card payment once', async ({ page, u
   await openApp(page, user, '/imports/new');
 
   await importFile(page, BANK_LINES);
-  await page.getByRole('button', { name: '別のファイルを選ぶ' }).click();
+  await page.getByRole('button', { name: '別のファイルを取り込む' }).click();
   await importFile(page, CARD_LINES);
   await page.getByRole('button', { name: '入出金を見る' }).click();
 
@@ -50,7 +28,7 @@ test('a bank and a card statement count the card payment once', async ({ page, u
 test('the same statement again offers nothing to import', async ({ page, user }) => {
   await openApp(page, user, '/imports/new');
   await importFile(page, CARD_LINES);
-  await page.getByRole('button', { name: '別のファイルを選ぶ' }).click();
+  await page.getByRole('button', { name: '別のファイルを取り込む' }).click();
 
   await pickFile(page, CARD_LINES);
 
@@ -64,6 +42,17 @@ test('undo removes the imported rows', async ({ page, user }) => {
   await page.getByRole('button', { name: '取り込みを取り消す' }).click();
   await page.getByRole('button', { name: '明細を削除する' }).click();
 
-  await expect(getVisibleText(page, '取り込みを取り消しました')).toBeVisible();
+  await expect(getVisibleText(page, '取り消しました')).toBeVisible();
   expect((await user.getLedger()).transactions).toEqual([]);
+});
+
+test('a Money Forward file leads to each of its accounts', async ({ page, user }) => {
+  await openApp(page, user, '/imports/new');
+  await pickFile(page, MONEY_FORWARD_LINES);
+  await page.getByRole('button', { name: '4件を取り込む' }).click();
+  await expect(getVisibleText(page, '4件を取り込みました')).toBeVisible();
+
+  await page.getByRole('button', { name: /^楽天カード/ }).click();
+
+  await expect(page.getByRole('button', { name: /まいばすけっと/ })).toContainText('−¥2,184');
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildConnection } from '@test/builders';
 import { Refusal } from '@test/fake-server';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const LOGIN = { email: 'hanako@example.com', password: 'ledger-secret' };
@@ -25,7 +26,7 @@ async function signIn({ handlers, snapshot } = {}) {
   });
   await app.user.paste(screen.getByLabelText('メールアドレス'), LOGIN.email);
   await app.user.paste(screen.getByLabelText('パスワード'), LOGIN.password);
-  await app.user.press(screen.getByRole('button', { name: 'ログイン' }));
+  await pressButton(app.user, 'ログイン');
   return app;
 }
 
@@ -53,7 +54,7 @@ it('copies only the checked links', async () => {
   const { user, server } = await signIn();
 
   await user.press(screen.getByRole('checkbox', { name: /JCBカード/ }));
-  await user.press(screen.getByRole('button', { name: '1件をコピーする' }));
+  await pressButton(user, '1件をコピーする');
 
   expect(server.listBodies('POST /general-ledger/copies')).toEqual([
     { ...LOGIN, linkIds: ['bank'] },
@@ -73,7 +74,7 @@ it.each([
     handlers: { 'POST /general-ledger/copies': () => results },
   });
 
-  await user.press(screen.getByRole('button', { name: '2件をコピーする' }));
+  await pressButton(user, '2件をコピーする');
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });

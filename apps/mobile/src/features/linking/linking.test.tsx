@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildConnection } from '@test/builders';
 import { Refusal } from '@test/fake-server';
+import { getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const BANK = {
@@ -40,7 +41,7 @@ async function renderLinking(path, { handlers, ...options } = {}) {
 async function submitLogin(user, buttonName = '連携する') {
   await user.paste(screen.getByLabelText('ログインID'), 'hanako');
   await user.paste(screen.getByLabelText('ログインパスワード'), 'canary-7f3a');
-  await user.press(screen.getByRole('button', { name: buttonName }));
+  await pressButton(user, buttonName);
 }
 
 async function finishSync(server, status) {
@@ -68,7 +69,7 @@ describe('institution list', () => {
   it('states the size of the directory', async () => {
     await renderLinking('/link');
 
-    expect(screen.getByText('1,229の金融機関・サービスから探せます')).toBeVisible();
+    expect(screen.getByText('1,229の金融機関・サービスを掲載')).toBeVisible();
   });
 
   it('offers a manual account when nothing matches', async () => {
@@ -78,6 +79,15 @@ describe('institution list', () => {
     await user.press(await screen.findByRole('button', { name: '手入力の口座をつくる' }));
 
     expect(screen.getByLabelText('口座の名前')).toHaveDisplayValue('社内預金');
+  });
+
+  it('leads to an import when the server has no connector', async () => {
+    const snapshot = { capabilities: { canLinkInstitutions: false } };
+    const { user, getPathname } = await renderLinking('/link', { snapshot });
+
+    await pressButton(user, '取り込む');
+
+    expect(getPathname()).toBe('/imports/new');
   });
 
   it('offers a retry when the directory fails to load', async () => {
@@ -96,20 +106,20 @@ describe('credentials form', () => {
     await renderLinking('/link/0005', { handlers });
 
     expect(screen.queryByLabelText('ログインパスワード')).toBeNull();
-    expect(screen.getByRole('button', { name: /明細ファイルを取り込む/ })).toBeVisible();
+    expect(getButton('ファイルを選ぶ')).toBeVisible();
   });
 
   it('shows an error beside each empty field', async () => {
     const { user } = await renderLinking('/link/0005');
 
-    await user.press(screen.getByRole('button', { name: '連携する' }));
+    await pressButton(user, '連携する');
 
     expect(screen.getByText('ログインIDを入力してください。')).toBeVisible();
     expect(screen.getByText('パスワードを入力してください。')).toBeVisible();
   });
 
   it.each([
-    ['syncing', '明細を取得しています'],
+    ['syncing', '取得しています'],
     ['ok', '連携しました'],
     ['maintenance', 'いまは取得できません'],
     ['login_error', /^ログインできませんでした。/],
@@ -140,7 +150,7 @@ describe('credentials form', () => {
 
     await submitLogin(user, '再連携する');
 
-    expect(screen.getByText('明細を取得しています')).toBeVisible();
+    expect(screen.getByText('取得しています')).toBeVisible();
   });
 
   it('opens the premium prompt when the server refuses the link', async () => {

@@ -19,7 +19,7 @@ const BASE_CARD_WIDTH = 156;
 const CARD_GAP = 10;
 const LONG_AMOUNT_LENGTH = '¥999,999,999'.length;
 
-function AccountCard({ account, width }: { account: Account; width: number }) {
+function CarouselCard({ account, width }: { account: Account; width: number }) {
   const { t } = useTranslation();
   const label = getAccountLabel(account);
   const balance = formatYen(account.balanceJpy);
@@ -62,7 +62,7 @@ export function AccountCarousel() {
         contentContainerClassName="gap-2.5 px-5"
       >
         {accounts.map((account) => (
-          <AccountCard key={account.id} account={account} width={width} />
+          <CarouselCard key={account.id} account={account} width={width} />
         ))}
         <Touchable
           onPress={() => router.push('/link')}

@@ -1,24 +1,41 @@
-import { router } from 'expo-router';
-import FileUp from 'lucide-react-native/icons/file-up';
-import Link from 'lucide-react-native/icons/link';
+import { clsx } from 'clsx';
+import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppSelector } from '@/ledger/hooks';
 import { MIN_DATE } from '@/ledger/limits';
+import { selectIsOffline } from '@/ledger/status-slice';
 import type { Account } from '@/ledger/types';
-import { AppText } from '@/shared/components/app-text';
-import { Chip } from '@/shared/components/chip';
-import { HeroAmount } from '@/shared/components/hero-amount';
-import { IconTile } from '@/shared/components/icon-tile';
-import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
+import { Banner } from '@/shared/components/banner';
+import { Touchable } from '@/shared/components/touchable';
 
+import { openRelink } from '../lib/account-navigation';
 import { selectConnection } from '../lib/account-selectors';
-import { getSyncSummary } from '../lib/sync-summary';
+import { getSyncSummary, getUnlinkedSummary } from '../lib/sync-summary';
 import { useCurrentTime } from '../lib/use-current-time';
-import { ConnectionStatusBadge } from './connection-status-badge';
+import { AccountActions } from './account-actions';
+import { AccountCard } from './account-card';
+import { ConnectionBanner } from './connection-banner';
+
+function RenameButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  return (
+    <Touchable
+      aria-label={t('accounts.detail.rename')}
+      disabled={isOffline}
+      onPress={onPress}
+      className={clsx(
+        '-my-3 -mr-3 h-11 w-11 items-center justify-center',
+        isOffline && 'opacity-40',
+      )}
+    >
+      <Pencil size={18} color="white" />
+    </Touchable>
+  );
+}
 
 interface AccountHeroProps {
   account: Account;
@@ -30,41 +47,30 @@ export function AccountHero({ account, onRename, onSetBalance }: AccountHeroProp
   const { t } = useTranslation();
   const connection = useAppSelector((state) => selectConnection(state, account.connectionId));
   const now = useCurrentTime();
-  const openImport = () =>
-    router.push({ pathname: '/imports/new', params: { accountId: account.id } });
+  // `balanceDate` is MIN_DATE until a statement or the user gives a balance.
+  const isSumOfRows = account.balanceDate === MIN_DATE && account.balanceJpy !== 0;
   return (
-    <View className="items-center gap-1 border-b border-divider pb-3 pt-2">
-      <IconTile {...ACCOUNT_TYPE_STYLES[account.type]} size={56} />
-      <AppText variant="bodyStrong" className="mt-1 text-center">
-        {account.institutionName ?? t(`accounts.types.${account.type}`)}
-      </AppText>
-      <HeroAmount amountJpy={account.balanceJpy} />
-      <View className="flex-row flex-wrap items-center justify-center gap-2">
-        {connection && <ConnectionStatusBadge status={connection.status} />}
-        <AppText variant="meta" tone="secondary">
-          {connection ? getSyncSummary(connection, now) : t('accounts.manual')}
-        </AppText>
-      </View>
-      {account.balanceDate === MIN_DATE && account.balanceJpy !== 0 && (
-        <AppText variant="meta" tone="secondary" className="text-center">
-          {t('accounts.detail.unknownBalance')}
-        </AppText>
+    <View className="gap-4 border-b border-divider pb-4 pt-1">
+      <AccountCard
+        type={account.type}
+        name={account.name}
+        balanceJpy={account.balanceJpy}
+        caption={connection ? getSyncSummary(connection, now) : getUnlinkedSummary(account.type)}
+        button={<RenameButton onPress={onRename} />}
+      />
+      {connection && (
+        <ConnectionBanner connection={connection} onRelink={() => openRelink(connection.id)} />
       )}
-      <View className="mt-2 flex-row flex-wrap justify-center gap-x-2">
-        {connection ? (
-          <Chip
-            icon={Link}
-            label={t('accounts.detail.manageConnection')}
-            onPress={() => router.push(`/connections/${connection.id}`)}
-          />
-        ) : (
-          <Chip icon={Scale} label={t('accounts.detail.setBalance')} onPress={onSetBalance} />
-        )}
-        <Chip icon={Pencil} label={t('accounts.detail.rename')} onPress={onRename} />
-        {account.type !== 'cash' && (
-          <Chip icon={FileUp} label={t('accounts.detail.import')} onPress={openImport} />
-        )}
-      </View>
+      {isSumOfRows && (
+        <Banner
+          tone="secondary"
+          icon={Info}
+          message={t(
+            `accounts.detail.${account.type === 'card' ? 'unknownCardBalance' : 'unknownBalance'}`,
+          )}
+        />
+      )}
+      <AccountActions account={account} connection={connection} onSetBalance={onSetBalance} />
     </View>
   );
 }

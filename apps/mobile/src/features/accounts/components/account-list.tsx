@@ -1,22 +1,24 @@
 import { router } from 'expo-router';
 
-import { useAppSelector } from '@/ledger/hooks';
-import { selectAccounts } from '@/ledger/selectors/accounts';
+import { getAccountFullName } from '@/ledger/names';
+import type { Account } from '@/ledger/types';
 import { AppText } from '@/shared/components/app-text';
 import { IconTile } from '@/shared/components/icon-tile';
 import { ListRow } from '@/shared/components/list-row';
 import { formatYen } from '@/shared/lib/money';
 import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
-import { listConnectionAccounts } from '../lib/account-selectors';
+interface AccountListProps {
+  accounts: Account[];
+  /** Prefixes each linked account's name with its institution. */
+  hasFullNames?: boolean;
+}
 
-/** The accounts of one connection with their balances, whatever the active group. */
-export function AccountList({ connectionId }: { connectionId: string }) {
-  const accounts = listConnectionAccounts(useAppSelector(selectAccounts), connectionId);
+export function AccountList({ accounts, hasFullNames }: AccountListProps) {
   return accounts.map((account, index) => (
     <ListRow
       key={account.id}
-      title={account.name}
+      title={hasFullNames ? getAccountFullName(account) : account.name}
       leading={<IconTile {...ACCOUNT_TYPE_STYLES[account.type]} size={38} />}
       trailing={<AppText variant="bodyStrong">{formatYen(account.balanceJpy)}</AppText>}
       isLast={index === accounts.length - 1}

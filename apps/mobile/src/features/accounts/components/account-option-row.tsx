@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +11,12 @@ import { IconTile } from '@/shared/components/icon-tile';
 import { ListRow } from '@/shared/components/list-row';
 import { useTheme } from '@/shared/theme/theme';
 
-const ICONS = { link: Link, import: FileUp, manual: Pencil, copy: Copy };
+const ICONS = { link: Link, import: FileUp, browse: Landmark, manual: Pencil, copy: Copy };
+
+export type AccountOption = keyof typeof ICONS;
 
 interface AccountOptionRowProps {
-  option: keyof typeof ICONS;
+  option: AccountOption;
   onPress: () => void;
   isLast?: boolean;
 }

@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import type { Account } from '@/ledger/types';
 import type { ConnectionResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
-import { ListRow } from '@/shared/components/list-row';
 import { Touchable } from '@/shared/components/touchable';
 import { formatYen } from '@/shared/lib/money';
 
 import { getSyncSummary } from '../lib/sync-summary';
 import { useCurrentTime } from '../lib/use-current-time';
 import { ConnectionStatusBadge } from './connection-status-badge';
-import { InstitutionAvatar } from './institution-avatar';
+import { InstitutionStatusRow } from './institution-status-row';
 
 interface ConnectionSectionProps {
   connection: ConnectionResponse;
@@ -24,13 +23,11 @@ export function ConnectionSection({ connection, accounts }: ConnectionSectionPro
   const now = useCurrentTime();
   return (
     <View className="border-b border-divider">
-      <ListRow
-        isLast
-        title={institutionName}
-        subtitle={getSyncSummary(connection, now)}
-        leading={<InstitutionAvatar institutionId={institutionId} name={institutionName} />}
-        trailing={<ConnectionStatusBadge status={connection.status} />}
-        hasChevron={false}
+      <InstitutionStatusRow
+        institutionId={institutionId}
+        name={institutionName}
+        summary={getSyncSummary(connection, now)}
+        badge={<ConnectionStatusBadge status={connection.status} />}
         onPress={() => router.push(`/connections/${connection.id}`)}
       />
       {accounts.map((account, index) => (

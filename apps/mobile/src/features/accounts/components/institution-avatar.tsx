@@ -12,9 +12,8 @@ const COLORS = {
   crimson: '#be123c',
   teal: '#0b6e99',
 };
-const NO_INSTITUTION_COLOR = '#475569';
 
-// No red, which would read as an error beside an arbitrary institution.
+// Excludes red, which suggests an error unless it is the institution's brand color.
 const HASH_COLORS = [COLORS.green, COLORS.amber, COLORS.blue, COLORS.violet, COLORS.teal];
 const BANK_COLORS: Record<string, string> = {
   '0001': COLORS.blue,
@@ -27,20 +26,18 @@ const BANK_COLORS: Record<string, string> = {
 
 function getInstitutionColor(institutionId: string): string {
   const hash = [...institutionId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return (
-    BANK_COLORS[institutionId] ?? HASH_COLORS[hash % HASH_COLORS.length] ?? NO_INSTITUTION_COLOR
-  );
+  return BANK_COLORS[institutionId] ?? HASH_COLORS[hash % HASH_COLORS.length] ?? COLORS.blue;
 }
 
 interface InstitutionAvatarProps {
-  institutionId: string | null;
+  institutionId: string;
   name: string;
   size?: number;
 }
 
 export function InstitutionAvatar({ institutionId, name, size = 40 }: InstitutionAvatarProps) {
   const [initial] = name;
-  const backgroundColor = institutionId ? getInstitutionColor(institutionId) : NO_INSTITUTION_COLOR;
+  const backgroundColor = getInstitutionColor(institutionId);
   return (
     <View
       aria-hidden

@@ -18,7 +18,7 @@ export function UnlinkSheet({ connection, onClose }: UnlinkSheetProps) {
   const [deleteConnection] = useDeleteConnectionMutation();
   return (
     <DeleteSheet
-      title={t('accounts.unlink.title', { name: connection.institutionName })}
+      title={t('accounts.unlink.title')}
       message={t(`accounts.unlink.${deletesHistory ? 'messageWithHistory' : 'message'}`)}
       confirmLabel={t(`accounts.unlink.${deletesHistory ? 'confirmWithHistory' : 'confirm'}`)}
       successMessage={t('accounts.unlink.done')}

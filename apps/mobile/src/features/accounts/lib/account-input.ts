@@ -5,6 +5,15 @@ import { i18n } from '@/shared/i18n/i18n';
 
 export const MAX_ACCOUNT_NAME_LENGTH = 30;
 
+export const accountTypeSchema = z.enum([
+  'cash',
+  'deposit',
+  'card',
+  'emoney',
+  'points',
+  'securities',
+]);
+
 export const accountNameSchema = z
   .string()
   .trim()

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
-/** Closes every screen above the tabs and selects Accounts. */
+import { openTab } from '@/shared/lib/navigation';
+
 export function showAccountsTab(): void {
-  router.dismissTo('/accounts');
+  openTab('/accounts');
 }
 
 export function openRelink(connectionId: string): void {

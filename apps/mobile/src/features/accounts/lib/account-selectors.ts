@@ -2,8 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { FREE_CONNECTION_LIMIT } from '@/features/premium/lib/plan-limits';
 import { involvesAccount } from '@/ledger/account-movements';
-import { selectGroupAccounts } from '@/ledger/selectors/accounts';
-import { selectActiveGroup, selectConnections, selectIsPremium } from '@/ledger/selectors/snapshot';
+import { selectAccounts, selectGroupAccounts } from '@/ledger/selectors/accounts';
+import {
+  selectActiveGroup,
+  selectConnections,
+  selectIsPremium,
+  selectSnapshot,
+} from '@/ledger/selectors/snapshot';
 import { findRows, selectIsViewable, selectMonths } from '@/ledger/selectors/transactions';
 import type { RootState } from '@/ledger/store';
 import type { Account } from '@/ledger/types';
@@ -14,6 +19,10 @@ export function selectConnection(
   connectionId: string | null,
 ): ConnectionResponse | undefined {
   return selectConnections(state).find(({ id }) => id === connectionId);
+}
+
+export function selectCanLinkInstitutions(state: RootState): boolean {
+  return selectSnapshot(state).capabilities.canLinkInstitutions;
 }
 
 export function selectIsAtConnectionLimit(state: RootState): boolean {
@@ -35,6 +44,12 @@ export const selectConnectionSections = createSelector(
         accounts: listConnectionAccounts(accounts, connection.id),
       }))
       .filter((section) => group === null || section.accounts.length > 0),
+);
+
+/** `(state, connectionId)`: the connection's accounts, whatever the active group. */
+export const selectConnectionAccounts = createSelector(
+  [selectAccounts, (_state: RootState, connectionId: string) => connectionId],
+  listConnectionAccounts,
 );
 
 export const selectManualAccounts = createSelector(selectGroupAccounts, (accounts) =>

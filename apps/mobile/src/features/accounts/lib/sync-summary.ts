@@ -1,6 +1,6 @@
 import { differenceInHours, differenceInMinutes, isSameYear, parseISO } from 'date-fns';
 
-import type { ConnectionResponse } from '@/shared/api/generated';
+import type { AccountType, ConnectionResponse } from '@/shared/api/generated';
 import { formatDate, formatTimestamp } from '@/shared/i18n/date-format';
 import { i18n } from '@/shared/i18n/i18n';
 
@@ -23,4 +23,9 @@ export function getSyncSummary(connection: ConnectionResponse, now: Date): strin
     return i18n.t('accounts.resumesAt', { time: formatTimestamp(nextSyncAt) });
   }
   return lastSyncAt ? formatLastSync(lastSyncAt, now) : i18n.t('accounts.neverUpdated');
+}
+
+/** How an account without a connection is kept current. Only cash has no statement to import. */
+export function getUnlinkedSummary(type: AccountType): string {
+  return i18n.t(type === 'cash' ? 'accounts.manual' : 'accounts.updatedManually');
 }

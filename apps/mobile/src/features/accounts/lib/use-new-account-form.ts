@@ -7,17 +7,13 @@ import { useServerForm } from '@/ledger/use-server-form';
 import { useCreateAccountMutation } from '@/shared/api/generated';
 import { showSuccessToast } from '@/shared/components/toast';
 
-import { accountNameSchema, MAX_ACCOUNT_NAME_LENGTH, toBalance } from './account-input';
+import {
+  accountNameSchema,
+  accountTypeSchema,
+  MAX_ACCOUNT_NAME_LENGTH,
+  toBalance,
+} from './account-input';
 import { showAccountsTab } from './account-navigation';
-
-export const accountTypeSchema = z.enum([
-  'cash',
-  'deposit',
-  'card',
-  'emoney',
-  'points',
-  'securities',
-]);
 
 const schema = z.object({
   name: accountNameSchema,

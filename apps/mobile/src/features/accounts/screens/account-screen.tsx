@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { TransactionList } from '@/ledger/components/transaction-list';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectAccount } from '@/ledger/selectors/accounts';
+import { selectIsOffline } from '@/ledger/status-slice';
 import { EmptyState } from '@/shared/components/empty-state';
 import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
@@ -23,26 +24,28 @@ export function AccountScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const account = useAppSelector((state) => selectAccount(state, id));
   const rows = useAppSelector((state) => selectAccountRows(state, id));
+  const isOffline = useAppSelector(selectIsOffline);
   const [openSheet, setOpenSheet] = useState<'balance' | 'rename' | 'delete' | null>(null);
   if (!account) return <MissingRecordScreen message={t('accounts.detail.missing')} />;
 
+  // The card below shows the account's name, so the title does not repeat it.
+  const { institutionName, name, type } = account;
+  const title =
+    institutionName && institutionName !== name ? institutionName : t(`accounts.types.${type}`);
   const isManual = account.connectionId === null;
   const sheetProps = { account, onClose: () => setOpenSheet(null) };
-  const addEntryAction = {
-    label: t('accounts.detail.addEntry'),
-    onPress: () => router.push('/quick-add'),
-  };
   const deleteButton = (
     <IconButton
       icon={Trash}
       label={t('accounts.delete.action')}
       size={22}
+      isDisabled={isOffline}
       onPress={() => setOpenSheet('delete')}
     />
   );
   return (
     <Screen
-      title={account.name}
+      title={title}
       right={isManual && !account.isWallet && deleteButton}
       isScrollable={false}
     >
@@ -61,7 +64,6 @@ export function AccountScreen() {
             icon={ReceiptText}
             title={t('accounts.detail.emptyTitle')}
             message={t(`accounts.detail.${isManual ? 'emptyManualMessage' : 'emptyLinkedMessage'}`)}
-            action={account.isWallet ? addEntryAction : undefined}
           />
         }
       />

@@ -1,20 +1,20 @@
-import { router } from 'expo-router';
-import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { GroupSwitcher } from '@/features/groups/components/group-switcher';
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectAccounts } from '@/ledger/selectors/accounts';
 import { selectActiveGroup, selectConnections } from '@/ledger/selectors/snapshot';
-import { selectIsOffline } from '@/ledger/status-slice';
-import { EmptyState } from '@/shared/components/empty-state';
+import { Button } from '@/shared/components/button';
 import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
+import { SectionHeader } from '@/shared/components/section-header';
 
+import { AccountOptions } from '../components/account-options';
 import { AddAccountSheet } from '../components/add-account-sheet';
 import { BalanceSummary } from '../components/balance-summary';
 import { ConnectionLimitBanner } from '../components/connection-limit-banner';
@@ -32,15 +32,15 @@ export function AccountsScreen() {
   const manualAccounts = useAppSelector(selectManualAccounts);
   const hasOnlyWallet = useAppSelector(selectAccounts).length === 1 && connections.length === 0;
   const hasActiveGroup = useAppSelector(selectActiveGroup) !== null;
-  const isOffline = useAppSelector(selectIsOffline);
-  const { refreshConnections, isPending } = useRefreshConnections(connections);
+  const { refreshConnections, canRefresh } = useRefreshConnections(connections);
+  const openAddSheet = () => setIsAddSheetOpen(true);
 
   const refreshButton = (
     <IconButton
       icon={RefreshCw}
       label={t('accounts.refreshAll')}
       size={22}
-      isDisabled={isOffline || isPending}
+      isDisabled={!canRefresh}
       onPress={refreshConnections}
     />
   );
@@ -48,9 +48,7 @@ export function AccountsScreen() {
     <Screen
       title={hasActiveGroup ? <GroupSwitcher /> : t('accounts.title')}
       left={connections.length > 0 ? refreshButton : null}
-      right={
-        <IconButton icon={Plus} label={t('accounts.add')} onPress={() => setIsAddSheetOpen(true)} />
-      }
+      right={<IconButton icon={Plus} label={t('accounts.add')} onPress={openAddSheet} />}
       refreshControl={useRefreshControl(refreshConnections)}
     >
       <BalanceSummary />
@@ -66,13 +64,20 @@ export function AccountsScreen() {
           isLast={index === manualAccounts.length - 1}
         />
       ))}
-      {hasOnlyWallet && (
-        <EmptyState
-          icon={Landmark}
-          title={t('accounts.emptyTitle')}
-          message={t('accounts.emptyMessage')}
-          action={{ label: t('accounts.options.link'), onPress: () => router.push('/link') }}
-        />
+      {hasOnlyWallet ? (
+        <View className="mt-2 border-t border-divider pt-2">
+          <SectionHeader title={t('accounts.addInstitution')} />
+          <AccountOptions />
+        </View>
+      ) : (
+        <View className="mt-3">
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('accounts.addInstitution')}
+            onPress={openAddSheet}
+          />
+        </View>
       )}
       {isAddSheetOpen && <AddAccountSheet onClose={() => setIsAddSheetOpen(false)} />}
     </Screen>

@@ -4,28 +4,29 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useAppSelector } from '@/ledger/hooks';
 import { selectIsOffline } from '@/ledger/status-slice';
 import type { ConnectionResponse } from '@/shared/api/generated';
-import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
+import { Card } from '@/shared/components/card';
 import { FieldRow } from '@/shared/components/field-row';
 import { ListRow } from '@/shared/components/list-row';
 import { Screen } from '@/shared/components/screen';
+import { SectionHeader } from '@/shared/components/section-header';
 import { formatTimestamp } from '@/shared/i18n/date-format';
 
 import { AccountList } from '../components/account-list';
-import { ConnectionStatusBadge, STATUS_STYLES } from '../components/connection-status-badge';
+import { ConnectionBanner } from '../components/connection-banner';
+import { ConnectionStatusBadge } from '../components/connection-status-badge';
 import { InstitutionHero } from '../components/institution-hero';
 import { MissingRecordScreen } from '../components/missing-record-screen';
 import { UnlinkSheet } from '../components/unlink-sheet';
 import { openRelink } from '../lib/account-navigation';
-import { selectConnection } from '../lib/account-selectors';
+import { selectConnection, selectConnectionAccounts } from '../lib/account-selectors';
 import { useRefreshConnections } from '../lib/use-refresh-connections';
 
-/** The action that gets the connection's data flowing from its current status. */
+/** The action that starts or resumes syncing, depending on `connection.status`. */
 function MainAction({ connection }: { connection: ConnectionResponse }) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
@@ -64,6 +65,7 @@ export function ConnectionScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const connection = useAppSelector((state) => selectConnection(state, id));
   const isOffline = useAppSelector(selectIsOffline);
+  const accounts = useAppSelector((state) => selectConnectionAccounts(state, id));
   const [isUnlinkSheetOpen, setIsUnlinkSheetOpen] = useState(false);
   if (!connection) return <MissingRecordScreen message={t('accounts.connection.missing')} />;
 
@@ -76,26 +78,23 @@ export function ConnectionScreen() {
       <InstitutionHero institutionId={connection.institutionId} name={connection.institutionName}>
         <ConnectionStatusBadge status={status} />
       </InstitutionHero>
-      {status !== 'ok' && status !== 'syncing' && (
-        <Banner
-          tone={STATUS_STYLES[status].tone}
-          message={t(`accounts.connection.notes.${status}`)}
-          className="mb-2"
-        />
+      <ConnectionBanner connection={connection} className="mb-3" />
+      {accounts.length > 0 && (
+        <Card className="mb-1 !py-1">
+          <AccountList accounts={accounts} />
+        </Card>
       )}
-      <AccountList connectionId={id} />
-      <View className="mt-2 border-t border-divider">
-        <FieldRow
-          label={t('accounts.connection.lastSync')}
-          value={lastSyncAt ? formatTimestamp(lastSyncAt) : ''}
-          placeholder={t('accounts.neverUpdated')}
-        />
-        <FieldRow
-          label={t('accounts.connection.nextSync')}
-          value={nextSyncAt && status !== 'syncing' ? formatTimestamp(nextSyncAt) : ''}
-          placeholder={t(status === 'syncing' ? 'accounts.fetching' : 'accounts.statuses.disabled')}
-        />
-      </View>
+      <SectionHeader title={t('accounts.connection.automaticSync')} />
+      <FieldRow
+        label={t('accounts.connection.lastSync')}
+        value={lastSyncAt ? formatTimestamp(lastSyncAt) : ''}
+        placeholder={t('accounts.neverUpdated')}
+      />
+      <FieldRow
+        label={t('accounts.connection.nextSync')}
+        value={nextSyncAt && status !== 'syncing' ? formatTimestamp(nextSyncAt) : ''}
+        placeholder={t(status === 'syncing' ? 'accounts.fetching' : 'accounts.statuses.disabled')}
+      />
       {status !== 'login_error' && status !== 'disabled' && (
         <ListRow
           icon={KeyRound}

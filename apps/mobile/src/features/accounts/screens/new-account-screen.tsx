@@ -1,28 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SubmitButton } from '@/ledger/components/submit-button';
-import { AppText } from '@/shared/components/app-text';
-import { Chip } from '@/shared/components/chip';
 import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormAmountField, FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
-import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
-import { getBalanceLabel, MAX_ACCOUNT_NAME_LENGTH } from '../lib/account-input';
-import {
-  accountTypeSchema,
-  type NewAccountParams,
-  useNewAccountForm,
-} from '../lib/use-new-account-form';
+import { AccountCard } from '../components/account-card';
+import { AccountTypeField } from '../components/account-type-field';
+import { getBalanceLabel, MAX_ACCOUNT_NAME_LENGTH, toBalance } from '../lib/account-input';
+import { type NewAccountParams, useNewAccountForm } from '../lib/use-new-account-form';
 
 export function NewAccountScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<NewAccountParams>();
-  const form = useNewAccountForm(params);
-  const { field: typeField } = useController({ control: form.control, name: 'type' });
+  const form = useNewAccountForm(useLocalSearchParams<NewAccountParams>());
+  const { control } = form;
+  const { value: type, onChange: changeType } = useController({ control, name: 'type' }).field;
+  const [name, amountJpy] = useWatch({ control, name: ['name', 'amountJpy'] });
   return (
     <Screen
       title={t('accounts.form.title')}
@@ -30,40 +26,29 @@ export function NewAccountScreen() {
         <SubmitButton label={t('accounts.form.submit')} action={form} onPress={form.submit} />
       }
     >
-      <View className="gap-5 pt-2">
+      <View className="gap-4 pt-1">
+        {/* A preview of the fields below, which a screen reader would only repeat. */}
+        <View aria-hidden>
+          <AccountCard
+            type={type}
+            name={name.trim() || t('accounts.form.unnamed')}
+            balanceJpy={toBalance(type, amountJpy ?? 0)}
+            caption={t(`accounts.types.${type}`)}
+          />
+        </View>
         <FormTextField
-          control={form.control}
+          control={control}
           name="name"
           label={t('accounts.form.name')}
-          placeholder={t('accounts.form.namePlaceholder')}
+          placeholder={t(`accounts.form.namePlaceholders.${type}`)}
           maxLength={MAX_ACCOUNT_NAME_LENGTH}
           {...form.getNextFieldProps('amountJpy')}
         />
-        <View className="gap-1">
-          <AppText variant="label" tone="secondary">
-            {t('accounts.form.type')}
-          </AppText>
-          <View
-            role="radiogroup"
-            aria-label={t('accounts.form.type')}
-            className="flex-row flex-wrap gap-x-2"
-          >
-            {accountTypeSchema.options.map((type) => (
-              <Chip
-                key={type}
-                role="radio"
-                icon={ACCOUNT_TYPE_STYLES[type].icon}
-                label={t(`accounts.types.${type}`)}
-                isSelected={type === typeField.value}
-                onPress={() => typeField.onChange(type)}
-              />
-            ))}
-          </View>
-        </View>
+        <AccountTypeField value={type} onChange={changeType} />
         <FormAmountField
-          control={form.control}
+          control={control}
           name="amountJpy"
-          label={getBalanceLabel(typeField.value)}
+          label={getBalanceLabel(type)}
           placeholder="0"
           hint={t('accounts.form.balanceHint')}
         />

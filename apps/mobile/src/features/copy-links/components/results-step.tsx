@@ -1,19 +1,19 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InstitutionAvatar } from '@/features/accounts/components/institution-avatar';
+import { InstitutionStatusRow } from '@/features/accounts/components/institution-status-row';
 import { openRelink, showAccountsTab } from '@/features/accounts/lib/account-navigation';
-import { selectConnection } from '@/features/accounts/lib/account-selectors';
 import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
 import { premiumPromptOpened } from '@/ledger/status-slice';
 import type { GeneralLedgerLinkResponse, LinkCopyResult } from '@/shared/api/generated';
 import { Badge, type StatusTone } from '@/shared/components/badge';
 import { Button } from '@/shared/components/button';
-import { ListRow } from '@/shared/components/list-row';
 import { Screen } from '@/shared/components/screen';
-import { SectionHeader } from '@/shared/components/section-header';
+import { ScreenHero } from '@/shared/components/screen-hero';
 
-import { type CopyStatus, getCopyStatus } from '../lib/copy-status';
+import { type CopyStatus, selectCopiedCount, selectCopyStatus } from '../lib/copy-status';
 
 const TONES: Record<CopyStatus, StatusTone> = {
   checking: 'primary',
@@ -27,22 +27,19 @@ const TONES: Record<CopyStatus, StatusTone> = {
 function ResultRow({ link, result }: { link: GeneralLedgerLinkResponse; result: LinkCopyResult }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const connection = useAppSelector((state) => selectConnection(state, result.connectionId));
-  const status = getCopyStatus(result, connection);
+  const status = useAppSelector((state) => selectCopyStatus(state, result));
+  const { connectionId } = result;
   const actions: Partial<Record<CopyStatus, () => void>> = {
     over_limit: () => dispatch(premiumPromptOpened('connections')),
-    login_error: connection && (() => openRelink(connection.id)),
+    login_error: () => connectionId && openRelink(connectionId),
   };
   return (
-    <View role="listitem">
-      <ListRow
-        title={link.institutionName}
-        subtitle={t(`copyLinks.hints.${status}`)}
-        leading={
-          <InstitutionAvatar institutionId={link.institutionId} name={link.institutionName} />
-        }
-        trailing={<Badge tone={TONES[status]} label={t(`copyLinks.results.${status}`)} />}
-        hasChevron={false}
+    <View role="listitem" className="border-t border-divider">
+      <InstitutionStatusRow
+        institutionId={link.institutionId}
+        name={link.institutionName}
+        summary={t(`copyLinks.hints.${status}`)}
+        badge={<Badge tone={TONES[status]} label={t(`copyLinks.results.${status}`)} />}
         onPress={actions[status]}
       />
     </View>
@@ -56,12 +53,21 @@ interface ResultsStepProps {
 
 export function ResultsStep({ links, results }: ResultsStepProps) {
   const { t } = useTranslation();
+  const copiedCount = useAppSelector((state) => selectCopiedCount(state, results));
   return (
     <Screen
       title={t('copyLinks.title')}
       footer={<Button label={t('accounts.showAccounts')} onPress={showAccountsTab} />}
     >
-      <SectionHeader title={t('copyLinks.resultsTitle')} />
+      {copiedCount > 0 ? (
+        <ScreenHero
+          icon={Check}
+          tone="success"
+          title={t('copyLinks.copied', { count: copiedCount })}
+        />
+      ) : (
+        <ScreenHero icon={CircleAlert} tone="warning" title={t('copyLinks.nothingCopied')} />
+      )}
       <View role="list">
         {links.map((link) => {
           const result = results.find(({ linkId }) => linkId === link.id);

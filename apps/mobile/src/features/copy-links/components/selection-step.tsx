@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +7,6 @@ import { SubmitButton } from '@/ledger/components/submit-button';
 import { useServerAction } from '@/ledger/use-server-action';
 import { type LinkCopyResult, useCopyGeneralLedgerLinksMutation } from '@/shared/api/generated';
 import { CheckRow } from '@/shared/components/check-row';
-import { EmptyState } from '@/shared/components/empty-state';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
 import { SecurityNote } from '@/shared/components/security-note';
@@ -38,17 +35,6 @@ export function SelectionStep({ login, links, onCopied }: SelectionStepProps) {
     if (result) onCopied(result.value);
   };
 
-  if (links.length === 0) {
-    return (
-      <Screen title={t('copyLinks.title')}>
-        <EmptyState
-          icon={Unlink}
-          title={t('copyLinks.emptyTitle')}
-          action={{ label: t('accounts.options.link'), onPress: () => router.replace('/link') }}
-        />
-      </Screen>
-    );
-  }
   return (
     <Screen
       title={t('copyLinks.title')}

@@ -8,7 +8,7 @@ import {
 } from '@/shared/api/generated';
 import { i18n } from '@/shared/i18n/i18n';
 
-/** Lives only in the screen's memory. The server stores no password, so a copy sends it again. */
+/** Held only in component state. The server does not store `login`, so each request sends it. */
 export interface GeneralLedgerSession {
   login: GeneralLedgerLoginWrite;
   links: GeneralLedgerLinkResponse[];
@@ -28,6 +28,7 @@ export function useSignInForm(onSignedIn: (session: GeneralLedgerSession) => voi
     schema,
     defaultValues: { email: '', password: '' },
     send: (generalLedgerLogin) => listLinks({ generalLedgerLogin }).unwrap(),
+    fieldsByErrorCode: { general_ledger_login_failed: 'password' },
     onSuccess: (login, links) => onSignedIn({ login, links }),
   });
 }

@@ -5,8 +5,7 @@ import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
 import { selectIsPremium } from '@/ledger/selectors/snapshot';
 import { premiumPromptOpened } from '@/ledger/status-slice';
 import { Banner } from '@/shared/components/banner';
-
-import { toCountOptions } from '../lib/labels';
+import { toCountOptions } from '@/shared/i18n/count-options';
 
 export function HiddenRowsBanner({ hiddenCount }: { hiddenCount: number }) {
   const { t } = useTranslation();

@@ -6,9 +6,10 @@ import type { ImportResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { Badge } from '@/shared/components/badge';
 import { ListRow } from '@/shared/components/list-row';
+import { toCountOptions } from '@/shared/i18n/count-options';
 import { formatTimestamp } from '@/shared/i18n/date-format';
 
-import { formatPeriod, getFormatLabel, toCountOptions } from '../lib/labels';
+import { formatPeriod, getFormatLabel } from '../lib/labels';
 import { FormatIcon } from './format-icon';
 
 const STATUS_TONES = { running: 'primary', failed: 'danger', undone: 'secondary' } as const;
@@ -27,7 +28,11 @@ export function HistoryRow({ record, isLast }: { record: ImportResponse; isLast:
   return (
     <ListRow
       title={getFormatLabel(record)}
-      subtitle={formatPeriod(record)}
+      subtitle={
+        <AppText variant="meta" tone="secondary" numberOfLines={1}>
+          {formatPeriod(record)}
+        </AppText>
+      }
       leading={<FormatIcon record={record} />}
       trailing={
         <View className="items-end gap-0.5">

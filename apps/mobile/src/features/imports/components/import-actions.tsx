@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectPeriodContaining } from '@/ledger/selectors/snapshot';
 import { selectToday } from '@/ledger/status-slice';
 import { useServerAction } from '@/ledger/use-server-action';
 import { type ImportResponse, useStartImportMutation } from '@/shared/api/generated';
 import { Button } from '@/shared/components/button';
+import { openTab } from '@/shared/lib/navigation';
 
 interface ActionProps {
   record: ImportResponse;
@@ -16,14 +18,14 @@ interface ActionProps {
 
 function RetryButton({ record, onChange }: ActionProps) {
   const { t } = useTranslation();
-  const action = useServerAction({ showsErrorToast: true });
+  const action = useServerAction();
   const [requestStart] = useStartImportMutation();
   const retryImport = () =>
     action.run(async () => {
       await requestStart({ importId: record.id }).unwrap();
       await onChange();
     });
-  return <Button label={t('common.retry')} isLoading={action.isPending} onPress={retryImport} />;
+  return <SubmitButton label={t('common.retry')} action={action} onPress={retryImport} />;
 }
 
 function ViewRowsButton({ record }: { record: ImportResponse }) {
@@ -31,21 +33,21 @@ function ViewRowsButton({ record }: { record: ImportResponse }) {
   const month = useAppSelector(
     (state) => selectPeriodContaining(state, record.endDate ?? selectToday(state)).month,
   );
-  const openRows = () => router.dismissTo({ pathname: '/transactions', params: { month } });
+  const openRows = () => openTab({ pathname: '/transactions', params: { month } });
   return <Button label={t('imports.viewRows')} onPress={openRows} />;
 }
 
 export function ImportActions({ record, onChange }: ActionProps) {
   const { t } = useTranslation();
-  if (record.status === 'failed') return <RetryButton record={record} onChange={onChange} />;
   return (
     <>
+      {record.status === 'failed' && <RetryButton record={record} onChange={onChange} />}
       {record.status === 'completed' && record.newCount > record.hiddenCount && (
         <ViewRowsButton record={record} />
       )}
       <Button
-        variant="secondary"
-        label={t('imports.pickAnotherFile')}
+        variant={record.status === 'undone' ? 'primary' : 'plain'}
+        label={t('imports.importAnother')}
         onPress={() => router.replace('/imports/new')}
       />
     </>

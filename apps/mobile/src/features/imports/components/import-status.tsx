@@ -10,15 +10,14 @@ import type { ImportResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { ProgressBar } from '@/shared/components/progress-bar';
 import { ScreenHero } from '@/shared/components/screen-hero';
+import { toCountOptions } from '@/shared/i18n/count-options';
 import { formatDate } from '@/shared/i18n/date-format';
 import { formatDigits } from '@/shared/lib/money';
 
-import { toCountOptions } from '../lib/labels';
-
-// The rest of the bar stands for the transfers and balances that follow the last row.
+// The remaining 10% of the bar covers recalculating transfers and balances after the last row.
 const ROW_SHARE_OF_PROGRESS = 0.9;
 
-function Progress({ record: { processedCount, newCount } }: { record: ImportResponse }) {
+function ImportProgress({ record: { processedCount, newCount } }: { record: ImportResponse }) {
   const { t } = useTranslation();
   const counts = { processed: formatDigits(processedCount), total: formatDigits(newCount) };
   const ratio = Math.min(processedCount / Math.max(newCount, 1), 1);
@@ -51,7 +50,7 @@ export function ImportStatus({ record }: { record: ImportResponse }) {
     }
     case 'failed': {
       const cause = getErrorMessage({ code: record.errorCode, details: {} });
-      const message = `${t('imports.failedHint')}\n${cause}`;
+      const message = t('imports.failedMessage', { cause });
       return (
         <ScreenHero
           icon={CircleAlert}
@@ -64,7 +63,7 @@ export function ImportStatus({ record }: { record: ImportResponse }) {
     default:
       return (
         <ScreenHero icon={FileDown} title={t('imports.running')} message={t('imports.runningHint')}>
-          <Progress record={record} />
+          <ImportProgress record={record} />
         </ScreenHero>
       );
   }

@@ -1,24 +1,27 @@
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import FileUp from 'lucide-react-native/icons/file-up';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
+import { getAccountFullName } from '@/ledger/names';
 import { selectIsOffline } from '@/ledger/status-slice';
+import type { Account } from '@/ledger/types';
 import { Banner } from '@/shared/components/banner';
 import { IconButton } from '@/shared/components/icon-button';
 import { IconTile } from '@/shared/components/icon-tile';
 import { ListRow } from '@/shared/components/list-row';
 import { Screen } from '@/shared/components/screen';
 import { ScreenHero } from '@/shared/components/screen-hero';
+import { SectionHeader } from '@/shared/components/section-header';
 import { SecurityNote } from '@/shared/components/security-note';
 import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
 import type { ImportDraft } from '../lib/use-import-draft';
 import { LEDGER_APP_STYLE } from './format-icon';
+import { ImportGuide } from './import-guide';
+import { PickFileButton } from './pick-file-button';
 import { StatementIllustration } from './statement-illustration';
 
 const SOURCES = [
@@ -28,21 +31,21 @@ const SOURCES = [
   { title: 'apps', names: 'appNames', style: LEDGER_APP_STYLE },
 ] as const;
 
-export function PickStep({ draft }: { draft: ImportDraft }) {
+interface PickStepProps {
+  draft: ImportDraft;
+  /** The account whose screen opened the import. */
+  account: Account | undefined;
+}
+
+export function PickStep({ draft, account }: PickStepProps) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
-  const { errorMessage, isPending } = draft;
   const footer = (
     <>
-      {isOffline && !errorMessage && (
+      {isOffline && !draft.errorMessage && (
         <Banner tone="secondary" icon={CloudOff} message={t('imports.needsConnection')} />
       )}
-      <SubmitButton
-        icon={FileUp}
-        label={t(isPending ? 'imports.reading' : 'imports.pickFile')}
-        action={draft}
-        onPress={draft.pickFile}
-      />
+      <PickFileButton draft={draft} />
     </>
   );
   const historyButton = (
@@ -56,9 +59,11 @@ export function PickStep({ draft }: { draft: ImportDraft }) {
     <Screen title={t('imports.title')} right={historyButton} footer={footer}>
       <ScreenHero
         image={<StatementIllustration />}
-        title={t('imports.pickTitle')}
+        title={account ? getAccountFullName(account) : t('imports.pickTitle')}
         message={t('imports.pickMessage')}
       />
+      <ImportGuide />
+      <SectionHeader title={t('imports.sources.title')} />
       {SOURCES.map(({ title, names, style }, index) => (
         <ListRow
           key={title}
@@ -68,7 +73,7 @@ export function PickStep({ draft }: { draft: ImportDraft }) {
           isLast={index === SOURCES.length - 1}
         />
       ))}
-      <View className="grow justify-end pt-3">
+      <View className="pt-3">
         <SecurityNote messages={[t('imports.privacy')]} />
       </View>
     </Screen>

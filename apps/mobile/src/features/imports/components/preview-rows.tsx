@@ -5,10 +5,9 @@ import { AppText } from '@/shared/components/app-text';
 import { FieldRow } from '@/shared/components/field-row';
 import { ListRow } from '@/shared/components/list-row';
 import { SectionHeader } from '@/shared/components/section-header';
+import { toCountOptions } from '@/shared/i18n/count-options';
 import { formatDate } from '@/shared/i18n/date-format';
 import { formatSignedYen } from '@/shared/lib/money';
-
-import { toCountOptions } from '../lib/labels';
 
 function RemainingCount({ count }: { count: number }) {
   const { t } = useTranslation();

@@ -11,12 +11,12 @@ import { Banner } from '@/shared/components/banner';
 import { FieldRow } from '@/shared/components/field-row';
 import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
+import { toCountOptions } from '@/shared/i18n/count-options';
 import { formatDate } from '@/shared/i18n/date-format';
 import { formatYen } from '@/shared/lib/money';
 
-import { toCountOptions } from '../lib/labels';
 import type { ImportDraft } from '../lib/use-import-draft';
-import { Destinations } from './destinations';
+import { DestinationFields } from './destination-fields';
 import { HiddenRowsBanner } from './hidden-rows-banner';
 import { ImportSummary } from './import-summary';
 import { SampleRows, UnreadableRows } from './preview-rows';
@@ -72,7 +72,7 @@ export function PreviewStep({ draft, preview }: PreviewStepProps) {
       )}
       <HiddenRowsBanner hiddenCount={preview.hiddenCount} />
       <View className="mt-1">
-        <Destinations record={preview} onSelect={draft.selectAccount} />
+        <DestinationFields record={preview} onSelect={draft.selectAccount} />
         {balanceJpy !== null && balanceDate && (
           <FieldRow
             label={t('imports.balance', { date: formatDate(balanceDate, 'shortDay') })}

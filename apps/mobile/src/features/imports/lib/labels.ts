@@ -1,7 +1,6 @@
 import type { ImportResponse } from '@/shared/api/generated';
 import { formatDate } from '@/shared/i18n/date-format';
 import { i18n } from '@/shared/i18n/i18n';
-import { formatDigits } from '@/shared/lib/money';
 
 const LEDGER_APP_FORMAT_IDS = ['money_forward', 'zaim'];
 
@@ -23,9 +22,4 @@ export function formatPeriod({ startDate, endDate }: ImportResponse): string {
     start: formatDate(startDate, 'date'),
     end: formatDate(endDate, isOneYear && i18n.language === 'ja' ? 'shortDay' : 'date'),
   });
-}
-
-/** `count` selects the plural form, and `number` is what the message prints. */
-export function toCountOptions(count: number) {
-  return { count, number: formatDigits(count) };
 }

@@ -9,7 +9,7 @@ const LONG_TIMEOUT_MS = 180_000;
 
 export type UploadOptions = Omit<BodyPreviewImport, 'file'>;
 
-/** Throws what the server would answer, without sending the file first. */
+/** Throws the server's `statement_too_large` error without uploading the file. */
 export function validateFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_MEGABYTES * 1024 * 1024) {
     const details = { maxMegabytes: MAX_FILE_MEGABYTES };

@@ -1,6 +1,7 @@
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useHttpClient } from '@/ledger/hooks';
 import { useServerAction } from '@/ledger/use-server-action';
@@ -9,6 +10,7 @@ import {
   useMapImportAccountsMutation,
   useStartImportMutation,
 } from '@/shared/api/generated';
+import { showErrorToast } from '@/shared/components/toast';
 import { useGateways } from '@/shared/gateways/gateways';
 
 import { type UploadOptions, uploadStatement, validateFileSize } from './requests';
@@ -18,8 +20,9 @@ interface Draft {
   preview: ImportPreviewResponse;
 }
 
-/** The steps before an import starts. `destination` is where the user came from. */
+/** The steps before an import starts. `destination` names the account or institution to suggest. */
 export function useImportDraft(destination: UploadOptions) {
+  const { t } = useTranslation();
   const http = useHttpClient();
   const { createFormFile } = useGateways();
   const action = useServerAction();
@@ -30,7 +33,7 @@ export function useImportDraft(destination: UploadOptions) {
   async function loadPreview(file: DocumentPickerAsset, options: UploadOptions): Promise<void> {
     await action.run(async () => {
       validateFileSize(file.size ?? 0);
-      // The real name often holds an account number.
+      // The original file name often contains an account number.
       const localFile = { uri: file.uri, name: 'statement.csv', mimeType: 'text/csv' };
       const preview = await uploadStatement(http, await createFormFile(localFile), options);
       setDraft({ file, preview });
@@ -38,10 +41,14 @@ export function useImportDraft(destination: UploadOptions) {
   }
 
   async function pickFile(): Promise<void> {
-    // No type filter, because file providers label CSV files inconsistently.
-    // Without a copy, Android cannot tell the upload the length of a streamed document.
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, base64: false });
-    if (assets?.[0]) await loadPreview(assets[0], destination);
+    try {
+      // No `type` filter, because file providers give CSV files inconsistent MIME types.
+      // Without a copy, Android cannot set the upload's Content-Length for a streamed document.
+      const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, base64: false });
+      if (assets?.[0]) await loadPreview(assets[0], destination);
+    } catch {
+      showErrorToast(t('imports.pickFailed'));
+    }
   }
 
   async function selectYear(latestYear: number): Promise<void> {

@@ -8,7 +8,7 @@ export function useImportHistory() {
   return useCachedQuery(CACHE_NAME, useListImportsQuery(), { refetchesOnLedgerChange: true });
 }
 
-/** The import as the history last listed it, which is all there is to show offline. */
+/** The import from the cached history, which is the only copy available offline. */
 export function selectCachedImport(state: RootState, importId: string): ImportResponse | undefined {
   const history = state.cache.responses[CACHE_NAME] as ImportResponse[] | undefined;
   return history?.find(({ id }) => id === importId);

@@ -9,7 +9,7 @@ import { selectCachedImport } from './use-import-history';
 
 const POLLING_INTERVAL_MS = 700;
 
-/** Follows an import until it ends, and then downloads its rows. */
+/** Polls an import while it is running, and syncs its rows once it has completed. */
 export function useImport(importId: string) {
   const dispatch = useAppDispatch();
   const { currentData, error, refetch } = useGetImportQuery({ importId });

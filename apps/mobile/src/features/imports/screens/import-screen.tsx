@@ -1,13 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen } from '@/shared/components/screen';
 
-import { Destinations } from '../components/destinations';
-import { HiddenRowsBanner } from '../components/hidden-rows-banner';
 import { ImportActions } from '../components/import-actions';
+import { ImportOutcome } from '../components/import-outcome';
 import { ImportStatus } from '../components/import-status';
 import { ImportSummary } from '../components/import-summary';
 import { UndoButton } from '../components/undo-button';
@@ -32,14 +30,7 @@ export function ImportScreen() {
     >
       <ImportStatus record={record} />
       <ImportSummary record={record} />
-      {record.status === 'completed' && (
-        <>
-          <HiddenRowsBanner hiddenCount={record.hiddenCount} />
-          <View className="mt-1">
-            <Destinations record={record} />
-          </View>
-        </>
-      )}
+      {record.status === 'completed' && <ImportOutcome record={record} />}
     </Screen>
   );
 }

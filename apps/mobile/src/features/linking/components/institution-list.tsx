@@ -30,7 +30,7 @@ export function InstitutionList({ kind, query }: { kind: InstitutionKind; query:
   const { t } = useTranslation();
   const isSearching = query !== '';
   const result = useListInstitutionsQuery(isSearching ? { query } : { kind });
-  // The previous keystroke's matches stay until the next ones arrive.
+  // `data` holds the previous query's matches until the next response arrives.
   const directory = isSearching ? result.data : result.currentData;
   if (result.error) return <ErrorState error={result.error} onRetry={result.refetch} />;
   if (!directory) {

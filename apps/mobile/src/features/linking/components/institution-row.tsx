@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
 import { InstitutionAvatar } from '@/features/accounts/components/institution-avatar';
@@ -7,8 +8,8 @@ import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
 import { selectConnections } from '@/ledger/selectors/snapshot';
 import { premiumPromptOpened } from '@/ledger/status-slice';
 import type { InstitutionResponse } from '@/shared/api/generated';
-import { Badge } from '@/shared/components/badge';
 import { ListRow } from '@/shared/components/list-row';
+import { useTheme } from '@/shared/theme/theme';
 
 interface InstitutionRowProps {
   institution: InstitutionResponse;
@@ -17,10 +18,12 @@ interface InstitutionRowProps {
 
 export function InstitutionRow({ institution, isLast }: InstitutionRowProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { id, name, code, isPartner, isLinkable } = institution;
   const isAtLimit = useAppSelector(selectIsAtConnectionLimit);
   const isLinked = useAppSelector(selectConnections).some((item) => item.institutionId === id);
+  const details = [isPartner ? t('linking.partner') : code, isLinked && t('linking.linked')];
   const openInstitution = () => {
     // Prompt before the user types a password that the server would refuse.
     if (isLinkable && isAtLimit) dispatch(premiumPromptOpened('connections'));
@@ -29,9 +32,9 @@ export function InstitutionRow({ institution, isLast }: InstitutionRowProps) {
   return (
     <ListRow
       title={name}
-      subtitle={isPartner ? t('linking.partner') : code}
+      subtitle={details.filter(Boolean).join(t('common.separator')) || undefined}
       leading={<InstitutionAvatar institutionId={id} name={name} />}
-      trailing={isLinked && <Badge tone="secondary" label={t('linking.linked')} />}
+      trailing={isLinked && <CircleCheck size={18} color={colors.success} />}
       isLast={isLast}
       onPress={openInstitution}
     />

@@ -1,29 +1,21 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { AccountOptionRow } from '@/features/accounts/components/account-option-row';
-import type { AccountType, InstitutionKind, InstitutionResponse } from '@/shared/api/generated';
+import type { InstitutionResponse } from '@/shared/api/generated';
+import { SectionHeader } from '@/shared/components/section-header';
 
-const ACCOUNT_TYPES: Record<InstitutionKind, AccountType> = {
-  bank: 'deposit',
-  card: 'card',
-  emoney: 'emoney',
-  points: 'points',
-  mobile: 'card',
-  securities: 'securities',
-};
+import { openNewAccount } from '../lib/link-navigation';
 
 export function LinkAlternatives({ institution }: { institution: InstitutionResponse }) {
-  const { id: institutionId, name, kind } = institution;
-  const openImport = () => router.push({ pathname: '/imports/new', params: { institutionId } });
-  const openNewAccount = () =>
-    router.push({
-      pathname: '/accounts/new',
-      params: { institutionId, name, type: ACCOUNT_TYPES[kind] },
-    });
+  const { t } = useTranslation();
+  const openImport = () =>
+    router.push({ pathname: '/imports/new', params: { institutionId: institution.id } });
   return (
     <>
+      <SectionHeader title={t('linking.alternatives')} />
       <AccountOptionRow option="import" onPress={openImport} />
-      <AccountOptionRow option="manual" onPress={openNewAccount} isLast />
+      <AccountOptionRow option="manual" onPress={() => openNewAccount(institution)} isLast />
     </>
   );
 }

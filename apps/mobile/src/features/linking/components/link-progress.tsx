@@ -5,7 +5,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { AccountList } from '@/features/accounts/components/account-list';
 import { InstitutionHero } from '@/features/accounts/components/institution-hero';
 import { showAccountsTab } from '@/features/accounts/lib/account-navigation';
 import type { ConnectionResponse } from '@/shared/api/generated';
@@ -16,6 +15,8 @@ import { Screen } from '@/shared/components/screen';
 import { ListSkeleton } from '@/shared/components/skeleton';
 import { playSuccessHaptic } from '@/shared/lib/haptics';
 import { useTheme } from '@/shared/theme/theme';
+
+import { FetchedRecords } from './fetched-records';
 
 interface LinkProgressProps {
   title: string;
@@ -49,7 +50,7 @@ export function LinkProgress({ title, connection, status }: LinkProgressProps) {
       }
     >
       <InstitutionHero institutionId={connection.institutionId} name={connection.institutionName} />
-      <View aria-live="polite" className="items-center gap-2 pb-6 pt-2">
+      <View aria-live="polite" className="items-center gap-2 pb-6">
         <View className="flex-row items-center gap-2">
           {statusIcons[status]}
           <AppText role="heading" variant="amount" className="shrink">
@@ -60,13 +61,10 @@ export function LinkProgress({ title, connection, status }: LinkProgressProps) {
           {t(`linking.progress.${status}.message`)}
         </AppText>
       </View>
-      {status !== 'maintenance' && (
+      {status === 'ok' && <FetchedRecords connectionId={connection.id} />}
+      {status === 'syncing' && (
         <Card className="!py-1">
-          {status === 'ok' ? (
-            <AccountList connectionId={connection.id} />
-          ) : (
-            <ListSkeleton rowCount={2} />
-          )}
+          <ListSkeleton rowCount={2} />
         </Card>
       )}
     </Screen>

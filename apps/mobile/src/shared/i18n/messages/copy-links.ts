@@ -3,8 +3,8 @@ import { defineMessages } from '../define-messages';
 export const copyLinks = defineMessages({
   ja: {
     title: '連携をコピー',
-    signInTitle: '総合家計簿アプリにログイン',
-    signInMessage: '金融機関のIDやパスワードを入力し直さずに、\n連携をコピーできます。',
+    signInTitle: '総合家計簿アプリから',
+    signInMessage: 'そのアカウントでログインすると、金融機関の連携をそのまま引き継げます。',
     email: 'メールアドレス',
     password: 'パスワード',
     emailRequired: 'メールアドレスを入力してください。',
@@ -17,8 +17,10 @@ export const copyLinks = defineMessages({
     copyNote: 'コピーするのはログイン情報と口座の名前だけです。入出金の履歴はコピーしません。',
     copy: '{{count}}件をコピーする',
     emptyTitle: 'コピーできる連携がありません',
-    unavailableTitle: '連携のコピーはご利用いただけません',
-    resultsTitle: 'コピーの結果',
+    unavailableTitle: 'コピーは利用できません',
+    addInstead: '金融機関を選んで、口座を追加できます。',
+    copied: '{{count}}件をコピーしました',
+    nothingCopied: 'コピーした連携はありません',
     results: {
       checking: '確認中',
       copied: 'コピー済み',
@@ -59,7 +61,10 @@ export const copyLinks = defineMessages({
     copy_one: 'Copy 1 link',
     emptyTitle: 'There are no links to copy',
     unavailableTitle: 'Copy links isn’t available',
-    resultsTitle: 'Results',
+    addInstead: 'You can add an account by choosing its institution.',
+    copied: 'Copied {{count}} links',
+    copied_one: 'Copied 1 link',
+    nothingCopied: 'No link was copied',
     results: {
       checking: 'Checking',
       copied: 'Copied',
