@@ -1,23 +1,7 @@
-import { copyFileSync, mkdirSync } from 'node:fs';
-import path from 'node:path';
-
+import { launchWithReceiptCamera, RECEIPT_PATH } from '../support/fake-camera';
 import { expect, getVisibleText, openApp, test } from '../support/fixtures';
 
-const RECEIPT_PATH = path.resolve('apps/server/tests/receipts/fixtures/receipt.jpg');
-
-test.use({
-  launchOptions: async ({ launchOptions }, use, { project }) => {
-    // Chromium's fake camera plays a Motion JPEG file, and one JPEG is such a file.
-    const videoPath = path.join(project.outputDir, 'receipt.mjpeg');
-    mkdirSync(project.outputDir, { recursive: true });
-    copyFileSync(RECEIPT_PATH, videoPath);
-    const args = [
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${videoPath}`,
-    ];
-    await use({ ...launchOptions, args });
-  },
-});
+test.use({ launchOptions: launchWithReceiptCamera });
 
 test('a photographed receipt prefills its total and date', async ({ page, context, user }) => {
   // The receipt has a fixed date, which leaves the free plan's one year of history.

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-
+import { screen } from '@testing-library/react-native';
 import { buildTransaction } from '@test/builders';
 import { Refusal } from '@test/fake-server';
+import { goOffline, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const ENTRY = buildTransaction({
@@ -32,7 +32,7 @@ it('shows the entry beside the card’s row', async () => {
 it('merges the pair when the user accepts', async () => {
   const { user, server } = await renderRow('card-row', { 'POST /merges/accept': () => ({}) });
 
-  await user.press(screen.getByRole('button', { name: '1件にまとめる' }));
+  await pressButton(user, '1件にまとめる');
 
   expect(server.listBodies('POST /merges/accept')).toEqual([DECISION]);
 });
@@ -40,7 +40,7 @@ it('merges the pair when the user accepts', async () => {
 it('moves from a merged entry to the row that remains', async () => {
   const { user, getPathname } = await renderRow('entry', { 'POST /merges/accept': () => ({}) });
 
-  await user.press(screen.getByRole('button', { name: '1件にまとめる' }));
+  await pressButton(user, '1件にまとめる');
 
   expect(getPathname()).toBe('/transactions/card-row');
 });
@@ -53,16 +53,16 @@ it('removes the prompt when the user keeps both', async () => {
     },
   });
 
-  await user.press(screen.getByRole('button', { name: '別の取引です' }));
+  await pressButton(user, '別の取引です');
 
-  expect(screen.queryByText('同じ取引ではありませんか？')).toBeNull();
+  expect(screen.queryByText('同じ取引ですか？')).toBeNull();
 });
 
 it('explains a suggestion that has been withdrawn', async () => {
   const refuseMerge = () => Promise.reject(new Refusal(409, 'merge_not_suggested'));
   const { user } = await renderRow('card-row', { 'POST /merges/accept': refuseMerge });
 
-  await user.press(screen.getByRole('button', { name: '1件にまとめる' }));
+  await pressButton(user, '1件にまとめる');
 
   expect(await screen.findByText(/明細が変更されました/)).toBeOnTheScreen();
 });
@@ -70,8 +70,7 @@ it('explains a suggestion that has been withdrawn', async () => {
 it('disables merging while offline', async () => {
   const { server } = await renderRow('card-row');
 
-  server.isOffline = true;
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await goOffline(server);
 
   expect(screen.getByRole('button', { name: '1件にまとめる' })).toBeDisabled();
 });

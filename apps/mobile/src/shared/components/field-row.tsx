@@ -12,6 +12,8 @@ interface FieldRowProps {
   value: string;
   /** Shown in secondary text while `value` is empty. */
   placeholder?: string;
+  /** Replaces `placeholder`. */
+  error?: string;
   valueIcon?: ReactNode;
   onPress?: () => void;
 }
@@ -19,7 +21,9 @@ interface FieldRowProps {
 const ROW_CLASSES = 'min-h-[54px] flex-row items-center gap-2 border-b border-divider py-2';
 
 /** A record's field: its label at the left and its value at the right. */
-export function FieldRow({ label, value, placeholder, valueIcon, onPress }: FieldRowProps) {
+export function FieldRow(props: FieldRowProps) {
+  const { label, value, placeholder, error, valueIcon, onPress } = props;
+  const placeholderTone = error ? 'danger' : 'secondary';
   const { colors } = useTheme();
   const content = (
     <>
@@ -29,11 +33,12 @@ export function FieldRow({ label, value, placeholder, valueIcon, onPress }: Fiel
       {valueIcon}
       <AppText
         variant={value ? 'bodyStrong' : 'label'}
-        tone={value ? 'text' : 'secondary'}
+        tone={value ? 'text' : placeholderTone}
+        role={error ? 'alert' : undefined}
         numberOfLines={3}
         className="max-w-[68%] text-right"
       >
-        {value || placeholder}
+        {value || (error ?? placeholder)}
       </AppText>
     </>
   );

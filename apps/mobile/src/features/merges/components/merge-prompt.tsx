@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TransactionIcon } from '@/ledger/components/category-icon';
 import { useAppSelector } from '@/ledger/hooks';
 import { getAccountLabel, getRowTitle } from '@/ledger/names';
 import { selectAccount } from '@/ledger/selectors/accounts';
@@ -22,16 +21,16 @@ function ComparedRow({ row, isLast }: { row: Transaction; isLast?: boolean }) {
   const { t } = useTranslation();
   const category = useAppSelector(selectCategoriesById).get(row.categoryId);
   const account = useAppSelector((state) => selectAccount(state, row.accountId));
+  const source = row.source === 'manual' || row.source === 'receipt' ? row.source : 'statement';
   const details = [
     formatDate(row.date, 'shortDay'),
-    t(`merges.sources.${row.source}`),
+    t(`merges.sources.${source}`),
     getAccountLabel(account),
   ];
   return (
     <ListRow
       title={getRowTitle(row, category)}
       subtitle={details.join(t('common.separator'))}
-      leading={<TransactionIcon row={row} size={36} />}
       trailing={<AppText variant="bodyStrong">{formatSignedYen(row.amountJpy)}</AppText>}
       isLast={isLast}
     />

@@ -6,7 +6,7 @@ import type { RootState } from '@/ledger/store';
 import type { Transaction } from '@/ledger/types';
 import { addDays } from '@/shared/lib/dates';
 
-/** Exceeds the widest gap at which the server suggests a merge. */
+/** Exceeds the largest date difference at which the server suggests a merge. */
 const SEARCH_DAY_COUNT = 7;
 
 export interface MergePair {

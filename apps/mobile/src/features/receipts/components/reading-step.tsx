@@ -14,7 +14,7 @@ import { PhotoFrame } from './photo-frame';
 
 const VALUE_WIDTH_CLASSES = ['w-36', 'w-28', 'w-20', 'w-14'];
 
-/** Has the shape of the total and the four fields, so the layout holds when they arrive. */
+/** Has the height of the total and the four fields, so the photo keeps its size after the read. */
 function FieldsSkeleton() {
   return (
     <Skeleton>

@@ -74,7 +74,7 @@ export function ReviewStep(props: ReviewStepProps) {
         <Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submit} />
       }
     >
-      {/* Its actions would discard what the user has entered. */}
+      {/* Hidden after an edit, because its retry and retake would discard the edit. */}
       {!form.isDirty && <FailureBanner {...props} />}
       <PhotoFrame photo={photo}>
         <Touchable

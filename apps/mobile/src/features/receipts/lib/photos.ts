@@ -13,14 +13,14 @@ export interface Photo {
   height: number;
 }
 
-/** Resolves to null if the user closes the picker, which needs no permission. */
+/** Needs no permission. Resolves to null if the user closes the picker. */
 export async function pickPhoto(): Promise<Photo | null> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
   return assets?.[0] ?? null;
 }
 
-/** Encoding anew also drops the photo's metadata, its location included. */
-export async function shrinkPhoto({ uri, width, height }: Photo): Promise<LocalFile> {
+/** Re-encoding also removes the photo's EXIF metadata, including its location. */
+export async function compressPhoto({ uri, width, height }: Photo): Promise<LocalFile> {
   const scale = Math.sqrt(MAX_UPLOAD_PIXELS / (width * height));
   const context = ImageManipulator.manipulate(uri);
   if (scale < 1) context.resize({ width: Math.floor(width * scale) });

@@ -23,7 +23,7 @@ const receiptSchema = z.object({
   accountId: z.string(),
 });
 
-export type ReceiptValues = z.input<typeof receiptSchema>;
+type ReceiptValues = z.input<typeof receiptSchema>;
 export type ReceiptForm = ReturnType<typeof useReceiptForm>;
 
 export function useReceiptForm(receipt: ReceiptResponse) {

@@ -6,7 +6,7 @@ import type { ReceiptResponse } from '@/shared/api/generated';
 import { useGateways } from '@/shared/gateways/gateways';
 import { playSuccessHaptic, playWarningHaptic } from '@/shared/lib/haptics';
 
-import { type Photo, shrinkPhoto } from './photos';
+import { compressPhoto, type Photo } from './photos';
 
 // Covers the upload and the wait in the server's queue.
 const READ_TIMEOUT_MS = 60_000;
@@ -32,7 +32,7 @@ export function useReceiptScan() {
   useEffect(() => () => controller.current?.abort(), []);
 
   async function uploadPhoto(photo: Photo, signal: AbortSignal): Promise<ReceiptResponse> {
-    const file = await shrinkPhoto(photo);
+    const file = await compressPhoto(photo);
     const body = new FormData();
     body.append('file', await createFormFile(file));
     const { data } = await http.post<ReceiptResponse>('/receipts/read', body, {

@@ -2,9 +2,9 @@ import { defineMessages } from '../define-messages';
 
 export const merges = defineMessages({
   ja: {
-    title: '同じ取引ではありませんか？',
+    title: '同じ取引ですか？',
     message: 'まとめると1件になり、入力したカテゴリとメモを引き継ぎます。',
-    sources: { manual: '手入力', receipt: 'レシート', sync: '自動取得', import: 'CSV取り込み' },
+    sources: { manual: '手入力', receipt: 'レシート', statement: '明細' },
     accept: '1件にまとめる',
     dismiss: '別の取引です',
     needsConnection: 'オンラインに戻ると選べます。',
@@ -15,7 +15,7 @@ export const merges = defineMessages({
   en: {
     title: 'Is this the same transaction?',
     message: 'Merging counts it once and keeps the category and memo that you entered.',
-    sources: { manual: 'Typed', receipt: 'Receipt', sync: 'Synced', import: 'Imported' },
+    sources: { manual: 'Typed', receipt: 'Receipt', statement: 'Statement' },
     accept: 'Merge',
     dismiss: 'Keep both',
     needsConnection: 'You can choose when you’re back online.',

@@ -1,26 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAccount } from '@test/builders';
-import { fakeCamera, fakeImageManipulator } from '@test/fake-camera';
 import { Refusal } from '@test/fake-server';
-import { renderApp } from '@test/render-app';
-import { launchImageLibraryAsync } from 'expo-image-picker';
-import { AppState, Linking } from 'react-native';
+import { getButton } from '@test/interactions';
+import { advanceTimers, openCamera, RECEIPT, scanReceipt } from '@test/receipts';
 
-jest.mock('expo-camera', () => jest.requireActual('@test/fake-camera').expoCamera);
-jest.mock(
-  'expo-image-manipulator',
-  () => jest.requireActual('@test/fake-camera').expoImageManipulator,
-);
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-
-const READ_ROUTE = 'POST /receipts/read';
-const RECEIPT = {
-  totalJpy: 1_234,
-  date: '2027-01-20',
-  merchantName: 'スーパーあおば',
-  isLowConfidence: false,
-  suggestedCategoryId: 'food.groceries',
-};
 const UNREAD_RECEIPT = {
   totalJpy: null,
   date: null,
@@ -29,120 +12,11 @@ const UNREAD_RECEIPT = {
   suggestedCategoryId: null,
 };
 
-const getButton = (name) => screen.getByRole('button', { name });
-const flushTimers = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-async function openCamera(readReceipt = () => RECEIPT, options = {}) {
-  const app = await renderApp('/quick-add', {
-    handlers: { [READ_ROUTE]: readReceipt },
-    ...options,
-  });
-  const press = async (name) => {
-    await app.user.press(getButton(name));
-    await flushTimers();
-  };
-  await press('レシートを読み取る');
-  return { ...app, press };
-}
-
-async function scanReceipt(readReceipt, options) {
-  const app = await openCamera(readReceipt, options);
-  await app.press('撮影する');
-  return app;
-}
-
 async function enterTotal({ press }, text) {
   await press(/^合計/);
   fireEvent.changeText(screen.getByLabelText('金額'), text);
   await press('完了');
 }
-
-beforeEach(() => {
-  fakeCamera.reset();
-  jest.clearAllMocks();
-});
-
-describe('capture', () => {
-  it('shrinks a 12-megapixel photo to 4 megapixels', async () => {
-    await scanReceipt();
-
-    expect(fakeImageManipulator.resize).toHaveBeenCalledWith({ width: 1_732 });
-  });
-
-  it('turns the torch on', async () => {
-    const { user } = await openCamera();
-
-    await user.press(screen.getByRole('switch', { name: 'ライト' }));
-
-    expect(fakeCamera.props.enableTorch).toBe(true);
-  });
-
-  it('stays in the camera when taking the photo fails', async () => {
-    fakeCamera.takePictureAsync.mockRejectedValue(new Error('Camera is not running'));
-
-    await scanReceipt();
-
-    expect(screen.getByText('撮影できませんでした。もう一度お試しください。')).toBeOnTheScreen();
-    expect(getButton('撮影する')).toBeEnabled();
-  });
-
-  it('explains a camera that fails to start', async () => {
-    await openCamera();
-
-    act(() => fakeCamera.props.onMountError());
-
-    expect(screen.getByText('カメラを起動できません')).toBeVisible();
-  });
-
-  it('opens the system settings when permission is denied', async () => {
-    fakeCamera.permissionStatus = 'denied';
-    const { press } = await openCamera();
-
-    await press('設定を開く');
-
-    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-  });
-
-  it('starts the camera after permission is granted in the settings', async () => {
-    fakeCamera.permissionStatus = 'denied';
-    await openCamera();
-    fakeCamera.permissionStatus = 'granted';
-
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-
-    expect(await screen.findByRole('button', { name: '撮影する' })).toBeEnabled();
-  });
-
-  it('reads a library photo without camera permission', async () => {
-    fakeCamera.permissionStatus = 'denied';
-    launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'a', width: 900, height: 900 }] });
-    const { press } = await openCamera();
-
-    await press('写真から選ぶ');
-
-    expect(getButton(/^合計/)).toHaveTextContent(/¥1,234/);
-  });
-
-  it('disables scanning while offline', async () => {
-    const { server } = await openCamera();
-    server.isOffline = true;
-
-    await flushTimers(60_000);
-
-    expect(screen.getByText('オフラインでは読み取れません')).toBeVisible();
-    expect(screen.queryByRole('button', { name: '撮影する' })).toBeNull();
-  });
-
-  it('ignores the result of a cancelled read', async () => {
-    const readSlowly = () => new Promise((resolve) => setTimeout(resolve, 5_000, RECEIPT));
-    const { press } = await scanReceipt(readSlowly);
-
-    await press('キャンセル');
-    await flushTimers(5_000);
-
-    expect(getButton('撮影する')).toBeVisible();
-  });
-});
 
 describe('preview', () => {
   it('saves the read fields as a receipt expense', async () => {
@@ -188,7 +62,7 @@ describe('preview', () => {
 
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
-    await flushTimers();
+    await advanceTimers();
 
     expect(server.transactions).toHaveLength(1);
   });
@@ -220,13 +94,13 @@ describe('preview', () => {
 
     await press('保存する');
     server.isOffline = false;
-    await flushTimers(60_000);
+    await advanceTimers(60_000);
 
     expect(server.transactions).toMatchObject([{ amountJpy: -1_234 }]);
   });
 
   it('marks a low-confidence total until the user confirms it', async () => {
-    const warning = '写真の金額と合っているか確認してください';
+    const warning = '写真と見比べてください';
     const app = await scanReceipt(() => ({ ...RECEIPT, isLowConfidence: true }));
     expect(screen.getByText(warning)).toBeVisible();
 
