@@ -17,7 +17,7 @@ EXPORT_LIMIT = RateLimit("export", max_attempts=20, window=timedelta(hours=1))
 
 def begin_export(user: CurrentUser, session: DatabaseSession, context: Context) -> User:
     enforce_rate_limit(context, EXPORT_LIMIT, subject=user.id)
-    # The shared lock holds back the user's writes, so that all tables show one revision.
+    # The shared lock blocks the user's writes, so that all tables are read at one revision.
     session.refresh(user, with_for_update={"read": True})
     return user
 

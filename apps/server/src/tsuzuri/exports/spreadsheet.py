@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import Account
 from tsuzuri.categories.queries import list_categories
+from tsuzuri.database.json_rows import fetch_json_rows
 from tsuzuri.transactions.models import Transaction, TransactionKind
 from tsuzuri.users.models import Language, User
 
@@ -97,7 +98,7 @@ def build_transactions_csv(session: Session, user: User) -> bytes:
     institution_names = {
         account.id: escape_formula(account.institution_name or "") for account in accounts
     }
-    rows = session.execute(
+    query = (
         select(*COLUMNS)
         .where(Transaction.user_id == user.id)
         .order_by(Transaction.date, Transaction.created_at, Transaction.id)
@@ -107,18 +108,18 @@ def build_transactions_csv(session: Session, user: User) -> bytes:
     writer.writerow(labels.header)
     writer.writerows(
         [
-            row.date.isoformat(),
-            escape_formula(row.payee),
-            row.amount_jpy,
-            labels.kinds[row.kind],
-            *category_cells[row.category_id],
-            institution_names[row.account_id],
-            account_names[row.account_id],
-            account_names.get(row.transfer_account_id, ""),
-            escape_formula(row.memo),
-            labels.excluded if row.excluded else "",
-            row.id,
+            row["date"],
+            escape_formula(row["payee"]),
+            row["amount_jpy"],
+            labels.kinds[row["kind"]],
+            *category_cells[row["category_id"]],
+            institution_names[row["account_id"]],
+            account_names[row["account_id"]],
+            account_names.get(row["transfer_account_id"], ""),
+            escape_formula(row["memo"]),
+            labels.excluded if row["excluded"] else "",
+            row["id"],
         ]
-        for row in rows
+        for row in fetch_json_rows(session, query)
     )
     return output.getvalue().encode("utf-8-sig")

@@ -1,10 +1,12 @@
 from datetime import date
 from typing import Any
 
+from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 from sqlalchemy.orm import Session
 
 from tsuzuri.adapters import Adapters
+from tsuzuri.database.json_rows import fetch_json_rows
 from tsuzuri.plans.limits import get_history_start_date
 from tsuzuri.sync.cursor import SyncCursor, format_cursor
 from tsuzuri.sync.schemas import SyncResponse
@@ -15,9 +17,10 @@ from tsuzuri.users.models import User
 
 PAGE_SIZE = 2_000
 PAGE_FIELDS = (*TransactionResponse.model_fields, "revision")
+TRANSACTIONS_VALIDATOR = TypeAdapter(list[TransactionResponse])
 
 
-def select_unsent(
+def select_rows_after(
     user: User, cursor: SyncCursor, *columns: ColumnElement[Any]
 ) -> Select[*tuple[Any, ...]]:
     is_after_cursor = Transaction.revision > cursor.revision
@@ -34,7 +37,7 @@ def select_unsent(
         .where(Transaction.user_id == user.id, is_after_cursor)
         # A revision that commits while this request runs is left to the next request.
         .where(Transaction.revision <= user.revision)
-        # Without the hint, MySQL reads all of the user's rows when most of them are unsent.
+        # Without the hint, MySQL reads all of the user's rows when most of them match.
         .with_hint(Transaction, f"FORCE INDEX ({SYNC_INDEX_NAME})")
     )
 
@@ -45,6 +48,23 @@ def list_deleted_ids(session: Session, user: User, start: SyncCursor, end: SyncC
         TransactionTombstone.revision.between(start.revision + 1, end.revision),
     )
     return list(session.scalars(query))
+
+
+def fetch_page(
+    session: Session, user: User, cursor: SyncCursor
+) -> tuple[list[TransactionResponse], SyncCursor | None]:
+    """Return the rows that follow `cursor` and, if they fill a page, the cursor of the last."""
+    query = (
+        select_rows_after(user, cursor, *Transaction.__table__.c[PAGE_FIELDS])
+        .order_by(Transaction.revision, Transaction.date, Transaction.id)
+        .limit(PAGE_SIZE)
+    )
+    rows = fetch_json_rows(session, query)
+    transactions = TRANSACTIONS_VALIDATOR.validate_python(rows)
+    if len(rows) < PAGE_SIZE:
+        return transactions, None
+    last_row = (transactions[-1].date, transactions[-1].id)
+    return transactions, SyncCursor(cursor.plan, rows[-1]["revision"], last_row)
 
 
 def get_changes(
@@ -62,26 +82,17 @@ def get_changes(
         response.is_reset = True
         cursor = SyncCursor(end_cursor.plan, revision=0)
 
-    rows = session.execute(
-        select_unsent(user, cursor, *Transaction.__table__.c[PAGE_FIELDS])
-        .order_by(Transaction.revision, Transaction.date, Transaction.id)
-        .limit(PAGE_SIZE)
-    ).all()
-    if len(rows) == PAGE_SIZE:
-        page_cursor = SyncCursor(end_cursor.plan, rows[-1].revision, (rows[-1].date, rows[-1].id))
+    rows, page_cursor = fetch_page(session, user, cursor)
+    if page_cursor is not None:
         response.remaining_count = session.execute(
-            select_unsent(user, page_cursor, func.count())
+            select_rows_after(user, page_cursor, func.count())
         ).scalar_one()
         if response.remaining_count:
             end_cursor = page_cursor
             response.cursor = format_cursor(page_cursor)
 
     first_visible_date = history_start_date or date.min
-    response.transactions = [
-        TransactionResponse.model_validate(dict(zip(PAGE_FIELDS, row, strict=True)))
-        for row in rows
-        if row.date >= first_visible_date
-    ]
+    response.transactions = [row for row in rows if row.date >= first_visible_date]
     if not response.is_reset:
         # An edit can move a cached row out of the viewable period.
         hidden_ids = [row.id for row in rows if row.date < first_visible_date]
