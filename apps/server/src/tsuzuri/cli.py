@@ -11,8 +11,8 @@ COMMAND_MODULES = {
     "worker": "tsuzuri.commands",
     "openapi": "tsuzuri.commands",
     "migrate": "tsuzuri.database.commands",
-    "backup": "tsuzuri.database.commands",
-    "restore": "tsuzuri.database.commands",
+    "backup": "tsuzuri.backups.commands",
+    "restore": "tsuzuri.backups.commands",
 }
 # Each module has a Typer `app` whose commands go under this name.
 GROUP_MODULES = {

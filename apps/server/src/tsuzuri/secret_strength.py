@@ -1,4 +1,4 @@
-"""Checks that tell a generated secret from one that a person typed or copied from a sample."""
+"""Distinguishes randomly generated secrets from typed ones and placeholders."""
 
 import base64
 import re
@@ -6,7 +6,7 @@ import re
 MIN_SECRET_LENGTH = 32
 MIN_DISTINCT_CHARACTER_COUNT = 10
 PLACEHOLDER_PATTERN = re.compile(r"change.?me|develop|example|password|secret", re.IGNORECASE)
-FERNET_KEY_PATTERN = re.compile(r"[A-Za-z0-9_+/-]{43}=")
+FERNET_KEY_PATTERN = re.compile(r"[A-Za-z0-9_-]{43}=")
 
 
 def is_strong_secret(secret: str) -> bool:

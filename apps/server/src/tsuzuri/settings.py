@@ -14,6 +14,12 @@ from tsuzuri.secret_strength import is_strong_fernet_key, is_strong_secret
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
+def parse_vault_keys(vault_keys: SecretStr) -> list[str]:
+    """Return the keys in URL-safe base64, which Fernet requires and `openssl rand` does not use."""
+    url_safe_keys = vault_keys.get_secret_value().replace("+", "-").replace("/", "_")
+    return [key.strip() for key in url_safe_keys.split(",")]
+
+
 class SmtpSecurity(StrEnum):
     STARTTLS = "starttls"
     TLS = "tls"
@@ -65,7 +71,7 @@ class Settings(DatabaseSettings):
 
 
 class ProductionSettings(Settings):
-    """What the `tsuzuri` command runs on. It refuses weak secrets."""
+    """The settings of the `tsuzuri` command. Weak secrets are refused."""
 
     @field_validator("jwt_secret")
     @classmethod
@@ -77,9 +83,7 @@ class ProductionSettings(Settings):
     @field_validator("vault_keys")
     @classmethod
     def validate_vault_keys(cls, value: SecretStr) -> SecretStr:
-        if not all(
-            is_strong_fernet_key(key.strip()) for key in value.get_secret_value().split(",")
-        ):
+        if not all(is_strong_fernet_key(key) for key in parse_vault_keys(value)):
             raise ValueError(
                 "has a weak or malformed key (generate one with `openssl rand -base64 32`)"
             )
@@ -90,8 +94,8 @@ def load_settings() -> Settings:
     return read_environment(ProductionSettings)
 
 
-def load_database_settings() -> DatabaseSettings:
-    return read_environment(DatabaseSettings)
+def load_database_url() -> str:
+    return read_environment(DatabaseSettings).database_url.get_secret_value()
 
 
 def read_environment(settings_class: type[SettingsT]) -> SettingsT:
@@ -99,11 +103,11 @@ def read_environment(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
     except ValidationError as error:
-        problems = "; ".join(describe_problem(details) for details in error.errors())
-        sys.exit(f"Invalid configuration: {problems}")
+        messages = "; ".join(format_setting_error(details) for details in error.errors())
+        sys.exit(f"Invalid configuration: {messages}")
 
 
-def describe_problem(details: ErrorDetails) -> str:
+def format_setting_error(details: ErrorDetails) -> str:
     variable = str(details["loc"][0]).upper()
     if details["type"] == "missing":
         return f"{variable} is not set"

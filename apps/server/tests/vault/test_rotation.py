@@ -1,11 +1,10 @@
-import secrets
-
 import pytest
 from cryptography.fernet import Fernet
 from pydantic import SecretStr
 from typer.testing import CliRunner
 
 from tests.helpers.connections import get_connection, link_institution, refresh_connection
+from tests.helpers.processes import build_environment
 from tsuzuri.cli import app as cli
 
 OLD_KEY = Fernet.generate_key().decode()
@@ -20,15 +19,16 @@ def connection_id(user, settings):
 
 
 def run_rotation(database_url, *, vault_keys):
-    environment = {
-        "DATABASE_URL": database_url,
-        "JWT_SECRET": secrets.token_hex(32),
-        "VAULT_KEYS": vault_keys,
-        "PARTNER_INSTITUTION_ID": "0005",
-        "SMTP_HOST": "127.0.0.1",
-        "MAIL_FROM": "tsuzuri@example.com",
-    }
+    environment = build_environment(DATABASE_URL=database_url, VAULT_KEYS=vault_keys)
     return CliRunner().invoke(cli, ["vault", "rotate"], env=environment)
+
+
+def test_key_in_the_standard_base64_alphabet_is_usable(user, settings):
+    settings.vault_keys = SecretStr("q0Xr8mJ2n5+Yb7Kc1dVt9wLp3sHf6gZa4eNu/iRyTkM=")
+
+    connection_id = link_institution(user)
+
+    assert get_connection(user, connection_id)["status"] == "ok"
 
 
 def test_old_key_still_decrypts_before_rotation(user, settings, connection_id):

@@ -7,7 +7,7 @@ from sqlalchemy import Connection
 from tsuzuri.database.base import UtcDateTime
 from tsuzuri.database.engine import create_database_engine
 from tsuzuri.database.migration import load_metadata
-from tsuzuri.settings import DatabaseSettings
+from tsuzuri.settings import load_database_url
 
 
 def render_item(item_type: str, item: Any, _context: AutogenContext) -> str | Literal[False]:
@@ -26,6 +26,6 @@ def run_migrations(connection: Connection) -> None:
 if "connection" in context.config.attributes:
     run_migrations(context.config.attributes["connection"])
 else:
-    engine = create_database_engine(DatabaseSettings().database_url.get_secret_value())
+    engine = create_database_engine(load_database_url())
     with engine.begin() as command_line_connection:
         run_migrations(command_line_connection)

@@ -4,14 +4,13 @@ from cryptography.fernet import Fernet, MultiFernet
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from tsuzuri.settings import Settings
+from tsuzuri.settings import Settings, parse_vault_keys
 from tsuzuri.vault.credentials import Credentials
 from tsuzuri.vault.models import VaultEntry
 
 
 def create_cipher(settings: Settings) -> MultiFernet:
-    keys = settings.vault_keys.get_secret_value().split(",")
-    return MultiFernet([Fernet(key.strip()) for key in keys])
+    return MultiFernet([Fernet(key) for key in parse_vault_keys(settings.vault_keys)])
 
 
 def store_credentials(
