@@ -40,7 +40,7 @@ def test_downgrade_disables_the_newest_connections(user, connection_ids):
     assert (list_disabled_ids(user), is_choice_pending(user)) == (connection_ids[10:], True)
 
 
-def test_worker_downgrades_a_plan_that_ran_out(context, user, connection_ids):
+def test_worker_downgrades_an_expired_plan(context, user, connection_ids):
     with time_machine.travel(get_now() + timedelta(days=31)):
         run_billing_jobs(context)
 
@@ -73,6 +73,15 @@ def test_user_chooses_which_connections_stay(user, connection_ids):
     choose_connections(user, connection_ids[2:])
 
     assert (list_disabled_ids(user), is_choice_pending(user)) == (connection_ids[:2], False)
+
+
+def test_unlinking_every_disabled_connection_ends_the_choice(user, connection_ids):
+    set_billing_state(user, "expired")
+
+    for connection_id in connection_ids[10:]:
+        user.delete(f"/connections/{connection_id}").raise_for_status()
+
+    assert is_choice_pending(user) is False
 
 
 def test_repeated_expiry_keeps_the_choice(user, connection_ids):

@@ -5,8 +5,10 @@ from tests.helpers.identity import build_headers, log_in
 from tests.helpers.ledger import get_error
 from tests.helpers.owned_records import OwnedRecords
 from tests.helpers.schema import count_rows_by_table, is_deleted_with_user
+from tsuzuri.clock import get_now
 from tsuzuri.database.migration import load_metadata
 from tsuzuri.users.deletion import purge_deleted_users
+from tsuzuri.users.models import User
 
 TABLES_WITHOUT_USER_DATA = {"offers", "peer_cohorts", "rate_limit_counters", "staff_members"}
 
@@ -65,6 +67,14 @@ def test_link_that_waited_for_the_deletion_is_refused(context, user):
 
     assert response.status_code == 401
     assert "vault_entries" not in count_rows_by_table(context)
+
+
+def test_write_is_refused_if_the_lock_returns_a_deleted_user(context, user):
+    # A request that waits for the lock has already read its session, so the session stays here.
+    with context.session_factory.begin() as session:
+        session.get_one(User, user.id).deleted_at = get_now()
+
+    assert get_error(request_link(user)) == (401, "unauthorized")
 
 
 def test_deletion_cancels_queued_emails(user, mailbox):

@@ -7,14 +7,16 @@ from sqlalchemy import bindparam, select
 from tsuzuri.api.dependencies import Context, DatabaseSession
 from tsuzuri.api.errors import UnauthorizedError
 from tsuzuri.auth.models import AuthSession
+from tsuzuri.auth.sessions import SessionRevokedError
 from tsuzuri.auth.tokens import decode_auth_session_id
-from tsuzuri.sync.revisions import begin_revision
+from tsuzuri.sync.revisions import increment_revision
 from tsuzuri.users.models import User
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
-# Built once, because every request runs it.
+# Built once, because every request runs one of them.
 USER_QUERY = select(User).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
+LOCKING_USER_QUERY = USER_QUERY.with_for_update(of=User).execution_options(populate_existing=True)
 
 
 async def get_auth_session_id(
@@ -32,7 +34,7 @@ AuthSessionId = Annotated[str, Depends(get_auth_session_id)]
 def get_current_user(auth_session_id: AuthSessionId, session: DatabaseSession) -> User:
     user = session.scalar(USER_QUERY, {"auth_session_id": auth_session_id})
     if user is None:
-        raise UnauthorizedError("The session has been revoked")
+        raise SessionRevokedError
     return user
 
 
@@ -48,12 +50,14 @@ def get_detached_user(auth_session_id: AuthSessionId, context: Context) -> User:
 DetachedUser = Annotated[User, Depends(get_detached_user)]
 
 
-def lock_current_user(user: CurrentUser, session: DatabaseSession) -> User:
-    locked_user = begin_revision(session, user_id=user.id)
+def lock_current_user(auth_session_id: AuthSessionId, session: DatabaseSession) -> User:
+    """Authenticate and do the work of `begin_revision` with one SELECT."""
+    user = session.scalar(LOCKING_USER_QUERY, {"auth_session_id": auth_session_id})
     # The account can be deleted while this request waits for the lock.
-    if locked_user.deleted_at is not None:
-        raise UnauthorizedError("The session has been revoked")
-    return locked_user
+    if user is None or user.deleted_at is not None:
+        raise SessionRevokedError
+    increment_revision(session, user)
+    return user
 
 
 # For every route that changes what `GET /sync` returns.

@@ -8,6 +8,11 @@ from tsuzuri.clock import get_now
 from tsuzuri.users.models import User
 
 
+class SessionRevokedError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("The session has been revoked")
+
+
 def create_auth_session(session: Session, user: User) -> AuthSession:
     auth_session = AuthSession(user_id=user.id, expires_at=get_now() + TOKEN_LIFETIME)
     session.add(auth_session)
@@ -18,7 +23,7 @@ def create_auth_session(session: Session, user: User) -> AuthSession:
 def lock_auth_session(session: Session, *, auth_session_id: str) -> AuthSession:
     auth_session = session.get(AuthSession, auth_session_id, with_for_update=True)
     if auth_session is None:
-        raise UnauthorizedError("The session has been revoked")
+        raise SessionRevokedError
     return auth_session
 
 

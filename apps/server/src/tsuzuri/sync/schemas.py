@@ -16,6 +16,7 @@ from tsuzuri.users.schemas import UserResponse
 class Capabilities(ApiModel):
     """Which optional adapters this server has."""
 
+    can_link_institutions: bool
     can_copy_links: bool
     can_verify_purchases: bool
 

@@ -16,15 +16,19 @@ from tsuzuri.users.schemas import UserResponse
 
 
 def build_snapshot(session: Session, user: User, adapters: Adapters) -> Snapshot:
+    connections = list_connections(session, user)
     return Snapshot(
         user=UserResponse.model_validate(user),
         capabilities=Capabilities(
+            can_link_institutions=adapters.institution_connector is not None,
             can_copy_links=adapters.general_ledger_client is not None,
             can_verify_purchases=adapters.purchase_verifier is not None,
         ),
         subscription=find_subscription(session, user),
-        connections=list_connections(session, user),
-        is_connection_choice_pending=is_connection_choice_pending(session, user),
+        connections=connections,
+        is_connection_choice_pending=is_connection_choice_pending(
+            session, user, connections=connections
+        ),
         accounts=list_accounts(session, user),
         categories=list_categories(session, user),
         groups=list_groups(session, user),
