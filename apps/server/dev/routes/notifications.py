@@ -15,16 +15,16 @@ router = APIRouter()
 
 @router.get("/emails")
 def list_received_emails(recipient: str, request: Request) -> list[ReceivedEmail]:
-    """Take no token, because a password reset is read while signed out."""
+    """Unauthenticated, because a password reset code is read while signed out."""
     smtp_sink: SmtpSink = request.app.state.smtp_sink
     return smtp_sink.list_emails(recipient)
 
 
 @router.post("/pushes/take")
-def take_pushes(
+def pop_pushes(
     _user: CurrentUser, auth_session_id: AuthSessionId, session: DatabaseSession, context: Context
 ) -> list[PushMessage]:
     """Return and remove the pushes that were sent to the calling device."""
     token = session.scalar(select(PushToken.token).filter_by(auth_session_id=auth_session_id))
     push_sender = cast(StandInPushSender, context.adapters.push_sender)
-    return push_sender.take_messages(token) if token else []
+    return push_sender.pop_messages(token) if token else []

@@ -12,5 +12,5 @@ class StandInPushSender:
     def send_push(self, message: PushMessage) -> None:
         self.messages_by_token[message.token].append(message)
 
-    def take_messages(self, token: str) -> list[PushMessage]:
+    def pop_messages(self, token: str) -> list[PushMessage]:
         return self.messages_by_token.pop(token, [])

@@ -18,4 +18,4 @@ def register_push_token(user, token="device-token"):
 def receive_pushes(context, token="device-token"):
     """Run the worker's push job, then return what was sent to `token` since the last call."""
     deliver_pending_pushes(context)
-    return context.adapters.push_sender.take_messages(token)
+    return context.adapters.push_sender.pop_messages(token)

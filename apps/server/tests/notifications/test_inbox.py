@@ -24,7 +24,7 @@ def test_first_sync_adds_nothing(premium_user, connection_id):
     assert list_inbox(premium_user) == []
 
 
-def test_new_transaction_is_announced(premium_user, connection_id):
+def test_new_transaction_adds_a_notification(premium_user, connection_id):
     add_bank_transaction(premium_user, connection_id, amountJpy=-4_280, payee="ヤマダ{商店}")
 
     assert list_inbox(premium_user) == [("三菱UFJ銀行に新しい明細", "−¥4,280 ヤマダ{商店}")]
@@ -39,7 +39,7 @@ def test_single_transaction_is_linked(premium_user, connection_id):
     assert premium_user.get_snapshot()["notifications"][0]["transactionId"] == transaction["id"]
 
 
-def test_one_sync_makes_one_summary_led_by_largest_amount(premium_user, connection_id):
+def test_one_sync_makes_one_summary_with_the_largest_amount(premium_user, connection_id):
     path = f"/dev/connections/{connection_id}/transactions"
     premium_user.post(path, json={"amountJpy": 312_000, "payee": "ヤマダ商事"})
     add_bank_transaction(premium_user, connection_id, amountJpy=-580, payee="ヤマダ商店")
@@ -57,7 +57,7 @@ def test_repeated_sync_adds_nothing(premium_user, connection_id):
     assert len(list_inbox(premium_user)) == 1
 
 
-def test_login_error_is_announced(user):
+def test_login_error_adds_a_notification(user):
     link_institution(user, password="incorrect")
 
     assert list_inbox(user) == [
@@ -110,7 +110,7 @@ def test_inbox_omits_notifications_older_than_90_days(user):
     assert list_inbox(user) == []
 
 
-def test_row_that_the_free_plan_hides_is_not_announced(user, context):
+def test_row_that_the_free_plan_hides_adds_no_notification(user, context):
     connection_id = link_institution(user)
     with context.session_factory.begin() as session:
         session.get_one(Connection, connection_id).created_at -= timedelta(days=500)

@@ -8,11 +8,13 @@ from tests.helpers.connections import (
     get_connection,
     link_institution,
     refresh_connection,
+    request_link,
 )
 from tests.helpers.identity import verify_email
 from tests.helpers.mail import Mailbox
-from tests.helpers.notifications import update_preferences
+from tests.helpers.notifications import list_inbox, update_preferences
 from tsuzuri.clock import get_now
+from tsuzuri.connections.jobs import sync_due_connections
 from tsuzuri.mail.delivery import deliver_queued_emails
 
 
@@ -48,6 +50,29 @@ def test_repeated_sync_sends_no_second_alert(subscriber, connection_id, mailbox)
     refresh_connection(subscriber, connection_id)
 
     assert len(receive_alerts(mailbox, subscriber)) == 1
+
+
+def test_relink_after_deleting_the_history_sends_no_second_alert(
+    subscriber, connection_id, mailbox, context
+):
+    add_movement(subscriber, connection_id)
+    path = f"/connections/{connection_id}"
+    subscriber.delete(path, params={"deletesHistory": True}).raise_for_status()
+    new_connection_id = request_link(subscriber).json()["id"]
+    bank_rows = context.adapters.institution_connector.added_transactions
+    bank_rows[new_connection_id] = bank_rows[connection_id]
+
+    sync_due_connections(context)
+
+    assert len(list_inbox(subscriber)) == 2
+    assert len(receive_alerts(mailbox, subscriber)) == 1
+
+
+def test_two_equal_transactions_send_two_alerts(subscriber, connection_id, mailbox):
+    add_movement(subscriber, connection_id)
+    add_movement(subscriber, connection_id)
+
+    assert len(receive_alerts(mailbox, subscriber)) == 2
 
 
 def test_backfilled_history_sends_no_alert(subscriber, mailbox):
@@ -118,7 +143,7 @@ def test_sync_succeeds_while_smtp_is_down(subscriber, connection_id, context):
     assert -150_000 in [row["amountJpy"] for row in subscriber.list_transactions()]
 
 
-def test_alert_is_sent_after_smtp_returns(subscriber, connection_id, context):
+def test_alert_is_sent_after_an_smtp_outage(subscriber, connection_id, context):
     add_movement(subscriber, connection_id)
     deliver_queued_emails(context)
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.helpers.api_user import ApiUser
+from tests.helpers.notifications import receive_pushes, register_push_token
 
 
 def post_ticket(user, subject="連携できない", body="エラーになります。"):
@@ -68,6 +69,30 @@ def test_reply_is_emailed_in_the_language_of_the_user(app, staff, mailbox):
     email = mailbox.receive_emails(user.email)[-1]
     assert email.subject == "Tsuzuri support has replied"
     assert "Please link {again}." in email.body
+
+
+def test_reply_reaches_the_inbox_of_a_synced_device(staff, user):
+    ticket_id = create_ticket(user, subject="連携{できない}")
+    cursor = user.sync()["cursor"]
+
+    staff.reply_to_ticket(ticket_id, "再連携をお試しください。")
+
+    [notification] = user.sync(cursor)["snapshot"]["notifications"]
+    assert (notification["title"], notification["body"], notification["ticketId"]) == (
+        "サポートから返信が届きました",
+        "連携{できない}",
+        ticket_id,
+    )
+
+
+def test_reply_is_pushed_with_the_ticket_id(context, staff, user):
+    register_push_token(user)
+    ticket_id = create_ticket(user)
+
+    staff.reply_to_ticket(ticket_id, "再連携をお試しください。")
+
+    [push] = receive_pushes(context)
+    assert push.data == {"kind": "support_reply", "ticketId": ticket_id}
 
 
 def test_empty_reply_leaves_the_ticket_open(staff, user):

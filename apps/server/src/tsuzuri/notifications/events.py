@@ -9,6 +9,7 @@ from tsuzuri.notifications.large_movements import enqueue_large_movement_emails
 from tsuzuri.notifications.models import NotificationKind
 from tsuzuri.notifications.queries import get_notification_preferences
 from tsuzuri.notifications.texts import format_signed_yen
+from tsuzuri.support.models import SupportTicket
 from tsuzuri.transactions.models import Transaction
 from tsuzuri.users.models import Plan, User
 
@@ -16,9 +17,9 @@ from tsuzuri.users.models import Plan, User
 def notify_new_transactions(
     session: Session, user: User, *, connection: Connection, transaction_ids: Sequence[str]
 ) -> None:
-    """Announce one sync's new rows in one notification. The caller holds the user's lock."""
+    """Add one notification for all of `transaction_ids`. The caller holds the user's lock."""
     preferences = get_notification_preferences(session, user)
-    largest = session.scalars(
+    largest_row = session.scalars(
         select(Transaction)
         .where(Transaction.user_id == user.id, Transaction.id.in_(transaction_ids))
         .order_by(func.abs(Transaction.amount_jpy).desc())
@@ -31,11 +32,11 @@ def notify_new_transactions(
         parameters={
             "institution": connection.institution_name,
             "count": len(transaction_ids),
-            "payee": largest.merchant_name or largest.payee,
-            "amount": format_signed_yen(largest.amount_jpy),
+            "payee": largest_row.merchant_name or largest_row.payee,
+            "amount": format_signed_yen(largest_row.amount_jpy),
         },
         should_push=preferences.push_new_tx,
-        transaction_id=largest.id if len(transaction_ids) == 1 else None,
+        transaction_id=largest_row.id if len(transaction_ids) == 1 else None,
     )
     if preferences.alert_email_on and user.plan == Plan.PREMIUM:
         enqueue_large_movement_emails(
@@ -48,10 +49,20 @@ def notify_new_transactions(
 
 
 def notify_login_error(session: Session, user: User, *, connection: Connection) -> None:
-    """Announce that `connection` needs a relink. The caller holds the user's lock."""
+    """The caller holds the user's lock."""
     add_notification(
         session,
         user,
         kind=NotificationKind.LOGIN_ERROR,
         parameters={"institution": connection.institution_name},
+    )
+
+
+def notify_support_reply(session: Session, user: User, *, ticket: SupportTicket) -> None:
+    """The caller holds the user's lock."""
+    add_notification(
+        session,
+        user,
+        kind=NotificationKind.SUPPORT_REPLY,
+        parameters={"ticket_id": ticket.id, "subject": ticket.subject},
     )

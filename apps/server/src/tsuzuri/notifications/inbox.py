@@ -9,7 +9,7 @@ from tsuzuri.database.ownership import get_owned
 from tsuzuri.notifications.models import Notification, NotificationKind
 from tsuzuri.users.models import User
 
-# Longer than two ledger months, so that a deduplication key outlives the month that it names.
+# Over two ledger months, so that a deduplication key is kept until its month is no longer checked.
 RETENTION = timedelta(days=90)
 
 
@@ -41,7 +41,8 @@ def add_notification(
     )
 
 
-def mark_as_read(session: Session, user: User, *, newest_id: str) -> None:
+def mark_inbox_read(session: Session, user: User, *, newest_id: str) -> None:
+    """Mark the notification `newest_id` and all earlier ones."""
     newest = get_owned(session, Notification, user_id=user.id, row_id=newest_id)
     session.execute(
         update(Notification)

@@ -24,6 +24,7 @@ class NotificationKind(StrEnum):
     BUDGET_WARNING = "budget_warning"
     BUDGET_REACHED = "budget_reached"
     MONTHLY_SUMMARY = "monthly_summary"
+    SUPPORT_REPLY = "support_reply"
 
 
 class NotificationPreferences(Base):
@@ -53,12 +54,17 @@ class Notification(Base):
     kind: Mapped[NotificationKind]
     # Values for the kind's template. Text is rendered on read, in the user's current language.
     parameters: Mapped[dict[str, Any]] = mapped_column(JSON)
-    # The transaction that a tap opens. It is no foreign key, because the row can be deleted.
+    # The transaction that a tap opens. It has no foreign key, because the row can be deleted.
     transaction_id: Mapped[str | None] = mapped_column(UUID_TYPE)
     deduplication_key: Mapped[str | None] = mapped_column(create_binary_string_type(128))
     is_push_pending: Mapped[bool]
     created_at: Mapped[CreatedAt]
     read_at: Mapped[datetime | None]
+
+    @property
+    def ticket_id(self) -> str | None:
+        """The support ticket that a tap opens."""
+        return self.parameters.get("ticket_id")
 
 
 class PushToken(Base):

@@ -16,13 +16,13 @@ from tsuzuri.notifications.models import Notification, NotificationKind, Premium
 from tsuzuri.notifications.queries import get_notification_preferences
 from tsuzuri.notifications.texts import format_signed_yen, format_yen
 from tsuzuri.periods.period import Period, get_period_containing
-from tsuzuri.sync.revisions import begin_revision
+from tsuzuri.sync.revisions import increment_revision
 from tsuzuri.transactions.models import Transaction, TransactionKind
 from tsuzuri.users.batches import process_users
 from tsuzuri.users.models import Language, User
 
 WARNING_PERCENT = 80
-# The summary waits until this time of day in Tokyo, so that its push wakes nobody.
+# The earliest time of day in Tokyo for the summary, so that no push is sent at night.
 SUMMARY_TIME = timedelta(hours=9)
 
 
@@ -35,12 +35,12 @@ def run_premium_checks(context: AppContext) -> None:
     )
     process_users(
         context,
-        partial(check_user, summary_date=summary_date),
+        partial(add_premium_notifications, summary_date=summary_date),
         where=and_(User.premium_until > get_now(), User.deleted_at.is_(None), ~is_checked),
     )
 
 
-def check_user(session: Session, user: User, *, summary_date: date) -> None:
+def add_premium_notifications(session: Session, user: User, *, summary_date: date) -> None:
     preferences = get_notification_preferences(session, user)
     sent_keys = list_sent_keys(session, user)
     if preferences.monthly_summary_on:
@@ -51,7 +51,7 @@ def check_user(session: Session, user: User, *, summary_date: date) -> None:
         for progress in list_budget_progress(session, user, period=period):
             add_budget_alert(session, user, period, progress, sent_keys)
     if list_sent_keys(session, user) != sent_keys:
-        begin_revision(session, user_id=user.id)
+        increment_revision(session, user)
     session.merge(PremiumCheck(user_id=user.id, revision=user.revision, summary_date=summary_date))
 
 

@@ -44,6 +44,8 @@ def build_push_messages(session: Session, notification: Notification) -> list[Pu
     data: dict[str, str] = {"kind": notification.kind.value}
     if notification.transaction_id:
         data["transactionId"] = notification.transaction_id
+    if notification.ticket_id:
+        data["ticketId"] = notification.ticket_id
     return [
         PushMessage(push_token.platform, push_token.token, text.title, text.body, data)
         for push_token in list_active_push_tokens(session, user_id=user.id)

@@ -15,7 +15,7 @@ class PushMessage:
     token: str
     title: str
     body: str
-    # `kind` and, for a single transaction, `transactionId`. The app routes a tap on them.
+    # `kind`, and `transactionId` or `ticketId` if set. They select the screen that a tap opens.
     data: dict[str, str]
 
 
@@ -28,5 +28,5 @@ class PushSender(Protocol):
         """Deliver `message` within the adapter's own timeout.
 
         Raise InvalidPushTokenError to have the token deleted. Any other exception is logged and
-        the push is not retried, since the notification is in the inbox regardless.
+        the push is not retried; the notification stays in the inbox.
         """

@@ -14,8 +14,8 @@ from tsuzuri.notifications.push_sender import PushPlatform
 def store_push_token(
     session: Session, *, auth_session_id: str, platform: PushPlatform, token: str
 ) -> None:
-    """Make `token` the only one of `auth_session_id`, and take it from any earlier session."""
-    # A sign-out locks the auth session before its tokens, so this takes the same order.
+    """Make `token` the only one of `auth_session_id`, and detach it from any other session."""
+    # A sign-out locks the auth session before its tokens, so the lock order here is the same.
     lock_auth_session(session, auth_session_id=auth_session_id)
     session.execute(delete(PushToken).where(PushToken.auth_session_id == auth_session_id))
     session.execute(

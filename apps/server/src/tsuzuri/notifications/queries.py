@@ -23,10 +23,12 @@ def list_notifications(session: Session, user: User) -> list[NotificationRespons
         .order_by(Notification.created_at.desc())
         .limit(INBOX_SIZE)
     )
-    return [build_response(row, user.language) for row in session.scalars(query)]
+    return [build_notification_response(row, user.language) for row in session.scalars(query)]
 
 
-def build_response(notification: Notification, language: Language) -> NotificationResponse:
+def build_notification_response(
+    notification: Notification, language: Language
+) -> NotificationResponse:
     text = render_notification(notification, language)
     return NotificationResponse(
         id=notification.id,
@@ -34,6 +36,7 @@ def build_response(notification: Notification, language: Language) -> Notificati
         title=text.title,
         body=text.body,
         transaction_id=notification.transaction_id,
+        ticket_id=notification.ticket_id,
         created_at=notification.created_at,
         read_at=notification.read_at,
     )

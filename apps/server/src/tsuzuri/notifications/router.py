@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from tsuzuri.api.dependencies import DatabaseSession
 from tsuzuri.auth.dependencies import AuthSessionId, CurrentUser, LockedUser
-from tsuzuri.notifications.inbox import mark_as_read
+from tsuzuri.notifications.inbox import mark_inbox_read
 from tsuzuri.notifications.preferences import update_preferences
 from tsuzuri.notifications.push_tokens import store_push_token
 from tsuzuri.notifications.schemas import (
@@ -26,7 +26,7 @@ def update_notification_preferences(
 def mark_notifications_read(
     body: MarkReadRequest, user: LockedUser, session: DatabaseSession
 ) -> None:
-    mark_as_read(session, user, newest_id=body.newest_id)
+    mark_inbox_read(session, user, newest_id=body.newest_id)
 
 
 @router.put("/push-token", status_code=204)

@@ -31,6 +31,7 @@ class NotificationResponse(ApiModel):
     title: str
     body: str
     transaction_id: str | None
+    ticket_id: str | None
     created_at: datetime
     read_at: datetime | None
 

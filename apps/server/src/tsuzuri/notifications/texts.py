@@ -39,6 +39,10 @@ NOTIFICATION_TEMPLATES: dict[NotificationKind, Templates] = {
             "Your {month:%B} summary", "Net {net}\nIncome {income} · Spending {spent}"
         ),
     },
+    NotificationKind.SUPPORT_REPLY: {
+        Language.JA: Text("サポートから返信が届きました", "{subject}"),
+        Language.EN: Text("Support has replied", "{subject}"),
+    },
 }
 
 LARGE_MOVEMENT: Templates = {

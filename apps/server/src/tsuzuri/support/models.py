@@ -35,7 +35,7 @@ class SupportTicket(Base):
     user_id: Mapped[UserForeignKey]
     subject: Mapped[str] = mapped_column(String(MAX_SUBJECT_LENGTH))
     status: Mapped[TicketStatus]
-    # When `status` last changed, so that a follow-up does not cost an open ticket its priority.
+    # Orders the staff queue. A follow-up to an open ticket leaves it unchanged.
     status_changed_at: Mapped[datetime]
     created_at: Mapped[CreatedAt]
 

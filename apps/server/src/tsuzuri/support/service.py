@@ -4,8 +4,10 @@ from sqlalchemy.orm import Session
 from tsuzuri.clock import get_now
 from tsuzuri.database.ownership import get_owned
 from tsuzuri.mail.queue import enqueue_email
+from tsuzuri.notifications.events import notify_support_reply
 from tsuzuri.support.emails import STAFF_REPLY
 from tsuzuri.support.models import SupportMessage, SupportTicket, TicketStatus
+from tsuzuri.sync.revisions import begin_revision
 from tsuzuri.users.models import User
 
 
@@ -43,10 +45,11 @@ def add_follow_up(session: Session, user: User, *, ticket_id: str, body: str) ->
 
 
 def add_staff_reply(session: Session, *, ticket_id: str, body: str) -> SupportTicket:
-    """Store the reply and e-mail it. The e-mail quotes nothing that the user wrote."""
+    """Store the reply, notify the user and queue an e-mail that quotes only `body`."""
     ticket = session.get_one(SupportTicket, ticket_id)
+    user = begin_revision(session, user_id=ticket.user_id)
     append_message(session, ticket, body=body, is_from_staff=True)
-    user = ticket.user
+    notify_support_reply(session, user, ticket=ticket)
     text = STAFF_REPLY[user.language].fill(reply=body)
     enqueue_email(
         session, user_id=user.id, recipient=user.email, subject=text.title, body=text.body
