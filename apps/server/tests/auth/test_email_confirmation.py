@@ -95,6 +95,10 @@ def test_change_requires_the_password(user):
     assert get_error(request_change(user, password="wrong")) == (422, "wrong_password")
 
 
+def test_change_refuses_an_undeliverable_local_part(user):
+    assert request_change(user, "花子@example.com").json()["details"] == {"field": "newEmail"}
+
+
 def test_code_for_the_current_email_cannot_confirm_a_change(user, mailbox):
     request_change(user).raise_for_status()
 

@@ -37,7 +37,7 @@ def test_ten_failures_block_the_correct_password(client, user):
     assert get_error(log_in(client, user.email)) == (429, "rate_limited")
 
 
-def test_unregistered_email_is_limited_alike(client):
+def test_unregistered_email_has_the_same_rate_limit(client):
     fail_logins(client, "nobody@example.com", attempt_count=10)
 
     assert get_error(log_in(client, "nobody@example.com")) == (429, "rate_limited")

@@ -52,14 +52,14 @@ def test_reset_code_is_single_use(client, user, code):
     assert get_error(reset_password(client, user.email, code)) == (422, "invalid_code")
 
 
-def test_five_wrong_codes_void_the_reset(client, user, code):
+def test_five_wrong_codes_invalidate_the_reset_code(client, user, code):
     for _ in range(5):
         reset_password(client, user.email, build_wrong_code(code))
 
     assert get_error(reset_password(client, user.email, code)) == (422, "invalid_code")
 
 
-def test_reset_lifts_a_login_block(client, user, code):
+def test_reset_clears_the_login_rate_limit(client, user, code):
     for _ in range(11):
         log_in(client, user.email, "wrong-password")
 
@@ -68,7 +68,7 @@ def test_reset_lifts_a_login_block(client, user, code):
     assert log_in(client, user.email, NEW_PASSWORD).status_code == 200
 
 
-def test_email_change_voids_the_reset_code(client, user, mailbox, code):
+def test_email_change_invalidates_the_reset_code(client, user, mailbox, code):
     user.post("/me/email/change", json={"newEmail": "new@example.com", "password": PASSWORD})
     confirm_email(user, read_code(mailbox, "new@example.com")).raise_for_status()
 

@@ -15,7 +15,7 @@ def read_claims(user):
     return jwt.decode(token, options={"verify_signature": False})
 
 
-def test_token_names_the_user(user):
+def test_token_subject_is_the_user_id(user):
     assert read_claims(user)["sub"] == user.id
 
 
@@ -25,7 +25,7 @@ def test_token_expires_after_30_days(user, time_machine):
     assert get_error(user.get("/sync")) == (401, "unauthorized")
 
 
-def test_renewed_token_outlives_the_first(user, time_machine):
+def test_renewed_token_is_valid_after_the_first_expires(user, time_machine):
     time_machine.shift(timedelta(days=20))
     headers = build_headers(user.post("/auth/renew"))
     time_machine.shift(timedelta(days=20))

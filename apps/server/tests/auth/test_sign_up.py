@@ -43,6 +43,13 @@ def test_sign_up_refuses_registered_email_in_other_case(client, user):
     assert get_error(sign_up(client, email=user.email.upper())) == (409, "email_taken")
 
 
+@pytest.mark.parametrize("email", ["ｈａｎａｋｏ@example.com", "花子@example.com"])
+def test_sign_up_refuses_an_undeliverable_local_part(client, email):
+    response = sign_up(client, email=email)
+
+    assert (response.status_code, response.json()["details"]) == (422, {"field": "email"})
+
+
 def test_concurrent_sign_ups_create_one_user(client):
     with ThreadPoolExecutor(4) as executor:
         responses = executor.map(lambda _: sign_up(client, email="a@example.com"), range(4))

@@ -1,4 +1,4 @@
-"""Verification and change of address are one flow: prove control of an address, then adopt it."""
+"""Verification and change of address: a code sent to an address sets it as `User.email`."""
 
 from sqlalchemy.orm import Session
 

@@ -16,7 +16,7 @@ EMAIL_CONFIRMATION_LIMIT = RateLimit(
 
 
 def enforce_ip_limit(request: Request, context: Context) -> None:
-    """Guard a route that takes no token."""
+    """Rate-limit an unauthenticated route by the IP address of the client."""
     limit = RateLimit(
         "auth_ip", context.settings.auth_requests_per_ip_per_hour, window=timedelta(hours=1)
     )

@@ -7,7 +7,7 @@ from tsuzuri.context import AppContext
 from tsuzuri.rate_limits.service import enforce_rate_limit, reset_rate_limit
 from tsuzuri.users.models import User
 
-# OWASP's Argon2id profile. The library's default of 64 MiB a hash lets a burst of logins take 1 GB.
+# OWASP's Argon2id profile. At the default of 64 MiB per hash, 16 concurrent logins use 1 GiB.
 password_hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
 
 

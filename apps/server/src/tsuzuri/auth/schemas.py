@@ -5,14 +5,23 @@ from pydantic import AfterValidator, EmailStr, Field, SecretStr, StringConstrain
 from tsuzuri.api.schema import ApiModel
 from tsuzuri.users.models import Language
 
+
+def require_ascii_local_part(address: str) -> str:
+    """The mail queue does not use SMTPUTF8, so it could not deliver to any other `address`."""
+    if not address.rpartition("@")[0].isascii():
+        raise ValueError("the part before @ must be ASCII")
+    return address
+
+
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
+NewEmail = Annotated[Email, AfterValidator(require_ascii_local_part)]
 NewPassword = Annotated[SecretStr, Field(min_length=10, max_length=128)]
 Password = Annotated[SecretStr, Field(min_length=1, max_length=128)]
 Code = Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$")]
 
 
 class SignupRequest(ApiModel):
-    email: Email
+    email: NewEmail
     password: NewPassword
     terms_consent: Literal[True]
     aggregation_consent: Literal[True]
@@ -45,7 +54,7 @@ class PasswordChangeRequest(ApiModel):
 
 
 class EmailChangeRequest(ApiModel):
-    new_email: Email
+    new_email: NewEmail
     password: Password
 
 

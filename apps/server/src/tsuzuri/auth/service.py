@@ -23,7 +23,7 @@ class InvalidCredentialsError(ApiError):
 
 
 def flush_unique_email(session: Session) -> None:
-    """Write a new or changed `User.email`. The unique index decides between concurrent claims."""
+    """Write a new or changed `User.email`. The unique index refuses a concurrent duplicate."""
     try:
         session.flush()
     except IntegrityError as error:
@@ -31,7 +31,7 @@ def flush_unique_email(session: Session) -> None:
 
 
 def lock_user_by_email(session: Session, *, email: str) -> User | None:
-    """The lock keeps a login or a code from outliving a concurrent change or deletion."""
+    """The lock serializes a login or a reset with a concurrent address change or deletion."""
     user_id = session.scalar(select(User.id).where(User.email == email, User.deleted_at.is_(None)))
     if user_id is None:
         return None
