@@ -58,7 +58,7 @@ def set_store_purchase(body: BillingState, user: CurrentUser, store: Store) -> S
 def set_billing_state(
     body: BillingState, user: LockedUser, session: DatabaseSession, store: Store
 ) -> None:
-    """Change the store and the user's plan together. Grants would mask `status`, so they go."""
+    """Change the store and the user's plan, and delete grants, which would override `status`."""
     token = get_purchase_token(user)
     store.set_purchase(token, body.status)
     session.execute(delete(PlanGrant).filter_by(user_id=user.id))

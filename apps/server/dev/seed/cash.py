@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from dev.stand_ins.household import (
     ATM_WITHDRAWAL_DAY,
     ATM_WITHDRAWAL_JPY,
-    get_simulation_start_date,
+    get_statement_start_date,
 )
 from dev.stand_ins.household_spending import Purchase, RandomExpense, draw_purchases
 from tsuzuri.accounts.models import Account
@@ -35,7 +35,7 @@ CATEGORY_IDS_BY_PAYEE = {
 
 def generate_cash_purchases(today: date) -> Iterator[tuple[date, Purchase]]:
     """Skip a purchase that the household's ATM withdrawals would not cover."""
-    start_date = get_simulation_start_date(today)
+    start_date = get_statement_start_date(today)
     balance_jpy = OPENING_BALANCE_JPY
     for day_offset in range((today - start_date).days):
         day = start_date + timedelta(days=day_offset)
@@ -53,7 +53,7 @@ def seed_cash_entries(session: Session, user: User) -> None:
     today = get_today()
     wallet = session.scalars(select(Account).filter_by(user_id=user.id, is_wallet=True)).one()
     wallet.created_at = user.created_at
-    wallet.balance_date = get_simulation_start_date(today) - timedelta(days=1)
+    wallet.balance_date = get_statement_start_date(today) - timedelta(days=1)
     wallet.dated_balance_jpy = OPENING_BALANCE_JPY
     rows = [
         IncomingRow(

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from dev.seed.cash import seed_cash_entries
 from dev.seed.offers import seed_offers
 from dev.seed.planning import seed_budgets, seed_goals, seed_group
-from dev.stand_ins.household import get_simulation_start_date
+from dev.stand_ins.household import get_statement_start_date
 from dev.stand_ins.institution_connector import VALID_CREDENTIALS
 from dev.stand_ins.institutions import FICTIONAL_INSTITUTIONS
 from tsuzuri.auth.service import create_user
@@ -26,7 +26,7 @@ PASSWORD = "tsuzuri-dev-password"
 def seed_user(session: Session, context: AppContext, *, email: str) -> User:
     """Create a user who signed up when the household's history starts, and queue the links."""
     user = create_user(session, email=email, password=PASSWORD, language=Language.JA)
-    user.created_at = datetime.combine(get_simulation_start_date(get_today()), time(9), TOKYO)
+    user.created_at = datetime.combine(get_statement_start_date(get_today()), time(9), TOKYO)
     user.email_verified_at = user.created_at
     user.household_size = 2
     user.age_band = AgeBand.THIRTIES

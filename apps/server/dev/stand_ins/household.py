@@ -26,7 +26,8 @@ INVESTMENT_JPY = 10_000
 TOP_UP_JPY = 5_000
 
 
-def get_simulation_start_date(today: date) -> date:
+def get_statement_start_date(today: date) -> date:
+    """Return the date of the oldest row that the institutions report."""
     return today - relativedelta(months=14, day=1)
 
 
@@ -37,7 +38,9 @@ class SimulatedAccount:
     balance_jpy: int = 0
     rows: list[FetchedTransaction] = field(default_factory=list)
 
-    def add_row(self, day: date, payee: str, amount_jpy: int, code: str | None = None) -> None:
+    def add_row(
+        self, day: date, payee: str, amount_jpy: int, merchant_code: str | None = None
+    ) -> None:
         self.balance_jpy += amount_jpy
         self.rows.append(
             FetchedTransaction(
@@ -45,7 +48,7 @@ class SimulatedAccount:
                 date=day,
                 amount_jpy=amount_jpy,
                 payee=payee,
-                merchant_code=code,
+                merchant_code=merchant_code,
             )
         )
 
@@ -116,7 +119,7 @@ def simulate_household(today: date) -> dict[str, list[FetchedAccount]]:
         BROKER.id: [household.fund],
         TRANSIT_CARD.id: [household.transit_card],
     }
-    start_date = get_simulation_start_date(today)
+    start_date = get_statement_start_date(today)
     return {
         institution_id: [account.create_statement(start_date=start_date) for account in accounts]
         for institution_id, accounts in accounts_by_institution.items()

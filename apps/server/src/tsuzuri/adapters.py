@@ -9,7 +9,7 @@ from tsuzuri.notifications.push_sender import PushSender
 
 @dataclass(frozen=True)
 class Adapters:
-    """Outside systems that an entry point hands in. `None` turns the dependent feature off."""
+    """External systems that an entry point injects. `None` disables the dependent feature."""
 
     institution_connector: InstitutionConnector | None = None
     general_ledger_client: GeneralLedgerClient | None = None

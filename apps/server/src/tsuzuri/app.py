@@ -17,7 +17,7 @@ from tsuzuri.logs.request_logging import RequestLoggingMiddleware
 from tsuzuri.routers import ROUTERS
 from tsuzuri.settings import Settings
 
-# Imports and first syncs allocate rows by the ten thousand. At Python's default threshold, the
+# Imports and first syncs allocate tens of thousands of rows. At Python's default threshold, the
 # garbage collector rescans them repeatedly.
 GC_ALLOCATION_THRESHOLD = 50_000
 
@@ -45,6 +45,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.add_middleware(NoStoreMiddleware)
     limit_body_size(app)
     mount_back_office(app, app.state.context)
-    # Added last, so that it wraps the other middleware and sees their refusals.
+    # Added last, so that it wraps the other middleware and logs their error responses.
     app.add_middleware(RequestLoggingMiddleware)
     return app

@@ -7,7 +7,7 @@ from tsuzuri.context import AppContext
 
 @dataclass(frozen=True)
 class Job:
-    """A periodic task. `run` claims its rows with SKIP LOCKED, so workers can run side by side."""
+    """A periodic task. `run` claims its rows with SKIP LOCKED, so workers can run concurrently."""
 
     run: Callable[[AppContext], None]
     interval: timedelta

@@ -2,9 +2,8 @@ import pytest
 
 from tests.helpers.api_user import ApiUser
 from tests.helpers.faults import fail_statement
-from tests.helpers.planning import update_profile
+from tests.helpers.profile import update_profile
 from tsuzuri.budgets.jobs import claim_due_cohort, update_peer_medians
-from tsuzuri.users.models import AgeBand
 
 TEN_AMOUNTS = [10_000, 20_000, 30_000, 40_000, 50_000, 61_000, 70_000, 80_000, 90_000, 900_000]
 
@@ -14,8 +13,8 @@ def get_suggestions(user):
     return {row["categoryId"]: (row["suggestedJpy"], row["source"]) for row in rows}
 
 
-def join_cohort(user, *, food_jpy=None, age_band=AgeBand.THIRTIES):
-    update_profile(user, household_size=2, age_band=age_band)
+def join_cohort(user, *, food_jpy=None, age_band="30s"):
+    update_profile(user, householdSize=2, ageBand=age_band)
     if food_jpy is not None:
         user.add_entry(date="2026-05-01", amountJpy=-food_jpy)
 
@@ -30,7 +29,7 @@ def test_nothing_is_suggested_without_a_profile_or_history(user):
 
 
 def test_national_figures_follow_the_household_size(user):
-    update_profile(user, household_size=2)
+    update_profile(user, householdSize=2)
 
     assert get_suggestions(user) == {
         "food": (79_000, "national"),
@@ -42,14 +41,14 @@ def test_national_figures_follow_the_household_size(user):
     }
 
 
-def test_large_household_uses_the_largest_national_size(user):
-    update_profile(user, household_size=9)
+def test_largest_household_size_has_national_figures(user):
+    update_profile(user, householdSize=6)
 
     assert get_suggestions(user)["food"] == (123_000, "national")
 
 
 def test_housing_uses_the_median_of_own_months(user):
-    update_profile(user, household_size=2)
+    update_profile(user, householdSize=2)
     for day, amount in [("03-01", -80_000), ("04-27", -82_500), ("05-27", -160_000)]:
         user.add_entry(date=f"2026-{day}", amountJpy=amount, categoryId="housing.rent")
 
@@ -64,7 +63,7 @@ def test_partial_months_are_ignored(user):
 
 
 def test_own_months_follow_the_month_start_day(user):
-    update_profile(user, month_start_day=25)
+    update_profile(user, monthStartDay=25)
     for day, amount in [("04-25", -10_000), ("05-24", -5_000), ("05-25", -70_000)]:
         user.add_entry(date=f"2026-{day}", amountJpy=amount)
 
@@ -99,7 +98,7 @@ def test_nine_other_users_are_not_revealed(app, context, user):
 
 
 def test_another_age_band_is_not_a_peer(app, context, user):
-    create_peers(app, TEN_AMOUNTS, age_band=AgeBand.SIXTIES)
+    create_peers(app, TEN_AMOUNTS, age_band="60s")
     join_cohort(user)
 
     update_peer_medians(context)
@@ -108,8 +107,8 @@ def test_another_age_band_is_not_a_peer(app, context, user):
 
 
 def test_failing_cohort_blocks_no_other(context, user, other_user):
-    update_profile(user, household_size=1, age_band="30s")
-    update_profile(other_user, household_size=2, age_band="30s")
+    update_profile(user, householdSize=1, ageBand="30s")
+    update_profile(other_user, householdSize=2, ageBand="30s")
     failure = fail_statement(context, containing="DELETE FROM peer_cohort_members")
 
     with failure, pytest.raises(RuntimeError):

@@ -29,9 +29,9 @@ def large_ledger(app):
     return create_ledger(app, day_count=300)
 
 
-def list_row_counts(user, action):
+def list_row_counts(user, operation):
     with record_row_counts(user.context.engine) as row_counts:
-        action(user)
+        operation(user)
     return row_counts
 
 
@@ -52,9 +52,11 @@ def add_account(user):
     user.post("/accounts", json=body).raise_for_status()
 
 
-@pytest.mark.parametrize("action", [add_entry, edit_entry, delete_entry, add_account])
-def test_write_loads_and_stores_no_more_rows_in_a_large_ledger(small_ledger, large_ledger, action):
-    assert list_row_counts(large_ledger, action) == list_row_counts(small_ledger, action)
+@pytest.mark.parametrize("operation", [add_entry, edit_entry, delete_entry, add_account])
+def test_write_loads_and_stores_no_more_rows_in_a_large_ledger(
+    small_ledger, large_ledger, operation
+):
+    assert list_row_counts(large_ledger, operation) == list_row_counts(small_ledger, operation)
 
 
 @pytest.mark.parametrize(

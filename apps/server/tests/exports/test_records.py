@@ -4,7 +4,7 @@ from tests.helpers.owned_records import OwnedRecords
 from tests.helpers.schema import list_user_tables
 from tsuzuri.exports.records import EXPORTED_TABLES
 
-# Secrets, and bookkeeping that has no meaning outside the server.
+# Secrets, and state that has no meaning outside the server.
 INTERNAL_TABLES = {
     "auth_sessions",
     "card_bills",

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.helpers.planning import create_account
+from tests.helpers.ledger import create_account
 
 GOAL = {"name": "沖縄旅行", "targetJpy": 300_000, "monthlyJpy": 20_000}
 
@@ -9,7 +9,7 @@ def create_goal(user, **overrides):
     return user.post("/goals", json={**GOAL, **overrides}).raise_for_status().json()["id"]
 
 
-def contribute(user, goal_id, amount_jpy, day="2026-06-15"):
+def post_contribution(user, goal_id, amount_jpy, day="2026-06-15"):
     return user.post(f"/goals/{goal_id}/contributions", json={"date": day, "amountJpy": amount_jpy})
 
 
@@ -38,25 +38,25 @@ def test_goal_can_be_changed(user):
 
 def test_goal_with_contributions_can_be_deleted(user):
     goal_id = create_goal(user)
-    contribute(user, goal_id, 1_000)
+    post_contribution(user, goal_id, 1_000)
 
     user.delete(f"/goals/{goal_id}").raise_for_status()
 
     assert list_goals(user) == []
 
 
-def test_contributions_add_up(user):
+def test_contributions_are_summed(user):
     goal_id = create_goal(user)
 
-    contribute(user, goal_id, 20_000)
-    contribute(user, goal_id, 5_000)
+    post_contribution(user, goal_id, 20_000)
+    post_contribution(user, goal_id, 5_000)
 
     assert list_goals(user)[0]["contributedJpy"] == 25_000
 
 
 def test_deleted_contribution_no_longer_counts(user):
     goal_id = create_goal(user)
-    contribution_id = contribute(user, goal_id, 20_000).json()["id"]
+    contribution_id = post_contribution(user, goal_id, 20_000).json()["id"]
 
     user.delete(f"/goals/{goal_id}/contributions/{contribution_id}").raise_for_status()
 
@@ -66,13 +66,13 @@ def test_deleted_contribution_no_longer_counts(user):
 def test_free_plan_lists_one_year_of_contributions_newest_first(user):
     goal_id = create_goal(user)
     for amount, day in [(1, "2025-06-14"), (2, "2025-06-15"), (3, "2026-06-01")]:
-        contribute(user, goal_id, amount, day)
+        post_contribution(user, goal_id, amount, day)
 
     assert list_contribution_amounts(user, goal_id) == [3, 2]
 
 
-def test_goal_outlives_its_account(user):
-    account_id = create_account(user)
+def test_deleting_an_account_keeps_its_goal(user):
+    account_id = create_account(user, "貯金", "deposit")
     create_goal(user, accountId=account_id)
 
     user.delete(f"/accounts/{account_id}").raise_for_status()
@@ -105,14 +105,14 @@ def test_another_users_goal_is_not_found(user, other_user):
         user.put(f"/goals/{goal_id}", json=GOAL),
         user.delete(f"/goals/{goal_id}"),
         user.get(f"/goals/{goal_id}/contributions"),
-        contribute(user, goal_id, 1),
+        post_contribution(user, goal_id, 1),
     ]
 
     assert [response.status_code for response in responses] == [404, 404, 404, 404]
 
 
 def test_contribution_is_not_deleted_through_another_goal(user, other_user):
-    contribution_id = contribute(other_user, create_goal(other_user), 1).json()["id"]
+    contribution_id = post_contribution(other_user, create_goal(other_user), 1).json()["id"]
 
     response = user.delete(f"/goals/{create_goal(user)}/contributions/{contribution_id}")
 

@@ -30,7 +30,9 @@ class DatabaseProxy:
         self.portal_manager.__exit__(*exception_info)
 
     def start(self):
-        self.server = self.portal.call(asyncio.start_server, self.relay, "127.0.0.1", self.port)
+        self.server = self.portal.call(
+            asyncio.start_server, self.relay_connection, "127.0.0.1", self.port
+        )
 
     def stop(self):
         self.portal.call(self.close_sockets)
@@ -40,7 +42,7 @@ class DatabaseProxy:
         while self.client_writers:
             self.client_writers.pop().transport.abort()
 
-    async def relay(self, client_reader, client_writer):
+    async def relay_connection(self, client_reader, client_writer):
         self.client_writers.append(client_writer)
         server_reader, server_writer = await asyncio.open_connection(
             self.target.host, self.target.port or MYSQL_PORT

@@ -47,10 +47,3 @@ def insert_expenses(user, account_id, dates):
         rows = [{**shared_values, "id": str(uuid.uuid4()), "date": day} for day in dates]
         session.execute(insert(Transaction), rows)
         update_balances(session, locked_user, start_date=min(dates))
-
-
-def update_profile(user, **values):
-    with user.context.session_factory.begin() as session:
-        locked_user = begin_revision(session, user_id=user.id)
-        for field, value in values.items():
-            setattr(locked_user, field, value)

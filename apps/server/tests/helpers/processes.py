@@ -15,7 +15,7 @@ POLL_INTERVAL_SECONDS = 0.05
 
 
 def build_environment(**overrides):
-    """Return a valid production environment, but for the DATABASE_URL that a test must reach."""
+    """Return valid production settings. A test that connects to MySQL overrides DATABASE_URL."""
     return {
         "DATABASE_URL": "mysql://tsuzuri:database-password@127.0.0.1/tsuzuri",
         "JWT_SECRET": "9c1e5b7a40d2f8636ab3e09d7f21c4588e6a0b3d5f7192c4e8a6d0b2f4163579",

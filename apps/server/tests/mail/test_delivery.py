@@ -16,13 +16,13 @@ RECIPIENT = "hanako@example.com"
 
 
 @pytest.fixture
-def enqueue(context, user):
-    def enqueue(**overrides):
+def add_email(context, user):
+    def enqueue_with_defaults(**overrides):
         email = {"recipient": RECIPIENT, "subject": "Subject", "body": "Body\n", **overrides}
         with context.session_factory.begin() as session:
             enqueue_email(session, user_id=user.id, **email)
 
-    return enqueue
+    return enqueue_with_defaults
 
 
 def travel_past_retry_delay():
@@ -58,26 +58,26 @@ class DisconnectingMailbox(Mailbox):
         return response
 
 
-def test_delivers_japanese_text(enqueue, mailbox):
-    enqueue(subject="確認コードのお知らせ", body="コード: 123456\n.\n以上\n")
+def test_delivers_japanese_text(add_email, mailbox):
+    add_email(subject="確認コードのお知らせ", body="コード: 123456\n.\n以上\n")
 
     [email] = mailbox.receive_emails(RECIPIENT)
 
     assert (email.subject, email.body) == ("確認コードのお知らせ", "コード: 123456\n.\n以上\n")
 
 
-def test_erases_content_after_delivery(enqueue, mailbox, context):
-    enqueue(subject="Code 123456", body="123456")
+def test_erases_content_after_delivery(add_email, mailbox, context):
+    add_email(subject="Code 123456", body="123456")
 
     deliver_queued_emails(context)
 
     assert list_queue_contents(context) == [("", "")]
 
 
-def test_discards_repeated_deduplication_key(enqueue, mailbox):
-    enqueue(deduplication_key="key")
+def test_discards_repeated_deduplication_key(add_email, mailbox):
+    add_email(deduplication_key="key")
     mailbox.receive_emails(RECIPIENT)
-    enqueue(deduplication_key="key")
+    add_email(deduplication_key="key")
 
     assert len(mailbox.receive_emails(RECIPIENT)) == 1
 
@@ -86,37 +86,37 @@ def test_discards_repeated_deduplication_key(enqueue, mailbox):
     "subject",
     ["Hi\r\nBcc: other@example.com", "Hi =?utf-8?q?=0D=0ABcc:_other@example.com?="],
 )
-def test_subject_cannot_add_header(enqueue, mailbox, subject):
-    enqueue(subject=subject)
+def test_subject_cannot_add_header(add_email, mailbox, subject):
+    add_email(subject=subject)
 
     [email] = mailbox.receive_emails(RECIPIENT)
 
     assert "Bcc" not in email.headers
 
 
-def test_encodes_international_domain_name(enqueue, mailbox):
-    enqueue(recipient="hanako@日本語.jp")
+def test_encodes_international_domain_name(add_email, mailbox):
+    add_email(recipient="hanako@日本語.jp")
 
     assert len(mailbox.receive_emails("hanako@xn--wgv71a119e.jp")) == 1
 
 
-def test_undeliverable_address_does_not_block_queue(enqueue, mailbox):
-    enqueue(recipient="花子@example.com")
-    enqueue()
+def test_undeliverable_address_does_not_block_queue(add_email, mailbox):
+    add_email(recipient="花子@example.com")
+    add_email()
 
     assert len(mailbox.receive_emails(RECIPIENT)) == 1
 
 
-def test_delivers_after_smtp_returns(enqueue, context):
-    enqueue()
+def test_delivers_after_an_smtp_outage(add_email, context):
+    add_email()
     deliver_queued_emails(context)
 
     with Mailbox(context) as mailbox, travel_past_retry_delay():
         assert len(mailbox.receive_emails(RECIPIENT)) == 1
 
 
-def test_delivers_email_claimed_by_crashed_worker(enqueue, mailbox, context):
-    enqueue()
+def test_delivers_email_claimed_by_crashed_worker(add_email, mailbox, context):
+    add_email()
     while claim_due_email(context):
         pass
 
@@ -127,8 +127,8 @@ def test_delivers_email_claimed_by_crashed_worker(enqueue, mailbox, context):
 @pytest.mark.parametrize(
     ("response", "expected_bodies"), [("451 Try again", ["Body\n"]), ("554 Rejected", [])]
 )
-def test_retries_only_temporary_refusal(enqueue, context, response, expected_bodies):
-    enqueue()
+def test_retries_only_temporary_refusal(add_email, context, response, expected_bodies):
+    add_email()
 
     with RefusingMailbox(context, response) as mailbox:
         deliver_queued_emails(context)
@@ -138,8 +138,8 @@ def test_retries_only_temporary_refusal(enqueue, context, response, expected_bod
     assert [email.body for email in emails] == expected_bodies
 
 
-def test_does_not_resend_unconfirmed_message(enqueue, context):
-    enqueue()
+def test_does_not_resend_unconfirmed_message(add_email, context):
+    add_email()
 
     with DisconnectingMailbox(context) as mailbox:
         deliver_queued_emails(context)
@@ -147,9 +147,9 @@ def test_does_not_resend_unconfirmed_message(enqueue, context):
             assert len(mailbox.receive_emails(RECIPIENT)) == 1
 
 
-def test_concurrent_workers_send_each_email_once(enqueue, mailbox, context):
+def test_concurrent_workers_send_each_email_once(add_email, mailbox, context):
     for index in range(20):
-        enqueue(subject=str(index))
+        add_email(subject=str(index))
     barrier = threading.Barrier(4)
 
     def run_worker(_index):
@@ -163,8 +163,8 @@ def test_concurrent_workers_send_each_email_once(enqueue, mailbox, context):
     assert sorted(subjects) == list(range(20))
 
 
-def test_deletes_undelivered_email_after_seven_days(enqueue, context):
-    enqueue()
+def test_deletes_undelivered_email_after_seven_days(add_email, context):
+    add_email()
 
     with time_machine.travel(get_now() + timedelta(days=8)):
         delete_expired_emails(context)

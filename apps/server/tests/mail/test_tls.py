@@ -34,13 +34,13 @@ def create_server_tls(authority, hostname="127.0.0.1"):
     return tls_context
 
 
-def count_delivered(context, settings, **smtp_options):
+def count_delivered_emails(context, settings, **smtp_options):
     context = replace(context, settings=context.settings.model_copy(update=settings))
     with Mailbox(context, **smtp_options) as mailbox:
         return len(mailbox.receive_emails(RECIPIENT))
 
 
-def authenticate(_server, _session, _envelope, _mechanism, login):
+def verify_login(_server, _session, _envelope, _mechanism, login):
     return AuthResult(success=login == LoginPassword(b"tsuzuri", b"smtp-password"), handled=False)
 
 
@@ -54,24 +54,24 @@ def test_delivers_over_starttls_with_login(context, authority):
         "tls_context": create_server_tls(authority),
         "require_starttls": True,
         "auth_required": True,
-        "authenticator": authenticate,
+        "authenticator": verify_login,
     }
 
-    assert count_delivered(context, settings, **server_options) == 1
+    assert count_delivered_emails(context, settings, **server_options) == 1
 
 
 def test_delivers_over_implicit_tls(context, authority):
     settings = {"smtp_security": SmtpSecurity.TLS}
 
-    assert count_delivered(context, settings, ssl_context=create_server_tls(authority)) == 1
+    assert count_delivered_emails(context, settings, ssl_context=create_server_tls(authority)) == 1
 
 
 def test_refuses_certificate_of_another_host(context, authority):
     settings = {"smtp_security": SmtpSecurity.STARTTLS}
     server_tls = create_server_tls(authority, hostname="other.example.com")
 
-    assert count_delivered(context, settings, tls_context=server_tls) == 0
+    assert count_delivered_emails(context, settings, tls_context=server_tls) == 0
 
 
 def test_does_not_fall_back_to_plain_text(context):
-    assert count_delivered(context, {"smtp_security": SmtpSecurity.STARTTLS}) == 0
+    assert count_delivered_emails(context, {"smtp_security": SmtpSecurity.STARTTLS}) == 0

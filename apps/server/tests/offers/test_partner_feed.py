@@ -4,12 +4,12 @@ import pytest
 from sqlalchemy import update
 from typer.testing import CliRunner
 
-from tests.helpers.api_user import ApiUser
-from tests.helpers.offers import set_profile
+from tests.helpers.api_user import PASSWORD, ApiUser
+from tests.helpers.connections import request_link
 from tests.helpers.processes import build_environment
+from tests.helpers.profile import update_profile
 from tsuzuri import cli
 from tsuzuri.accounts.models import Account
-from tsuzuri.clock import get_now
 from tsuzuri.offers import feed
 
 
@@ -30,9 +30,8 @@ def export_feed(database_url, tmp_path):
 
 
 def test_feed_holds_only_a_pseudonym_and_coarse_tags(user, export_feed):
-    set_profile(user, age_band="30s", household_size=2)
-    body = {"institutionId": "0005", "loginId": "demo", "password": "demo-password"}
-    user.post("/connections", json=body).raise_for_status()
+    update_profile(user, ageBand="30s", householdSize=2)
+    request_link(user).raise_for_status()
 
     [row] = export_feed()
 
@@ -63,13 +62,13 @@ def test_pseudonym_is_stable_across_exports(user, export_feed):
 
 
 def test_feed_omits_a_user_who_withdrew_consent(user, export_feed):
-    set_profile(user, bank_data_consent=False)
+    update_profile(user, bankDataConsent=False)
 
     assert export_feed() == []
 
 
 def test_feed_omits_a_deleted_user(user, export_feed):
-    set_profile(user, deleted_at=get_now())
+    user.post("/me/deletion", json={"password": PASSWORD}).raise_for_status()
 
     assert export_feed() == []
 

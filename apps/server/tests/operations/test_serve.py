@@ -30,26 +30,26 @@ def api(database_url, tmp_path_factory):
         yield process_and_client
 
 
-def request_log_record(api, method, path, **options):
+def fetch_log_record(api, method, path, **options):
     process, client = api
     request_id = client.request(method, path, **options).headers["X-Request-ID"]
     return process.wait_for_record(lambda record: record.get("request_id") == request_id)
 
 
 def test_logs_request_as_json_without_query_string(api):
-    record = request_log_record(api, "GET", "/health?search=private")
+    record = fetch_log_record(api, "GET", "/health?search=private")
 
     assert (record["method"], record["path"], record["status"]) == ("GET", "/health", 200)
 
 
 def test_keeps_request_id_of_proxy(api):
-    record = request_log_record(api, "GET", "/health", headers={"X-Request-ID": "proxy-1"})
+    record = fetch_log_record(api, "GET", "/health", headers={"X-Request-ID": "proxy-1"})
 
     assert record["request_id"] == "proxy-1"
 
 
 def test_replaces_malformed_request_id(api):
-    record = request_log_record(api, "GET", "/health", headers={"X-Request-ID": "x" * 65})
+    record = fetch_log_record(api, "GET", "/health", headers={"X-Request-ID": "x" * 65})
 
     assert len(record["request_id"]) == 32
 
@@ -57,11 +57,11 @@ def test_replaces_malformed_request_id(api):
 def test_takes_client_address_from_trusted_proxy_only(api):
     headers = {"X-Forwarded-For": "198.51.100.1, 203.0.113.7"}
 
-    assert request_log_record(api, "GET", "/health", headers=headers)["client_ip"] == "203.0.113.7"
+    assert fetch_log_record(api, "GET", "/health", headers=headers)["client_ip"] == "203.0.113.7"
 
 
 def test_log_holds_no_password(api):
-    request_log_record(api, "POST", "/auth/login", json=build_signup_body())
+    fetch_log_record(api, "POST", "/auth/login", json=build_signup_body())
 
     process, _client = api
     assert PASSWORD not in process.log_path.read_text()

@@ -1,8 +1,6 @@
 import pytest
 
-
-def update_profile(user, **fields):
-    return user.patch("/me", json=fields).raise_for_status().json()
+from tests.helpers.profile import update_profile
 
 
 def list_bank_data_grants(user):
@@ -74,7 +72,7 @@ def test_each_change_of_bank_data_consent_is_recorded(user):
 
 
 def test_wallet_name_follows_the_language(user):
-    user.patch("/me", json={"language": "en"})
+    update_profile(user, language="en")
 
     assert user.get_snapshot()["accounts"][0]["name"] == "Wallet"
 
@@ -82,6 +80,6 @@ def test_wallet_name_follows_the_language(user):
 def test_renamed_wallet_keeps_its_name_in_another_language(user):
     user.patch(f"/accounts/{user.wallet_id}", json={"name": "がま口"})
 
-    user.patch("/me", json={"language": "en"})
+    update_profile(user, language="en")
 
     assert user.get_snapshot()["accounts"][0]["name"] == "がま口"

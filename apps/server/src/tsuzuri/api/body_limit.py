@@ -8,7 +8,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from tsuzuri.api.error_handlers import create_error_response
 from tsuzuri.api.errors import ErrorResponse
 
-# An upload route raises this for itself with FastAPI's `max_body_size` option.
+# An upload route overrides this with FastAPI's `max_body_size` option.
 DEFAULT_MAX_BODY_BYTES = 256 * 1024
 # The allowance for boundaries, part headers and other fields, on top of an uploaded file.
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
@@ -20,7 +20,7 @@ def create_too_large_response() -> Response:
     return create_error_response(TOO_LARGE_STATUS, error)
 
 
-def is_plain_text_refusal(message: Message) -> bool:
+def is_plain_text_413(message: Message) -> bool:
     return (
         message["type"] == "http.response.start"
         and message["status"] == TOO_LARGE_STATUS
@@ -39,7 +39,7 @@ class TooLargeResponseMiddleware:
 
         async def send_or_replace(message: Message) -> None:
             nonlocal is_replaced
-            if is_plain_text_refusal(message):
+            if is_plain_text_413(message):
                 is_replaced = True
                 await create_too_large_response()(scope, receive, send)
             elif not is_replaced:

@@ -14,7 +14,7 @@ class ErrorResponse(ApiModel):
 
 
 class ApiError(Exception):
-    """Base of every refusal. A subclass sets the HTTP status and the stable code."""
+    """Base of every error response. A subclass sets the HTTP status and the stable code."""
 
     status_code: ClassVar[int] = 422
     code: ClassVar[str] = "invalid_request"

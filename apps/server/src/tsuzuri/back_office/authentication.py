@@ -20,7 +20,7 @@ from tsuzuri.rate_limits.service import (
 BASE_PATH = "/admin"
 SESSION_LIFETIME = timedelta(hours=8)
 EMAIL_LOGIN_LIMIT = RateLimit("staff_login_email", max_attempts=5, window=timedelta(minutes=15))
-ADDRESS_LOGIN_LIMIT = RateLimit("staff_login_ip", max_attempts=50, window=timedelta(minutes=15))
+IP_LOGIN_LIMIT = RateLimit("staff_login_ip", max_attempts=50, window=timedelta(minutes=15))
 
 
 def find_signed_in_member(session: Session, request: Request) -> StaffMember | None:
@@ -61,7 +61,7 @@ class StaffAuthentication(AuthenticationBackend):
 
     def start_session(self, request: Request, email: str, password: str) -> bool:
         ip_address = request.client.host if request.client else ""
-        enforce_rate_limit(self.context, ADDRESS_LOGIN_LIMIT, subject=ip_address)
+        enforce_rate_limit(self.context, IP_LOGIN_LIMIT, subject=ip_address)
         enforce_rate_limit(self.context, EMAIL_LOGIN_LIMIT, subject=email)
         with self.context.session_factory() as session:
             member = authenticate_staff_member(session, email=email, password=password)

@@ -19,7 +19,7 @@ from tsuzuri.offers.tags import ALL_TAGS
 from tsuzuri.plans.models import MAX_REASON_LENGTH
 from tsuzuri.support.models import MAX_MESSAGE_LENGTH
 
-CONTROL = {"class": "form-control"}
+CONTROL_ATTRIBUTES = {"class": "form-control"}
 
 
 def normalize_text(value: str | None) -> str | None:
@@ -27,32 +27,36 @@ def normalize_text(value: str | None) -> str | None:
     return value and value.replace("\r\n", "\n").strip()
 
 
-def check_date_range(_form: Form, field: Field) -> None:
+def validate_date_range(_form: Form, field: Field) -> None:
     if field.data and not MIN_DATE <= field.data.date() <= MAX_DATE:
         raise ValidationError(f"Must be between {MIN_DATE} and {MAX_DATE}.")
 
 
-def create_line_field(label: str, *validators: Any) -> StringField:
-    return StringField(label, validators, filters=[normalize_text], render_kw=CONTROL)
+def create_string_field(label: str, *validators: Any) -> StringField:
+    return StringField(label, validators, filters=[normalize_text], render_kw=CONTROL_ATTRIBUTES)
 
 
-def create_paragraph_field(label: str, *validators: Any) -> TextAreaField:
-    attributes = {**CONTROL, "rows": 8}
+def create_text_area_field(label: str, *validators: Any) -> TextAreaField:
+    attributes = {**CONTROL_ATTRIBUTES, "rows": 8}
     return TextAreaField(label, validators, filters=[normalize_text], render_kw=attributes)
 
 
 def create_time_field(label: str) -> TimezoneAwareDateTimeField:
-    validators = [InputRequired(), check_date_range]
-    return TimezoneAwareDateTimeField(label, validators, display_timezone=TOKYO, render_kw=CONTROL)
+    validators = [InputRequired(), validate_date_range]
+    return TimezoneAwareDateTimeField(
+        label, validators, display_timezone=TOKYO, render_kw=CONTROL_ATTRIBUTES
+    )
 
 
 class OfferForm(Form):
-    kind = SelectField("Kind", choices=list(OfferKind), coerce=OfferKind, render_kw=CONTROL)
-    title = create_line_field("Title", DataRequired(), Length(max=MAX_TITLE_LENGTH))
-    body = create_paragraph_field("Body", DataRequired(), Length(max=MAX_BODY_LENGTH))
-    english_title = create_line_field("English title", Length(max=MAX_TITLE_LENGTH))
-    english_body = create_paragraph_field("English body", Length(max=MAX_BODY_LENGTH))
-    link_url = create_line_field(
+    kind = SelectField(
+        "Kind", choices=list(OfferKind), coerce=OfferKind, render_kw=CONTROL_ATTRIBUTES
+    )
+    title = create_string_field("Title", DataRequired(), Length(max=MAX_TITLE_LENGTH))
+    body = create_text_area_field("Body", DataRequired(), Length(max=MAX_BODY_LENGTH))
+    english_title = create_string_field("English title", Length(max=MAX_TITLE_LENGTH))
+    english_body = create_text_area_field("English body", Length(max=MAX_BODY_LENGTH))
+    link_url = create_string_field(
         "Link",
         Optional(),
         Regexp("https://", message="Must start with https://."),
@@ -65,7 +69,7 @@ class OfferForm(Form):
         "Target tags",
         choices=[(tag, tag) for tag in ALL_TAGS],
         description="None reaches everyone. A user needs one selected tag of each selected prefix.",
-        render_kw={**CONTROL, "size": 10},
+        render_kw={**CONTROL_ATTRIBUTES, "size": 10},
     )
     is_published = BooleanField("Published")
 
@@ -75,13 +79,13 @@ class OfferForm(Form):
 
 
 class TicketReplyForm(Form):
-    reply = create_paragraph_field("Reply", DataRequired(), Length(max=MAX_MESSAGE_LENGTH))
+    reply = create_text_area_field("Reply", DataRequired(), Length(max=MAX_MESSAGE_LENGTH))
 
 
 class PlanGrantForm(Form):
-    email = create_line_field("User's e-mail", DataRequired())
+    email = create_string_field("User's e-mail", DataRequired())
     expires_at = create_time_field("Premium until")
-    reason = create_line_field("Reason", DataRequired(), Length(max=MAX_REASON_LENGTH))
+    reason = create_string_field("Reason", DataRequired(), Length(max=MAX_REASON_LENGTH))
 
     def validate_expires_at(self, field: Field) -> None:
         if field.data and field.data <= get_now():

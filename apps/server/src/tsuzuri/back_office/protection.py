@@ -3,8 +3,7 @@ from starlette.requests import Request
 from starlette.responses import PlainTextResponse, Response
 
 SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
-PROTECTION_HEADERS = {
-    "Cache-Control": "no-store",
+SECURITY_HEADERS = {
     "Content-Security-Policy": "frame-ancestors 'none'; form-action 'self'",
     "Referrer-Policy": "same-origin",
     "X-Content-Type-Options": "nosniff",
@@ -22,5 +21,5 @@ async def protect_request(request: Request, call_next: RequestResponseEndpoint) 
     if request.method not in SAFE_METHODS and is_cross_origin(request):
         return PlainTextResponse("Cross-origin request refused", status_code=403)
     response = await call_next(request)
-    response.headers.update(PROTECTION_HEADERS)
+    response.headers.update(SECURITY_HEADERS)
     return response

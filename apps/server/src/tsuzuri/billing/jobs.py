@@ -17,7 +17,7 @@ from tsuzuri.clock import get_now
 from tsuzuri.context import AppContext
 from tsuzuri.job import Job
 from tsuzuri.plans.service import refresh_plan
-from tsuzuri.sync.revisions import begin_revision
+from tsuzuri.sync.revisions import begin_revision, increment_revision
 from tsuzuri.users.batches import process_users
 from tsuzuri.users.models import User
 
@@ -55,14 +55,14 @@ def verify_subscription(
     purchase = fetch_current_purchase(verifier, subscription)
     with context.session_factory.begin() as session:
         user = begin_revision(session, user_id=subscription.user_id)
-        current = session.get(Subscription, user.id)
+        stored = session.get(Subscription, user.id)
         # During the store call, the user can have submitted another purchase or released this one.
-        if current is not None and current.purchase_token == subscription.purchase_token:
-            record_purchase(session, user, purchase_token=current.purchase_token, purchase=purchase)
+        if stored is not None and stored.purchase_token == subscription.purchase_token:
+            record_purchase(session, user, purchase_token=stored.purchase_token, purchase=purchase)
 
 
 def verify_due_subscriptions(context: AppContext) -> None:
-    """Pick up renewals, grace periods and refunds without the app being opened."""
+    """Record renewals, grace periods and refunds without a request from the app."""
     verifier = context.adapters.purchase_verifier
     if verifier is None:
         return
@@ -76,7 +76,8 @@ def verify_due_subscriptions(context: AppContext) -> None:
 
 
 def downgrade_plan(session: Session, user: User) -> None:
-    refresh_plan(session, begin_revision(session, user_id=user.id))
+    increment_revision(session, user)
+    refresh_plan(session, user)
 
 
 def downgrade_expired_plans(context: AppContext) -> None:

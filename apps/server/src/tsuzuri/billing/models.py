@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tsuzuri.database.base import Base, UserForeignKey, create_binary_string_type
 
-# A store renews at `expires_at`, so the worker needs time to learn of it before a downgrade.
+# A store renews at `expires_at`. This delays the downgrade until the worker has verified again.
 RENEWAL_LEEWAY = timedelta(hours=1)
 
 

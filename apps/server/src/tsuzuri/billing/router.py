@@ -39,7 +39,7 @@ def verify_submission(
 
 @router.put("/subscription")
 def submit_purchase(
-    # Dependencies resolve in order: the store answers before a database connection is taken.
+    # Dependencies resolve in order: the store call ends before a database session opens.
     submission: Annotated[tuple[str, VerifiedPurchase], Depends(verify_submission)],
     user: LockedUser,
     session: DatabaseSession,

@@ -25,7 +25,5 @@ NATIONAL_SPENDING = load_national_spending()
 
 
 def get_national_spending(household_size: int | None) -> dict[str, int]:
-    """Return yen by category id. The survey's largest size also covers larger households."""
-    if household_size is None:
-        return {}
-    return NATIONAL_SPENDING[min(household_size, max(NATIONAL_SPENDING))]
+    """Return yen by category id. A `household_size` of 6 stands for six or more."""
+    return {} if household_size is None else NATIONAL_SPENDING[household_size]

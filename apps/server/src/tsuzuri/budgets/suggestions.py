@@ -23,7 +23,7 @@ def round_suggestion(amount_jpy: float) -> int:
 
 
 def list_suggestions(session: Session, user: User) -> list[BudgetSuggestion]:
-    """Suggest each category's limit from the first source that has ¥1,000 or more for it."""
+    """Suggest each category's limit from the first source whose rounded amount is positive."""
     amounts_by_source: dict[SuggestionSource, Mapping[str, float]] = {
         SuggestionSource.PEERS: get_peer_medians(session, user),
         SuggestionSource.NATIONAL: get_national_spending(user.household_size),

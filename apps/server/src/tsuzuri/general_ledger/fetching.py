@@ -12,12 +12,12 @@ from tsuzuri.general_ledger.schemas import GeneralLedgerLogin
 from tsuzuri.institutions.directory import get_directory
 from tsuzuri.rate_limits.service import RateLimit, enforce_rate_limit
 
-# Below the 15 s after which the app abandons a request.
+# Below the app's request timeout of 15 s.
 TIMEOUT_SECONDS = 10.0
 LOGIN_RATE_LIMIT = RateLimit("general_ledger_login", max_attempts=20, window=timedelta(hours=1))
 
 logger = structlog.get_logger()
-links_validator = TypeAdapter(list[GeneralLedgerLink])
+LINKS_VALIDATOR = TypeAdapter(list[GeneralLedgerLink])
 
 
 class GeneralLedgerLoginFailedError(ApiError):
@@ -38,11 +38,11 @@ async def fetch_links(
     await run_in_threadpool(enforce_rate_limit, context, LOGIN_RATE_LIMIT, subject=user_id)
     client = context.adapters.general_ledger_client
     if client is None:
-        raise NotFoundError("adapters.general_ledger_client is None")
+        raise NotFoundError("This server has no general ledger client")
     try:
         async with asyncio.timeout(TIMEOUT_SECONDS):
             response = await client.fetch_links(email=login.email, password=login.password)
-        links = links_validator.validate_python(response)
+        links = LINKS_VALIDATOR.validate_python(response)
     except GeneralLedgerLoginError:
         raise GeneralLedgerLoginFailedError("email or password is incorrect") from None
     except Exception as error:

@@ -24,7 +24,7 @@ router = APIRouter(prefix="/general-ledger", tags=["general_ledger"])
 async def list_general_ledger_links(
     body: GeneralLedgerLogin, user: DetachedUser, context: Context
 ) -> list[GeneralLedgerLinkResponse]:
-    """A POST, so that the password travels in the body. Changes nothing."""
+    """A POST, so that `password` is in the body and not the URL. It writes nothing."""
     directory = get_directory(context.adapters)
     return [
         GeneralLedgerLinkResponse(

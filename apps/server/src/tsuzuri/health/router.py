@@ -14,7 +14,7 @@ class MigrationsPendingError(ApiError):
 
 @router.get("/health")
 async def get_health() -> dict[str, str]:
-    """Liveness. It does not use the database, whose outage no restart would cure."""
+    """Liveness. It runs no query, because a restart does not end a database outage."""
     return {"status": "ok"}
 
 

@@ -63,7 +63,7 @@ def get_tags_by_user_id(
     return tags_by_user_id
 
 
-def is_targeted(*, target_tags: Collection[str], user_tags: set[str]) -> bool:
+def matches_target_tags(*, target_tags: Collection[str], user_tags: set[str]) -> bool:
     """Tags of one dimension are alternatives, and every targeted dimension must match."""
     tags_by_dimension = defaultdict(set)
     for tag in target_tags:

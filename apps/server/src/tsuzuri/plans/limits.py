@@ -23,9 +23,9 @@ def get_history_start_date(user: User) -> date | None:
     return None if user.plan == Plan.PREMIUM else get_today() - FREE_HISTORY
 
 
-def enforce_connection_limit(user: User, *, active_connection_count: int) -> None:
-    """Refuse one more connection. The caller holds the user's row lock."""
-    if user.plan == Plan.FREE and active_connection_count >= FREE_CONNECTION_LIMIT:
+def enforce_connection_limit(user: User, *, new_active_count: int) -> None:
+    """`new_active_count` includes the requested change. The caller holds the user's row lock."""
+    if user.plan == Plan.FREE and new_active_count > FREE_CONNECTION_LIMIT:
         raise PlanLimitError(
             f"The free plan allows {FREE_CONNECTION_LIMIT} connections", limit="connections"
         )

@@ -60,6 +60,6 @@ def choose_connections(session: Session, user: User, *, connection_ids: set[str]
     if unknown_ids := connection_ids.difference(owned_ids):
         raise NotFoundError(f"Connection {min(unknown_ids)} does not exist")
     if user.plan == Plan.FREE:
-        enforce_connection_limit(user, active_connection_count=len(connection_ids) - 1)
+        enforce_connection_limit(user, new_active_count=len(connection_ids))
         disable_connections(session, user, keep_ids=connection_ids)
         clear_connection_choice(session, user)

@@ -15,7 +15,7 @@ def process_users(
 ) -> None:
     """Call `operation` for each user that matches `where`, in a transaction that locks the user.
 
-    A user who is locked, or whose `operation` fails, is left to the next run and blocks no other.
+    A user who is locked, or whose `operation` fails, is skipped until the next run.
     """
     with context.session_factory() as session:
         user_ids = session.scalars(select(User.id).where(where)).all()

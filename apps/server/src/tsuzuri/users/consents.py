@@ -2,7 +2,7 @@ from sqlalchemy.orm import Session
 
 from tsuzuri.users.models import ConsentKind, ConsentRecord, User
 
-# The edition of the legal pages that the app shows.
+# The version of the legal pages that the app shows.
 CONSENT_VERSION = "2027-01"
 
 

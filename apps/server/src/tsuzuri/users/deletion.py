@@ -19,7 +19,7 @@ def mark_user_deleted(session: Session, user: User) -> None:
     delete_user_emails(session, user_id=user.id)
     user.deleted_at = get_now()
     user.bank_data_consent = False
-    # Frees the address for a new sign-up. The `.invalid` domain is reserved and takes no mail.
+    # Releases the address for a new sign-up. `.invalid` is a reserved, undeliverable domain.
     user.email = f"{user.id}@deleted.invalid"
     user.email_verified_at = None
 

@@ -8,7 +8,7 @@ from tsuzuri.auth.schemas import Password
 from tsuzuri.periods.period import BusinessDayShift
 from tsuzuri.users.models import AgeBand, Language, Plan
 
-# Stands for "this many or more", like the top row of the national statistics.
+# Stands for six or more, like the last row of budgets/national_spending.csv.
 MAX_HOUSEHOLD_SIZE = 6
 
 
