@@ -41,7 +41,6 @@ test('the Home banner leads to a verified address', async ({ page, user }) => {
   await pressButton(page, '確認する');
   await pressButton(page, '確認コードを送る');
   await fillField(page, '確認コード（6桁）', await readCode(user, 'メールアドレスの確認'));
-  await pressButton(page, '確認する');
 
   await expect(getVisibleText(page, 'メールアドレスを確認しました')).toBeVisible();
   expect((await user.getLedger()).user.isEmailVerified).toBe(true);

@@ -1,22 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { emitAppStates } from '@test/app-state';
 import { createFakeBiometrics } from '@test/gateways/biometrics';
 import { renderApp } from '@test/render-app';
-import { AppState } from 'react-native';
-
-const appStateListeners = new Set();
-
-beforeEach(() => {
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-});
-
-async function setAppStates(...states) {
-  for (const state of states) {
-    await act(async () => appStateListeners.forEach((listener) => listener(state)));
-  }
-}
 
 async function renderWithLock({ isEnabled = true, ...biometricsOptions } = {}) {
   const biometrics = createFakeBiometrics(biometricsOptions);
@@ -34,7 +19,7 @@ it('hides the ledger at launch when the prompt is cancelled', async () => {
   expect(isContentVisible()).toBe(false);
 });
 
-it('shows the ledger at launch when the prompt is passed', async () => {
+it('shows the ledger at launch when authentication succeeds', async () => {
   await renderWithLock();
 
   expect(isContentVisible()).toBe(true);
@@ -49,11 +34,11 @@ it('prompts again from the unlock button', async () => {
   expect(isContentVisible()).toBe(true);
 });
 
-it('locks after a stay in the background', async () => {
+it('locks after returning from the background', async () => {
   const { biometrics } = await renderWithLock();
   biometrics.authenticate.mockResolvedValue(false);
 
-  await setAppStates('background', 'active');
+  await emitAppStates('background', 'active');
 
   expect(isContentVisible()).toBe(false);
 });
@@ -61,16 +46,16 @@ it('locks after a stay in the background', async () => {
 it('covers the ledger in the app switcher', async () => {
   const { biometrics } = await renderWithLock();
 
-  await setAppStates('inactive');
+  await emitAppStates('inactive');
 
   expect(isContentVisible()).toBe(false);
   expect(biometrics.setAppSwitcherProtection).toHaveBeenLastCalledWith(true);
 });
 
-it('does not prompt after a mere interruption', async () => {
+it('does not prompt after returning from the inactive state', async () => {
   const { biometrics } = await renderWithLock();
 
-  await setAppStates('inactive', 'active');
+  await emitAppStates('inactive', 'active');
 
   expect(isContentVisible()).toBe(true);
   expect(biometrics.authenticate).toHaveBeenCalledTimes(1);
@@ -82,9 +67,9 @@ it('stays unlocked when its own prompt sent the app to the background', async ()
   biometrics.authenticate.mockReturnValueOnce(new Promise((resolve) => (resolvePrompt = resolve)));
   await user.press(screen.getByRole('button', { name: 'ロックを解除する' }));
 
-  await setAppStates('background');
+  await emitAppStates('background');
   await act(async () => resolvePrompt(true));
-  await setAppStates('active');
+  await emitAppStates('active');
 
   expect(isContentVisible()).toBe(true);
   expect(biometrics.authenticate).toHaveBeenCalledTimes(2);
@@ -99,12 +84,12 @@ it('opens on a phone whose passcode was removed', async () => {
 it('never prompts while the lock is off', async () => {
   const { biometrics } = await renderWithLock({ isEnabled: false });
 
-  await setAppStates('background', 'active');
+  await emitAppStates('background', 'active');
 
   expect(biometrics.authenticate).not.toHaveBeenCalled();
 });
 
-it.each([true, false])('turns on only if the prompt is passed: %s', async (isAccepted) => {
+it.each([true, false])('turns on only if authentication succeeds: %s', async (isAccepted) => {
   const { user } = await renderWithLock({ isEnabled: false, isAccepted });
 
   await user.press(getLockSwitch());

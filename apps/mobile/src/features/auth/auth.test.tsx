@@ -1,16 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildToken } from '@test/builders';
-import { Refusal } from '@test/fake-server';
+import { createRefusalHandler } from '@test/fake-server';
+import { fillField, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const EMAIL = 'hanako@example.com';
 const PASSWORD = 'correct-horse-battery';
 
 const issueToken = () => ({ token: buildToken() });
-const refuse = (status, code) => () => Promise.reject(new Refusal(status, code));
 const renderSignedOut = (path, handlers = {}) => renderApp(path, { isSignedOut: true, handlers });
-const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressButton = (user, name) => user.press(screen.getByRole('button', { name }));
 
 describe('Welcome', () => {
   it('switches to English', async () => {
@@ -74,12 +72,21 @@ describe('Sign-up', () => {
 
   it('says once that the address is registered', async () => {
     const { user } = await renderSignedOut('/sign-up', {
-      'POST /auth/signup': refuse(409, 'email_taken'),
+      'POST /auth/signup': createRefusalHandler(409, 'email_taken'),
     });
 
     await submitSignUp(user);
 
     expect(screen.getAllByText('このメールアドレスはすでに登録されています。')).toHaveLength(1);
+  });
+
+  it('carries the address over to sign-in', async () => {
+    const { user } = await renderSignedOut('/sign-up');
+    fillField('メールアドレス', EMAIL);
+
+    await pressButton(user, /アカウントをお持ちの方は/);
+
+    expect(screen.getByLabelText('メールアドレス')).toHaveDisplayValue(EMAIL);
   });
 
   it('keeps the input while the terms are read', async () => {
@@ -116,7 +123,7 @@ describe('Sign-in', () => {
     [429, 'rate_limited', /一時的に制限しています/],
   ])('explains a %i', async (status, code, expectedMessage) => {
     const { user } = await renderSignedOut('/sign-in', {
-      'POST /auth/login': refuse(status, code),
+      'POST /auth/login': createRefusalHandler(status, code),
     });
 
     await submitSignIn(user);
@@ -165,14 +172,31 @@ describe('Password reset', () => {
     expect(getPathname()).toBe('/');
   });
 
+  it.each(['123 456', '１２３４５６', '1234567'])('reads the code %s as 123456', async (text) => {
+    await renderSignedOut(RESET_PATH);
+
+    fillField('確認コード（6桁）', text);
+
+    expect(screen.getByLabelText('確認コード（6桁）')).toHaveDisplayValue('123456');
+  });
+
   it('explains a wrong code', async () => {
     const { user } = await renderSignedOut(RESET_PATH, {
-      'POST /auth/password-reset/confirmation': refuse(422, 'invalid_code'),
+      'POST /auth/password-reset/confirmation': createRefusalHandler(422, 'invalid_code'),
     });
 
     await submitReset(user);
 
     expect(screen.getByText(/コードが違うか、有効期限が切れています/)).toBeVisible();
+  });
+
+  it('clears the typed code when a new one is sent', async () => {
+    const { user } = await renderSignedOut(RESET_PATH, { 'POST /auth/password-reset': () => null });
+    fillField('確認コード（6桁）', '123456');
+
+    await pressButton(user, 'コードを再送する');
+
+    expect(screen.getByLabelText('確認コード（6桁）')).toHaveDisplayValue('');
   });
 
   it('sends a new code on request', async () => {

@@ -1,19 +1,16 @@
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 
-import { AppText } from '@/shared/components/app-text';
-import { BrandMark } from '@/shared/components/brand-mark';
-import { Button } from '@/shared/components/button';
-import { Overlay } from '@/shared/components/overlay';
+import { IsOverlayDeferredContext, Overlay } from '@/shared/components/overlay';
 
 import { useAppLock } from '../lib/use-app-lock';
+import { LockCover } from './lock-cover';
 
 /** `children` stay mounted under the cover, so unlocking returns to what the user was typing. */
 export function AppLock({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const { isCovered, isLocked, unlock } = useAppLock();
+  const { isCovered, isLocked, unlockApp } = useAppLock();
   return (
     <>
       {/* Transparent, because the native cover appears a frame after this render. Not
@@ -24,21 +21,11 @@ export function AppLock({ children }: { children: ReactNode }) {
         className="flex-1"
         style={{ opacity: isCovered ? 0 : 1 }}
       >
-        {children}
+        <IsOverlayDeferredContext value={isCovered}>{children}</IsOverlayDeferredContext>
       </View>
       {isCovered && (
         <Overlay label={t('appLock.title')} onRequestClose={() => BackHandler.exitApp()}>
-          <View className="flex-1 items-center justify-center gap-5 bg-background px-5">
-            <BrandMark size={96} />
-            {isLocked && (
-              <>
-                <AppText role="heading" variant="section" className="text-center">
-                  {t('appLock.locked')}
-                </AppText>
-                <Button icon={LockOpen} label={t('appLock.unlock')} onPress={unlock} />
-              </>
-            )}
-          </View>
+          <LockCover isLocked={isLocked} onUnlock={unlockApp} />
         </Overlay>
       )}
     </>

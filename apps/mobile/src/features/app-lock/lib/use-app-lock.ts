@@ -6,10 +6,10 @@ import { useAppSelector } from '@/ledger/hooks';
 import { useGateways } from '@/shared/gateways/gateways';
 
 interface AppLockState {
-  /** Also true while the app is merely inactive, as it is in the iOS app switcher. */
+  /** Also true while `AppState` is `inactive`, as it is in the iOS app switcher. */
   isCovered: boolean;
   isLocked: boolean;
-  unlock: () => Promise<void>;
+  unlockApp: () => Promise<void>;
 }
 
 /** Locks at launch and whenever the app goes to the background, and prompts once on return. */
@@ -22,12 +22,12 @@ export function useAppLock(): AppLockState {
   const isPromptDue = useRef(isEnabled);
   const isPromptOpen = useRef(false);
 
-  async function unlock(): Promise<void> {
+  async function unlockApp(): Promise<void> {
     if (isPromptOpen.current) return;
     isPromptDue.current = false;
     isPromptOpen.current = true;
     try {
-      // Removing the device passcode requires it, and must not shut the user out of the ledger.
+      // Unlocks without a prompt if the device passcode was removed, which itself required it.
       const isAvailable = await biometrics.isAvailable();
       if (!isAvailable || (await biometrics.authenticate(t('appLock.prompt')))) setIsLocked(false);
     } finally {
@@ -36,7 +36,7 @@ export function useAppLock(): AppLockState {
   }
 
   const promptIfDue = useEffectEvent(() => {
-    if (isPromptDue.current) void unlock();
+    if (isPromptDue.current) void unlockApp();
   });
 
   const handleAppStateChange = useEffectEvent((state: AppStateStatus) => {
@@ -64,5 +64,5 @@ export function useAppLock(): AppLockState {
     return () => void biometrics.setAppSwitcherProtection(false);
   }, [biometrics, isEnabled]);
 
-  return { isCovered: isEnabled && (isLocked || !isActive), isLocked, unlock };
+  return { isCovered: isEnabled && (isLocked || !isActive), isLocked, unlockApp };
 }

@@ -36,7 +36,7 @@ function TiltedCard({ type, left, top, rotate }: TiltedCardProps) {
   );
 }
 
-/** Account cards that feed one ledger. */
+/** Decorative: three account cards behind a sample ledger. */
 export function LedgerIllustration() {
   const { t } = useTranslation();
   return (

@@ -7,7 +7,7 @@ interface PromptLinkProps {
   onPress: () => void;
 }
 
-/** A question and its answer as one control, such as "New here? Sign up". */
+/** `prompt` and `label` as one control, such as "New to Tsuzuri? Sign up". */
 export function PromptLink({ prompt, label, onPress }: PromptLinkProps) {
   return (
     <Touchable onPress={() => onPress()} className="min-h-11 justify-center">

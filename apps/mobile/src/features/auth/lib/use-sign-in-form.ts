@@ -9,12 +9,12 @@ import { emailSchema, passwordSchema } from './field-schemas';
 
 const schema = z.object({ email: emailSchema, password: passwordSchema });
 
-export function useSignInForm() {
+export function useSignInForm(defaultEmail: string) {
   const dispatch = useAppDispatch();
   const [logIn] = useLogInMutation();
   return useServerForm({
     schema,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: defaultEmail, password: '' },
     fieldsByErrorCode: { invalid_credentials: 'password' },
     send: async (loginRequest) => {
       const { token } = await logIn({ loginRequest }).unwrap();

@@ -25,12 +25,12 @@ const schema = z.object({
 
 export type SignUpValues = z.infer<typeof schema>;
 
-export function useSignUpForm() {
+export function useSignUpForm(defaultEmail: string) {
   const dispatch = useAppDispatch();
   const [signUp] = useSignUpMutation();
   return useServerForm({
     schema,
-    defaultValues: { email: '', password: '', consents: [] },
+    defaultValues: { email: defaultEmail, password: '', consents: [] },
     fieldsByErrorCode: { email_taken: 'email' },
     send: async ({ email, password }) => {
       const { token } = await signUp({

@@ -1,32 +1,34 @@
-import { useLocalSearchParams } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '@/ledger/components/submit-button';
-import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
 import { ScreenHero } from '@/shared/components/screen-hero';
 
-import { EMAIL_FIELD_PROPS } from '../lib/field-props';
+import { EmailField } from '../components/credential-fields';
+import { useEmailParam } from '../lib/use-email-param';
 import { useForgotPasswordForm } from '../lib/use-password-reset-forms';
 
 export function ForgotPasswordScreen() {
   const { t } = useTranslation();
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
-  const form = useForgotPasswordForm(email);
+  const form = useForgotPasswordForm(useEmailParam());
   return (
     <Screen
       title={t('auth.resetTitle')}
       footer={<SubmitButton label={t('auth.sendCode')} action={form} onPress={form.submit} />}
     >
-      <ScreenHero icon={KeyRound} message={t('auth.resetIntroduction')} />
-      <FormTextField
+      <ScreenHero
+        icon={KeyRound}
+        title={t('auth.resetHeading')}
+        message={t('auth.resetIntroduction')}
+      />
+      <EmailField
+        autoFocus
         control={form.control}
         name="email"
-        label={t('auth.email')}
+        hint={t('auth.resetRequirement')}
         enterKeyHint="send"
         onSubmitEditing={form.submit}
-        {...EMAIL_FIELD_PROPS}
       />
     </Screen>
   );

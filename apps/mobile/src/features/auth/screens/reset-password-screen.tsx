@@ -1,21 +1,21 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SubmitButton } from '@/ledger/components/submit-button';
-import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
 import { ScreenHero } from '@/shared/components/screen-hero';
 
-import { ResendCodeButton } from '../components/resend-code-button';
-import { CODE_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../lib/field-props';
-import { MIN_PASSWORD_LENGTH } from '../lib/field-schemas';
+import { CodeDeliveryHelp } from '../components/code-delivery-help';
+import { CodeField } from '../components/code-field';
+import { NewPasswordField } from '../components/credential-fields';
+import { useEmailParam } from '../lib/use-email-param';
 import { useResetPasswordForm, useSendResetCode } from '../lib/use-password-reset-forms';
 
 export function ResetPasswordScreen() {
   const { t } = useTranslation();
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const email = useEmailParam();
   const form = useResetPasswordForm(email);
   const sendResetCode = useSendResetCode();
   if (!email) return <Redirect href="/forgot-password" />;
@@ -26,22 +26,16 @@ export function ResetPasswordScreen() {
     >
       <ScreenHero icon={MailCheck} title={email} message={t('auth.resetCodeSent')} />
       <View className="gap-4">
-        <FormTextField
+        <CodeField
           control={form.control}
           name="code"
-          label={t('auth.code')}
-          {...CODE_FIELD_PROPS}
-          {...form.getNextFieldProps('newPassword')}
+          onComplete={() => form.setFocus('newPassword')}
         />
-        <FormTextField
-          control={form.control}
-          name="newPassword"
-          label={t('auth.newPassword', { count: MIN_PASSWORD_LENGTH })}
-          enterKeyHint="go"
-          onSubmitEditing={form.submit}
-          {...NEW_PASSWORD_FIELD_PROPS}
+        <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={form.submit} />
+        <CodeDeliveryHelp
+          sendCode={() => sendResetCode(email)}
+          onResent={() => form.resetField('code')}
         />
-        <ResendCodeButton sendCode={() => sendResetCode(email)} />
       </View>
     </Screen>
   );

@@ -17,8 +17,8 @@ import { useTheme } from '@/shared/theme/theme';
 import { BrandHeading } from '../components/brand-heading';
 import { LedgerIllustration } from '../components/ledger-illustration';
 
-/** A shorter window fits the illustration or the benefits, not both. */
-const MIN_HEIGHT_FOR_BOTH = 760;
+/** In a shorter window the illustration would push the benefits off the screen. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 
 const BENEFITS = [
   { name: 'linking', icon: Landmark },
@@ -54,7 +54,7 @@ export function WelcomeScreen() {
     >
       <BrandHeading />
       <View className="grow justify-evenly gap-6 pt-6">
-        {height >= MIN_HEIGHT_FOR_BOTH && <LedgerIllustration />}
+        {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <LedgerIllustration />}
         <View className="max-w-full gap-3 self-center">
           {BENEFITS.map(({ name, icon: Icon }) => (
             <View key={name} className="flex-row items-center gap-3">

@@ -5,10 +5,15 @@ export const LEGAL_VERSION = '2027-01';
 
 type LegalDocumentId = (typeof LEGAL_DOCUMENT_IDS)[number];
 
+export interface LegalSection {
+  heading: string;
+  body: string;
+}
+
 interface LegalDocument {
   title: string;
   summary: string;
-  sections: { heading: string; body: string }[];
+  sections: LegalSection[];
 }
 
 export type LegalDocuments = Record<LegalDocumentId, LegalDocument>;

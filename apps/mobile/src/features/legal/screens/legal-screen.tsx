@@ -1,13 +1,12 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/app-text';
 import { Card } from '@/shared/components/card';
 import { Screen } from '@/shared/components/screen';
-import { SectionHeader } from '@/shared/components/section-header';
 import { formatDate } from '@/shared/i18n/date-format';
 
+import { LegalSections } from '../components/legal-sections';
 import { LEGAL_DOCUMENT_IDS, LEGAL_VERSION } from '../lib/legal-document';
 import { useLegalDocuments } from '../lib/use-legal-documents';
 
@@ -20,15 +19,10 @@ export function LegalScreen() {
   const { title, summary, sections } = documents[documentId];
   return (
     <Screen title={title}>
-      <Card className="mb-1 mt-1">
-        <AppText variant="bodyStrong">{summary}</AppText>
+      <Card className="mt-1">
+        <AppText>{summary}</AppText>
       </Card>
-      {sections.map(({ heading, body }, index) => (
-        <View key={heading}>
-          <SectionHeader title={`${index + 1}. ${heading}`} />
-          <AppText selectable>{body}</AppText>
-        </View>
-      ))}
+      <LegalSections sections={sections} />
       <AppText variant="meta" tone="secondary" className="mt-8 text-center">
         {t('legal.edition', { month: formatDate(LEGAL_VERSION, 'month') })}
       </AppText>

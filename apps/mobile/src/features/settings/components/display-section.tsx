@@ -20,7 +20,7 @@ export function DisplaySection() {
       <OptionRow
         icon={Languages}
         title={t('settings.display.language')}
-        // Each language is named in itself, so that a user can leave one that they cannot read.
+        // Language names are not translated, so that they stay readable in any current language.
         options={[
           { value: 'system', label: t('settings.display.system') },
           { value: 'ja', label: '日本語' },

@@ -2,10 +2,9 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ResendCodeButton } from '@/features/auth/components/resend-code-button';
-import { CODE_FIELD_PROPS } from '@/features/auth/lib/field-props';
+import { CodeDeliveryHelp } from '@/features/auth/components/code-delivery-help';
+import { CodeField } from '@/features/auth/components/code-field';
 import { SubmitButton } from '@/ledger/components/submit-button';
-import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
 import { ScreenHero } from '@/shared/components/screen-hero';
 
@@ -31,15 +30,8 @@ export function EmailCodeStep({ title, email, successMessage, sendCode }: EmailC
     >
       <ScreenHero icon={MailCheck} title={email} message={t('settings.email.codeSent')} />
       <View className="gap-4">
-        <FormTextField
-          autoFocus
-          control={form.control}
-          name="code"
-          label={t('auth.code')}
-          onSubmitEditing={form.submit}
-          {...CODE_FIELD_PROPS}
-        />
-        <ResendCodeButton sendCode={sendCode} />
+        <CodeField control={form.control} name="code" onComplete={form.submit} />
+        <CodeDeliveryHelp sendCode={sendCode} onResent={() => form.resetField('code')} />
       </View>
     </Screen>
   );

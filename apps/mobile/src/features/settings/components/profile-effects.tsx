@@ -17,7 +17,8 @@ function useLanguageUpload(): void {
   const isOffline = useAppSelector(selectIsOffline);
   const [updateProfile] = useUpdateProfileMutation();
 
-  // `storedLanguage` is no trigger, or two phones in different languages would alternate forever.
+  // `storedLanguage` is not an effect dependency: two phones in different languages would
+  // overwrite each other in a loop.
   const uploadLanguage = useEffectEvent(async () => {
     const language = getLanguage();
     if (language === storedLanguage) return;

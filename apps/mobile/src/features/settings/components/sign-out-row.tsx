@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
 import { selectUnsentCount } from '@/ledger/outbox/outbox-slice';
+import { selectUser } from '@/ledger/selectors/snapshot';
 import { signOut } from '@/ledger/session/session-actions';
+import { Banner } from '@/shared/components/banner';
 import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { ListRow } from '@/shared/components/list-row';
 
@@ -12,6 +14,7 @@ export function SignOutRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const unsentCount = useAppSelector(selectUnsentCount);
+  const { isEmailVerified } = useAppSelector(selectUser);
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, setIsSigningOut] = useState(false);
   const confirmSignOut = () => {
@@ -39,7 +42,11 @@ export function SignOutRow() {
           isLoading={isSigningOut}
           onConfirm={confirmSignOut}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          {!isEmailVerified && (
+            <Banner tone="warning" message={t('settings.signOut.unverified')} className="mt-3" />
+          )}
+        </ConfirmSheet>
       )}
     </>
   );

@@ -2,15 +2,15 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/features/auth/lib/field-props';
+import { EmailField, PasswordField } from '@/features/auth/components/credential-fields';
 import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectUser } from '@/ledger/selectors/snapshot';
-import { FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
 import { ScreenHero } from '@/shared/components/screen-hero';
 
 import { EmailCodeStep } from '../components/email-code-step';
+import { ForgottenPasswordLink } from '../components/forgotten-password-link';
 import { useChangeEmailForm } from '../lib/use-email-forms';
 
 export function ChangeEmailScreen() {
@@ -33,23 +33,23 @@ export function ChangeEmailScreen() {
       title={title}
       footer={<SubmitButton label={t('auth.sendCode')} action={form} onPress={form.submit} />}
     >
-      <ScreenHero icon={Mail} title={email} message={t('settings.email.changeIntroduction')} />
+      <ScreenHero icon={Mail} title={email} message={t('settings.email.currentAddress')} />
       <View className="gap-4">
-        <FormTextField
+        <EmailField
           control={form.control}
           name="newEmail"
           label={t('settings.email.newAddress')}
-          {...EMAIL_FIELD_PROPS}
+          hint={t('settings.email.newAddressHint')}
           {...form.getNextFieldProps('password')}
         />
-        <FormTextField
+        <PasswordField
           control={form.control}
           name="password"
           label={t('settings.password.current')}
           enterKeyHint="send"
           onSubmitEditing={form.submit}
-          {...PASSWORD_FIELD_PROPS}
         />
+        <ForgottenPasswordLink />
       </View>
     </Screen>
   );

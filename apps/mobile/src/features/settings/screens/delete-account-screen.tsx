@@ -8,17 +8,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { PASSWORD_FIELD_PROPS } from '@/features/auth/lib/field-props';
+import { PasswordField } from '@/features/auth/components/credential-fields';
 import { SubmitButton } from '@/ledger/components/submit-button';
-import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
-import { Card } from '@/shared/components/card';
 import { ConfirmSheet } from '@/shared/components/confirm-sheet';
-import { FormTextField } from '@/shared/components/form-fields';
+import { PointList } from '@/shared/components/point-list';
 import { Screen } from '@/shared/components/screen';
 import { ScreenHero } from '@/shared/components/screen-hero';
-import { useTheme } from '@/shared/theme/theme';
 
+import { ForgottenPasswordLink } from '../components/forgotten-password-link';
 import { useDeletionForm } from '../lib/use-deletion-form';
 
 const CONSEQUENCES = [
@@ -29,10 +27,9 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const form = useDeletionForm();
   const [isConfirming, setIsConfirming] = useState(false);
-  const askForConfirmation = form.handleSubmit(() => {
+  const openConfirmation = form.handleSubmit(() => {
     Keyboard.dismiss();
     setIsConfirming(true);
   });
@@ -40,41 +37,36 @@ export function DeleteAccountScreen() {
     setIsConfirming(false);
     void form.submit();
   };
+  const points = CONSEQUENCES.map(({ name, icon }) => ({
+    icon,
+    ...t(`settings.deletion.${name}`, { returnObjects: true }),
+  }));
   const footer = (
     <SubmitButton
       variant="danger"
       label={t('settings.deletion.submit')}
       action={form}
-      onPress={askForConfirmation}
+      onPress={openConfirmation}
     />
   );
   return (
     <Screen title={t('settings.deletion.title')} footer={footer}>
-      <ScreenHero icon={TriangleAlert} tone="danger" message={t('settings.deletion.warning')} />
+      <ScreenHero icon={TriangleAlert} tone="danger" title={t('settings.deletion.heading')} />
       <View className="gap-4">
-        <Card className="gap-3">
-          {CONSEQUENCES.map(({ name, icon: Icon }) => (
-            <View key={name} className="flex-row gap-3">
-              <Icon size={18} color={colors.secondary} />
-              <AppText variant="label" className="flex-1">
-                {t(`settings.deletion.${name}`)}
-              </AppText>
-            </View>
-          ))}
-        </Card>
+        <PointList points={points} />
         <Button
           variant="secondary"
           icon={Download}
           label={t('settings.deletion.exportFirst')}
           onPress={() => router.push('/settings/export')}
         />
-        <FormTextField
+        <PasswordField
           control={form.control}
           name="password"
           label={t('settings.deletion.password')}
           enterKeyHint="done"
-          {...PASSWORD_FIELD_PROPS}
         />
+        <ForgottenPasswordLink />
       </View>
       {isConfirming && (
         <ConfirmSheet

@@ -2,21 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@/ledger/hooks';
-import { getPeriodContaining } from '@/ledger/periods';
 import { selectUser } from '@/ledger/selectors/snapshot';
-import { selectIsOffline, selectToday } from '@/ledger/status-slice';
+import { selectIsOffline } from '@/ledger/status-slice';
 import type { BusinessDayShift } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
-import { Card } from '@/shared/components/card';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
 import { SegmentedControl } from '@/shared/components/segmented-control';
 import { showSuccessToast } from '@/shared/components/toast';
-import { formatDate } from '@/shared/i18n/date-format';
 import { goBack } from '@/shared/lib/navigation';
 
 import { DayGrid } from '../components/day-grid';
+import { PeriodPreview } from '../components/period-preview';
 import { useProfileUpdate } from '../lib/use-profile-update';
 
 const SHIFTS: BusinessDayShift[] = ['none', 'previous', 'next'];
@@ -25,12 +23,10 @@ const SHORTEST_MONTH_LENGTH = 28;
 export function MonthStartScreen() {
   const { t } = useTranslation();
   const user = useAppSelector(selectUser);
-  const today = useAppSelector(selectToday);
   const { saveProfile, isPending } = useProfileUpdate();
   const isOffline = useAppSelector(selectIsOffline);
   const [day, setDay] = useState(user.monthStartDay);
   const [shift, setShift] = useState(user.monthStartShift);
-  const period = getPeriodContaining(today, day, shift);
 
   async function saveMonthStart(): Promise<void> {
     if (!(await saveProfile({ monthStartDay: day, monthStartShift: shift }))) return;
@@ -50,17 +46,7 @@ export function MonthStartScreen() {
         />
       }
     >
-      <Card aria-live="polite" className="mt-1 items-center gap-1">
-        <AppText variant="label" tone="secondary">
-          {t('settings.monthStart.currentPeriod', { month: formatDate(period.month, 'month') })}
-        </AppText>
-        <AppText variant="header" className="text-center">
-          {t('settings.monthStart.range', {
-            start: formatDate(period.startDate, 'day'),
-            end: formatDate(period.endDate, 'day'),
-          })}
-        </AppText>
-      </Card>
+      <PeriodPreview day={day} shift={shift} />
       <AppText variant="label" tone="secondary" className="mb-2 mt-4 min-h-9">
         {day > SHORTEST_MONTH_LENGTH
           ? t('settings.monthStart.shortMonthNote', { day })
@@ -76,6 +62,9 @@ export function MonthStartScreen() {
         value={shift}
         onChange={setShift}
       />
+      <AppText variant="meta" tone="secondary" className="mt-2">
+        {t('settings.monthStart.shiftNote')}
+      </AppText>
     </Screen>
   );
 }
