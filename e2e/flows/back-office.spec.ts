@@ -34,6 +34,8 @@ test('a reply to a ticket is shown in the app and e-mailed', async ({ page, user
   await page.getByRole('textbox', { name: '件名' }).fill('明細が届かない');
   await page.getByRole('textbox', { name: '内容' }).fill('昨日から更新されません。');
   await page.getByRole('button', { name: '送信する' }).click();
+  await expect(getVisibleText(page, '回答が届いたらお知らせします。')).toBeVisible();
+  await page.getByRole('button', { name: '戻る' }).click();
   const ticketRow = page.getByRole('button', { name: /明細が届かない/ });
   await expect(ticketRow).toContainText('回答待ち');
 

@@ -9,6 +9,7 @@ export function buildNotification(overrides = {}) {
     title: 'こもれび銀行に新しい明細',
     body: '−¥580 ローソン',
     transactionId: null,
+    ticketId: null,
     createdAt: new Date(`${TODAY}T09:12:00`).toISOString(),
     readAt: null,
     ...overrides,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Refusal } from '@test/fake-server';
+import { createRefusalHandler } from '@test/fake-server';
 import { renderApp } from '@test/render-app';
 
 const SEND_BUTTON = { name: '送信する' };
@@ -30,11 +30,46 @@ it('opens the reply from the list of tickets', async () => {
 it('moves a sent follow-up from the field to the conversation', async () => {
   const { user } = await renderApp('/support/ticket-1', { handlers: createTicketHandlers() });
 
-  await user.paste(await screen.findByLabelText('追加のメッセージ'), '直りました。');
+  await user.paste(await screen.findByLabelText('メッセージを追加'), '直りました。');
   await user.press(screen.getByRole('button', SEND_BUTTON));
 
   expect(await screen.findByText('直りました。')).toBeVisible();
-  expect(screen.getByLabelText('追加のメッセージ')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('メッセージを追加')).toHaveDisplayValue('');
+});
+
+it('disables sending while the follow-up is blank', async () => {
+  const { user } = await renderApp('/support/ticket-1', { handlers: createTicketHandlers() });
+
+  await user.paste(await screen.findByLabelText('メッセージを追加'), ' ');
+
+  expect(screen.getByRole('button', SEND_BUTTON)).toBeDisabled();
+});
+
+it('waits for a ticket that the cached list lacks', async () => {
+  const handlers = { 'GET /support/tickets': () => [] };
+  const { server, storage } = await renderApp('/support', { handlers });
+  await screen.findByText(/まだありません/);
+  screen.unmount();
+  server.setHandlers(createTicketHandlers());
+
+  const { getPathname } = await renderApp('/support/ticket-1', { server, storage });
+
+  expect(await screen.findByLabelText('メッセージを追加')).toBeVisible();
+  expect(getPathname()).toBe('/support/ticket-1');
+});
+
+it('opens the conversation of a new ticket', async () => {
+  const handlers = {
+    ...createTicketHandlers(),
+    'POST /support/tickets': () => ({ id: 'ticket-1' }),
+  };
+  const { user, getPathname } = await renderApp('/support/new', { handlers });
+
+  await user.paste(screen.getByLabelText('件名'), '連携');
+  await user.paste(screen.getByLabelText('内容'), '更新されません。');
+  await user.press(screen.getByRole('button', SEND_BUTTON));
+
+  expect(getPathname()).toBe('/support/ticket-1');
 });
 
 it('asks for a subject and a message', async () => {
@@ -47,8 +82,7 @@ it('asks for a subject and a message', async () => {
 });
 
 it('keeps the text when sending fails', async () => {
-  const refusal = new Refusal(429, 'rate_limited');
-  const handlers = { 'POST /support/tickets': () => Promise.reject(refusal) };
+  const handlers = { 'POST /support/tickets': createRefusalHandler(429, 'rate_limited') };
   const { user } = await renderApp('/support/new', { handlers });
 
   await user.paste(screen.getByLabelText('件名'), '連携');
@@ -67,11 +101,19 @@ it('expands an FAQ answer', async () => {
   expect(screen.getByText(/定期購入の設定から解約できます/)).toBeVisible();
 });
 
+it('expands the answers that match a search', async () => {
+  const { user } = await renderApp('/faq');
+
+  await user.paste(screen.getByLabelText('キーワードで探す'), '機種変更');
+
+  expect(screen.getByText(/^新しい端末で/)).toBeVisible();
+});
+
 it('filters the FAQ by the text of the answers too', async () => {
   const { user } = await renderApp('/faq');
 
   await user.paste(screen.getByLabelText('キーワードで探す'), 'ａｔｍ');
 
-  expect(screen.getByText('カードの引き落としは二重に数えられますか？')).toBeVisible();
+  expect(screen.getByText('カードの支払いは二重になりませんか？')).toBeVisible();
   expect(screen.queryByText('解約するには？')).toBeNull();
 });

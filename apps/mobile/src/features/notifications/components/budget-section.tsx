@@ -1,3 +1,5 @@
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '@/shared/components/section-header';
@@ -13,14 +15,17 @@ export function BudgetSection() {
     <>
       <SectionHeader title={t('notifications.settings.budgetSection')} right={<PremiumBadge />} />
       <PremiumSwitchRow
+        icon={Gauge}
         title={t('notifications.settings.budgetAlert')}
-        hint={t('notifications.settings.budgetAlertHint')}
+        subtitle={t('notifications.settings.budgetAlertHint')}
         isOn={isAlertOn}
         onChange={saveIsAlertOn}
       />
       <PremiumSwitchRow
+        icon={ChartPie}
         title={t('notifications.settings.monthlySummary')}
-        hint={t('notifications.settings.monthlySummaryHint')}
+        isLast
+        subtitle={t('notifications.settings.monthlySummaryHint')}
         isOn={isSummaryOn}
         onChange={saveIsSummaryOn}
       />

@@ -1,11 +1,14 @@
+import { router } from 'expo-router';
+import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
+import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@/ledger/hooks';
 import { selectIsPremium, selectUser } from '@/ledger/selectors/snapshot';
 import { AmountEditSheet } from '@/shared/components/amount-edit-sheet';
-import { AppText } from '@/shared/components/app-text';
-import { FieldRow } from '@/shared/components/field-row';
+import { Banner } from '@/shared/components/banner';
+import { ListRow } from '@/shared/components/list-row';
 import { SectionHeader } from '@/shared/components/section-header';
 import { formatYen } from '@/shared/lib/money';
 
@@ -18,14 +21,16 @@ function ThresholdRow() {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
-      <FieldRow
-        label={t('notifications.settings.threshold')}
+      <ListRow
+        icon={JapaneseYen}
+        isLast
+        title={t('notifications.settings.threshold')}
         value={t('notifications.settings.thresholdValue', { amount: formatYen(thresholdJpy) })}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
         <AmountEditSheet
-          title={t('notifications.settings.threshold')}
+          title={t('notifications.settings.largeMovement')}
           label={t('notifications.settings.thresholdField')}
           value={thresholdJpy}
           onSave={saveThreshold}
@@ -46,16 +51,23 @@ export function EmailSection() {
     <>
       <SectionHeader title={t('notifications.settings.emailSection')} right={<PremiumBadge />} />
       <PremiumSwitchRow
+        icon={Mail}
         title={t('notifications.settings.largeMovement')}
-        hint={t('notifications.settings.largeMovementHint', { email })}
+        isLast={!isActive}
+        subtitle={t('notifications.settings.largeMovementHint', { email })}
         isOn={isOn}
         onChange={saveIsOn}
       />
       {isActive && <ThresholdRow />}
       {isActive && !isEmailVerified && (
-        <AppText variant="meta" tone="secondary" className="pt-2.5">
-          {t('notifications.settings.unverifiedHint')}
-        </AppText>
+        <Banner
+          tone="warning"
+          message={t('notifications.settings.unverifiedHint')}
+          action={{
+            label: t('settings.email.bannerAction'),
+            onPress: () => router.push('/settings/verify-email'),
+          }}
+        />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Gauge from 'lucide-react-native/icons/gauge';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,6 +23,7 @@ const KIND_STYLES: Record<NotificationKind, { icon: LucideIcon; color: ColorToke
   budget_warning: { icon: Gauge, color: 'warning' },
   budget_reached: { icon: Gauge, color: 'danger' },
   monthly_summary: { icon: ChartPie, color: 'success' },
+  support_reply: { icon: MessageCircle, color: 'primary' },
 };
 
 interface NotificationRowProps {
@@ -50,14 +52,17 @@ export function NotificationRow({ notification, isNew, isLast }: NotificationRow
       <View className={clsx('flex-1 flex-row gap-3 py-3.5', !isLast && 'border-b border-divider')}>
         <View className="flex-1 gap-0.5">
           <AppText variant={isNew ? 'bodyStrong' : 'body'}>{title}</AppText>
-          <AppText variant="label" tone={isNew ? 'text' : 'secondary'}>
+          <AppText variant="label" tone={isNew ? 'text' : 'secondary'} numberOfLines={3}>
             {body}
           </AppText>
           <AppText variant="meta" tone="secondary" className="pt-0.5">
             {time}
           </AppText>
         </View>
-        <View className={clsx('mt-[7px] h-2 w-2 rounded-full', isNew && 'bg-primary')} />
+        <View
+          collapsable={false}
+          className={clsx('mt-[7px] h-2 w-2 rounded-full', isNew && 'bg-primary')}
+        />
       </View>
     </Touchable>
   );

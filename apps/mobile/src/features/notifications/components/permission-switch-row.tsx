@@ -1,4 +1,5 @@
 import { openSettings } from 'expo-linking';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,11 +8,7 @@ import { SwitchRow } from '@/shared/components/switch-row';
 
 import type { Permission } from '../lib/use-permission';
 
-interface PermissionSwitchRowProps {
-  title: string;
-  hint: string;
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
+interface PermissionSwitchRowProps extends ComponentProps<typeof SwitchRow> {
   permission: Permission;
 }
 
@@ -29,9 +26,9 @@ function PermissionNotice({ canAsk }: { canAsk: boolean }) {
   );
 }
 
-/** A switch that shows as off while the system withholds the notification permission. */
+/** A switch that shows as off while the notification permission is not granted. */
 export function PermissionSwitchRow(props: PermissionSwitchRowProps) {
-  const { title, hint, isOn, onChange, permission } = props;
+  const { subtitle, isOn, onChange, permission, ...rowProps } = props;
   const canAsk = permission.state === 'undetermined';
   const isDenied = permission.state === 'denied';
   // A preference can be on without the permission, for example on a new phone.
@@ -46,8 +43,8 @@ export function PermissionSwitchRow(props: PermissionSwitchRowProps) {
 
   return (
     <SwitchRow
-      title={title}
-      subtitle={isBlocked ? <PermissionNotice canAsk={canAsk} /> : hint}
+      {...rowProps}
+      subtitle={isBlocked ? <PermissionNotice canAsk={canAsk} /> : subtitle}
       isOn={isOn && !isBlocked}
       onChange={changeValue}
     />

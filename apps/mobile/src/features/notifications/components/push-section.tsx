@@ -1,3 +1,4 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '@/shared/components/section-header';
@@ -13,8 +14,10 @@ export function PushSection({ permission }: { permission: Permission }) {
     <>
       <SectionHeader title={t('notifications.settings.pushSection')} />
       <PermissionSwitchRow
+        icon={ArrowLeftRight}
         title={t('notifications.settings.newTransactions')}
-        hint={t('notifications.settings.newTransactionsHint')}
+        isLast
+        subtitle={t('notifications.settings.newTransactionsHint')}
         isOn={isOn}
         onChange={saveIsOn}
         permission={permission}

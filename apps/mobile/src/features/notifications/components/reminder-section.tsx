@@ -1,7 +1,9 @@
+import Clock from 'lucide-react-native/icons/clock';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/shared/components/field-row';
+import { ListRow } from '@/shared/components/list-row';
 import { SectionHeader } from '@/shared/components/section-header';
 import { useGateways } from '@/shared/gateways/gateways';
 import { formatDate } from '@/shared/i18n/date-format';
@@ -21,24 +23,29 @@ export function ReminderSection({ permission }: { permission: Permission }) {
   const { DateTimePicker } = useGateways();
   const [time, saveTime] = usePreference('reminderTime');
   const [isEditing, setIsEditing] = useState(false);
+  const hasTimeRow = time !== null && permission.state !== 'denied';
   return (
     <>
       <SectionHeader title={t('notifications.settings.reminderSection')} />
       <PermissionSwitchRow
+        icon={PencilLine}
         title={t('notifications.settings.reminder')}
-        hint={t('notifications.settings.reminderHint')}
+        isLast={!hasTimeRow}
+        subtitle={t('notifications.settings.reminderHint')}
         isOn={time !== null}
         onChange={(isOn) => saveTime(isOn ? (time ?? DEFAULT_TIME) : null)}
         permission={permission}
       />
-      {time !== null && (
-        <FieldRow
-          label={t('notifications.settings.reminderTime')}
+      {hasTimeRow && (
+        <ListRow
+          icon={Clock}
+          isLast
+          title={t('notifications.settings.reminderTime')}
           value={formatClockTime(time)}
           onPress={() => setIsEditing(true)}
         />
       )}
-      {time !== null && isEditing && (
+      {hasTimeRow && isEditing && (
         <DateTimePicker
           mode="time"
           title={t('notifications.settings.reminderTime')}

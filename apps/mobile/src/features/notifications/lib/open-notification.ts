@@ -1,16 +1,18 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 
 import type { NotificationKind } from '@/shared/api/generated';
+import { openTab } from '@/shared/lib/navigation';
 
-function openTab(href: Href): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(href);
+interface NotificationTarget {
+  kind?: unknown;
+  transactionId?: unknown;
+  ticketId?: unknown;
 }
 
 /** Takes an inbox item or a push's data. A kind from a newer server opens the inbox. */
-export function openNotification(notification: { kind?: unknown; transactionId?: unknown }): void {
-  const { kind, transactionId } = notification;
+export function openNotification({ kind, transactionId, ticketId }: NotificationTarget): void {
   if (typeof transactionId === 'string') return router.push(`/transactions/${transactionId}`);
+  if (typeof ticketId === 'string') return router.push(`/support/${ticketId}`);
   switch (kind as NotificationKind) {
     case 'new_transactions':
       return openTab('/transactions');

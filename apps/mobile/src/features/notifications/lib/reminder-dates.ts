@@ -13,9 +13,9 @@ export function listReminderDates(options: {
   hasEnteredToday: boolean;
 }): Date[] {
   const { time, now, hasEnteredToday } = options;
-  const todaysDate = parse(time, 'HH:mm', now);
-  const firstOffset = hasEnteredToday || todaysDate <= now ? 1 : 0;
+  const todayOccurrence = parse(time, 'HH:mm', now);
+  const firstOffset = hasEnteredToday || todayOccurrence <= now ? 1 : 0;
   return Array.from({ length: SCHEDULED_DAY_COUNT }, (_item, index) =>
-    addDays(todaysDate, firstOffset + index),
+    addDays(todayOccurrence, firstOffset + index),
   );
 }

@@ -9,14 +9,14 @@ import { parseDate } from '@/shared/lib/dates';
 
 export const selectNotifications = (state: RootState) => selectSnapshot(state).notifications;
 
-export const selectPreferences = (state: RootState) =>
+export const selectNotificationPreferences = (state: RootState) =>
   selectSnapshot(state).notificationPreferences;
 
 export function selectUnreadCount(state: RootState): number {
   return selectNotifications(state).filter(({ readAt }) => readAt === null).length;
 }
 
-function isEnteredByHand({ source }: Transaction): boolean {
+function isManualEntry({ source }: Transaction): boolean {
   return source === 'manual' || source === 'receipt';
 }
 
@@ -24,10 +24,10 @@ function isEnteredByHand({ source }: Transaction): boolean {
 const hasEntryCreatedSince = weakMapMemoize((rows: readonly Transaction[], date: string) => {
   // Timestamps are ISO strings in UTC, which compare as text.
   const dayStart = parseDate(date).toISOString();
-  return rows.some((row) => isEnteredByHand(row) && row.createdAt >= dayStart);
+  return rows.some((row) => isManualEntry(row) && row.createdAt >= dayStart);
 });
 
-/** Whether the user entered anything by hand today, whatever date the entry itself carries. */
+/** Whether a manual or receipt entry has a `createdAt` of today, regardless of its `date`. */
 export function selectHasEnteredToday(state: RootState): boolean {
   const today = selectToday(state);
   return Object.values(selectMonths(state)).some((rows) => hasEntryCreatedSince(rows, today));

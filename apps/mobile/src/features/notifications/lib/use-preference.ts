@@ -8,14 +8,14 @@ import {
 } from '@/shared/api/generated';
 import { showErrorToast } from '@/shared/components/toast';
 
-import { selectPreferences } from './selectors';
+import { selectNotificationPreferences } from './selectors';
 
 /** Shows a new value at once, and returns to the stored one if the server does not accept it. */
 export function usePreference<Name extends keyof Preferences>(
   name: Name,
 ): [Preferences[Name], (value: Preferences[Name]) => Promise<void>] {
   const dispatch = useAppDispatch();
-  const storedValue = useAppSelector((state) => selectPreferences(state)[name]);
+  const storedValue = useAppSelector((state) => selectNotificationPreferences(state)[name]);
   const [pendingChange, setPendingChange] = useState<{ value: Preferences[Name] } | null>(null);
   const [updatePreferences] = useUpdateNotificationPreferencesMutation();
 

@@ -8,7 +8,7 @@ import type { PushData, PushGateway } from '@/shared/gateways/push';
 import { useAppForeground } from '@/shared/lib/use-app-foreground';
 
 import { openNotification } from './open-notification';
-import { selectPreferences } from './selectors';
+import { selectNotificationPreferences } from './selectors';
 
 async function registerIfPermitted(push: PushGateway, token: string | undefined): Promise<void> {
   try {
@@ -23,9 +23,11 @@ export function usePushRegistration(): void {
   const { push } = useGateways();
   const token = useAppSelector((state) => state.session.credentials?.token);
   const isOffline = useAppSelector(selectIsOffline);
-  // Turning on either of these is what asks for the permission.
-  const isPushOn = useAppSelector((state) => selectPreferences(state).pushNewTx);
-  const isReminderOn = useAppSelector((state) => selectPreferences(state).reminderTime !== null);
+  // Enabling either preference requests the permission, so both are effect dependencies.
+  const isPushOn = useAppSelector((state) => selectNotificationPreferences(state).pushNewTx);
+  const isReminderOn = useAppSelector(
+    (state) => selectNotificationPreferences(state).reminderTime !== null,
+  );
 
   useEffect(() => {
     if (!isOffline) void registerIfPermitted(push, token);

@@ -7,12 +7,12 @@ import { useGateways } from '@/shared/gateways/gateways';
 import { useAppForeground } from '@/shared/lib/use-app-foreground';
 
 import { listReminderDates } from './reminder-dates';
-import { selectHasEnteredToday, selectPreferences } from './selectors';
+import { selectHasEnteredToday, selectNotificationPreferences } from './selectors';
 
 export function useReminders(): void {
   const { t } = useTranslation();
   const { reminders } = useGateways();
-  const time = useAppSelector((state) => selectPreferences(state).reminderTime);
+  const time = useAppSelector((state) => selectNotificationPreferences(state).reminderTime);
   const hasEnteredToday = useAppSelector((state) => time !== null && selectHasEnteredToday(state));
   const title = t('notifications.reminder.title');
   const body = t('notifications.reminder.body');

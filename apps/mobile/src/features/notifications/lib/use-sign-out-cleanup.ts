@@ -4,7 +4,7 @@ import { useAppStore } from '@/ledger/hooks';
 import { selectUserId } from '@/ledger/session/session-slice';
 import { useGateways } from '@/shared/gateways/gateways';
 
-/** Stops pushes and reminders when the session ends. Merely closing the app must keep both. */
+/** Stops pushes and reminders when the session ends. An unmount with a live session keeps both. */
 export function useSignOutCleanup(): void {
   const store = useAppStore();
   const { push, reminders } = useGateways();

@@ -20,7 +20,7 @@ const openSettings = () => router.push('/notifications/settings');
 export function InboxScreen() {
   const { t } = useTranslation();
   const notifications = useAppSelector(selectNotifications);
-  // What was unread on arrival keeps its mark until the user leaves.
+  // Captured at mount, so that unread items keep their mark after `useMarkRead` has run.
   const [previouslyReadIds] = useState(
     () => new Set(notifications.filter(({ readAt }) => readAt !== null).map(({ id }) => id)),
   );

@@ -14,8 +14,8 @@ export function NotificationSettingsScreen() {
   return (
     <Screen title={t('notifications.settings.title')}>
       <PushSection permission={permission} />
-      <EmailSection />
       <ReminderSection permission={permission} />
+      <EmailSection />
       <BudgetSection />
     </Screen>
   );

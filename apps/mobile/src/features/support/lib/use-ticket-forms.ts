@@ -1,10 +1,12 @@
+import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { useServerForm } from '@/ledger/use-server-form';
 import { useCreateTicketMessageMutation, useCreateTicketMutation } from '@/shared/api/generated';
 import { showSuccessToast } from '@/shared/components/toast';
 import { i18n } from '@/shared/i18n/i18n';
-import { goBack } from '@/shared/lib/navigation';
+import { playSuccessHaptic } from '@/shared/lib/haptics';
 
 import { useTickets } from './use-tickets';
 
@@ -25,10 +27,14 @@ export function useNewTicketForm() {
   return useServerForm({
     schema: z.object({ subject: createTextSchema('subject'), body: createTextSchema('body') }),
     defaultValues: { subject: '', body: '' },
-    send: (ticketCreate) => createTicket({ ticketCreate }).unwrap().then(refetch),
-    onSuccess: () => {
+    send: async (ticketCreate) => {
+      const ticket = await createTicket({ ticketCreate }).unwrap();
+      await refetch();
+      return ticket;
+    },
+    onSuccess: (_values, ticket) => {
       showSuccessToast(i18n.t('support.sent'));
-      goBack();
+      router.replace(`/support/${ticket.id}`);
     },
   });
 }
@@ -42,7 +48,8 @@ export function useFollowUpForm(ticketId: string) {
     send: (ticketMessageCreate) =>
       createMessage({ ticketId, ticketMessageCreate }).unwrap().then(refetch),
     onSuccess: () => {
-      showSuccessToast(i18n.t('support.sent'));
+      playSuccessHaptic();
+      Keyboard.dismiss();
       form.reset();
     },
   });

@@ -11,7 +11,7 @@ import { SearchField } from '@/shared/components/search-field';
 import { SectionHeader } from '@/shared/components/section-header';
 import { foldSearchText } from '@/shared/lib/search-text';
 
-import { FaqEntry } from '../components/faq-entry';
+import { FaqList } from '../components/faq-list';
 
 export function FaqScreen() {
   const { t } = useTranslation();
@@ -31,13 +31,16 @@ export function FaqScreen() {
       {sections.map(({ title, entries }) => (
         <View key={title}>
           <SectionHeader title={title} />
-          {entries.map((entry) => (
-            <FaqEntry key={entry.question} {...entry} />
-          ))}
+          <FaqList entries={entries} isExpandedByDefault={query.trim() !== ''} />
         </View>
       ))}
       {sections.length === 0 ? (
-        <EmptyState icon={SearchX} title={t('faq.noMatch')} action={contactAction} />
+        <EmptyState
+          icon={SearchX}
+          title={t('faq.noMatch')}
+          message={t('faq.noMatchHint')}
+          action={contactAction}
+        />
       ) : (
         <View className="mt-6">
           <Button variant="secondary" {...contactAction} />

@@ -30,6 +30,7 @@ export function NewTicketScreen() {
         />
         <FormTextField
           multiline
+          className="min-h-44 py-3.5"
           control={form.control}
           name="body"
           label={t('support.body')}

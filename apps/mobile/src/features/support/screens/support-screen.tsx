@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Crown from 'lucide-react-native/icons/crown';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +7,23 @@ import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectIsPremium } from '@/ledger/selectors/snapshot';
 import { Badge } from '@/shared/components/badge';
+import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
-import { EmptyState } from '@/shared/components/empty-state';
-import { ListRow } from '@/shared/components/list-row';
 import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
-import { formatDate } from '@/shared/i18n/date-format';
+import { TextButton } from '@/shared/components/text-button';
 
-import { TicketStatusBadge } from '../components/ticket-status-badge';
+import { FaqList } from '../components/faq-list';
+import { TicketRow } from '../components/ticket-row';
 import { useTickets } from '../lib/use-tickets';
+
+const POPULAR_FAQ_KEYS = [
+  'faq.sections.accounts.entries.loginError',
+  'faq.sections.ledger.entries.cardPayment',
+  'faq.sections.ledger.entries.category',
+  'faq.sections.privacy.entries.newPhone',
+] as const;
 
 export function SupportScreen() {
   const { t } = useTranslation();
@@ -25,25 +31,12 @@ export function SupportScreen() {
   const { tickets, error, refetch } = useTickets();
 
   function renderTickets() {
-    if (!tickets) return <QueryFallback error={error} onRetry={refetch} rowCount={3} />;
+    if (!tickets) return <QueryFallback error={error} onRetry={refetch} rowCount={1} />;
     if (tickets.length === 0) {
-      return (
-        <EmptyState
-          icon={MessageCircle}
-          title={t('support.emptyTitle')}
-          message={t('support.emptyMessage')}
-        />
-      );
+      return <Banner tone="secondary" icon={MessageCircle} message={t('support.empty')} />;
     }
-    return tickets.map(({ id, subject, status, createdAt }, index) => (
-      <ListRow
-        key={id}
-        title={subject}
-        subtitle={formatDate(createdAt, 'date')}
-        trailing={<TicketStatusBadge status={status} />}
-        onPress={() => router.push(`/support/${id}`)}
-        isLast={index === tickets.length - 1}
-      />
+    return tickets.map((ticket, index) => (
+      <TicketRow key={ticket.id} ticket={ticket} isLast={index === tickets.length - 1} />
     ));
   }
 
@@ -53,17 +46,16 @@ export function SupportScreen() {
       refreshControl={useRefreshControl(refetch)}
       footer={<Button label={t('support.newTicket')} onPress={() => router.push('/support/new')} />}
     >
-      <ListRow
-        icon={CircleQuestionMark}
-        title={t('faq.title')}
-        subtitle={t('support.faqHint')}
-        onPress={() => router.push('/faq')}
-      />
       <SectionHeader
         title={t('support.history')}
         right={isPremium && <Badge tone="primary" icon={Crown} label={t('support.priority')} />}
       />
       {renderTickets()}
+      <SectionHeader
+        title={t('faq.title')}
+        right={<TextButton label={t('common.seeAll')} onPress={() => router.push('/faq')} />}
+      />
+      <FaqList entries={POPULAR_FAQ_KEYS.map((key) => t(key, { returnObjects: true }))} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ export const faq = defineMessages({
     title: 'よくある質問',
     search: 'キーワードで探す',
     noMatch: '一致する質問がありません',
+    noMatchHint: '別の言葉で探すか、お問い合わせください。',
     contact: 'サポートに問い合わせる',
     sections: {
       accounts: {
@@ -31,9 +32,9 @@ export const faq = defineMessages({
         title: '家計簿',
         entries: {
           cardPayment: {
-            question: 'カードの引き落としは二重に数えられますか？',
+            question: 'カードの支払いは二重になりませんか？',
             answer:
-              '数えられません。カードの利用明細が家計簿にあれば、銀行からの引き落としは振替になり、支出には含まれません。ATMでの引き出しは財布への、家計簿にある電子マネーへのチャージはその口座への振替になります。',
+              'なりません。カードの利用明細が家計簿にあれば、銀行からの引き落としは振替になり、支出には含まれません。ATMでの引き出しは財布への、家計簿にある電子マネーへのチャージはその口座への振替になります。',
           },
           category: {
             question: 'カテゴリが間違っています',
@@ -75,6 +76,11 @@ export const faq = defineMessages({
             answer:
               '仮名のIDと、年代、世帯人数、資産の範囲、連携している金融機関の種類だけです。メールアドレスや明細は伝わりません。提供は設定からいつでも停止できます。',
           },
+          password: {
+            question: 'パスワードを忘れました',
+            answer:
+              '「パスワードをお忘れですか？」から、メールで届く確認コードで再設定できます。メールアドレスが未確認のときは、ログアウトする前に設定で確認を済ませてください。',
+          },
           newPhone: {
             question: '機種変更するときは？',
             answer:
@@ -93,6 +99,7 @@ export const faq = defineMessages({
     title: 'FAQ',
     search: 'Search the FAQ',
     noMatch: 'No matching question',
+    noMatchHint: 'Try other words, or write to us.',
     contact: 'Contact support',
     sections: {
       accounts: {
@@ -161,6 +168,11 @@ export const faq = defineMessages({
             question: 'What does the partner bank receive?',
             answer:
               'Only a pseudonymous ID with your age band, household size, asset range and the kinds of institution you link. It never gets your e-mail address or transactions. You can stop this in Settings.',
+          },
+          password: {
+            question: 'What if I forget my password?',
+            answer:
+              'Choose “Forgot your password?” and we’ll e-mail you a code. If your address isn’t verified yet, verify it in Settings before you sign out.',
           },
           newPhone: {
             question: 'How do I move to a new phone?',
