@@ -16,7 +16,7 @@ test('a new group is listed with its balance', async ({ page, user }) => {
   await page.getByRole('checkbox', { name: /財布/ }).click();
   await page.getByRole('button', { name: '保存する' }).click();
 
-  await expect(page.getByRole('radio', { name: /現金/ })).toContainText('1口座・−¥580');
+  await expect(page.getByRole('radio', { name: /現金/ })).toContainText('1口座−¥580');
 });
 
 test('the switcher filters every tab', async ({ page, user }) => {

@@ -10,7 +10,7 @@ describe('Menu', () => {
     ['カテゴリ', '/categories'],
     ['自動分類のルール', '/rules'],
     ['明細の取り込み', '/imports/new'],
-    ['通知', '/notifications/settings'],
+    ['通知の設定', '/notifications/settings'],
     ['設定', '/settings'],
     ['お問い合わせ', '/support'],
   ])('opens %s', async (name, expectedPath) => {
@@ -19,5 +19,16 @@ describe('Menu', () => {
     await user.press(screen.getByRole('button', { name }));
 
     expect(getPathname()).toBe(expectedPath);
+  });
+
+  it('shows the total of this month’s budget limits', async () => {
+    const budgets = [
+      { id: 'budget-1', categoryId: 'food', month: '2027-01', limitJpy: 60_000 },
+      { id: 'budget-2', categoryId: 'transport', month: '2027-01', limitJpy: 8_000 },
+    ];
+
+    await renderApp('/menu', { snapshot: { budgets } });
+
+    expect(screen.getByRole('button', { name: '予算' })).toHaveTextContent('予算¥68,000');
   });
 });

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { Refusal } from '@test/fake-server';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildTransaction } from '@test/builders';
+import { createRefusalHandler } from '@test/fake-server';
 import { renderApp } from '@test/render-app';
 
 const OFFER = {
@@ -32,7 +33,7 @@ it.each([
   ['2027-01-27T18:00:00', 'あと3日'],
   ['2027-01-25T00:00:00', '本日まで'],
 ])('shows the end %s as %s', async (endsAt, expectedText) => {
-  await renderApp('/offers', serveOffer({ endsAt }));
+  await renderApp('/offers/offer-1', serveOffer({ endsAt }));
 
   expect(await screen.findByText(expectedText)).toBeVisible();
 });
@@ -55,7 +56,7 @@ it('shows cached offers after an offline restart', async () => {
 });
 
 it('loads the offers again after a failure', async () => {
-  const handlers = { 'GET /offers': () => Promise.reject(new Refusal(500, 'unknown')) };
+  const handlers = { 'GET /offers': createRefusalHandler(500, 'unknown') };
   const { user, server } = await renderApp('/offers', { handlers });
   const retryButton = await screen.findByRole('button', { name: 'もう一度試す' });
   server.setHandlers(serveOffer().handlers);
@@ -63,6 +64,17 @@ it('loads the offers again after a failure', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByText('特別金利')).toBeVisible();
+});
+
+it('drops a targeted offer from Home when the consent is withdrawn', async () => {
+  const { server } = await renderApp('/', { transactions: [buildTransaction()], ...serveOffer() });
+  await screen.findByText('特別金利');
+  server.snapshot.user.bankDataConsent = false;
+  server.setHandlers({ 'GET /offers': () => [] });
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  await waitFor(() => expect(screen.queryByText('特別金利')).toBeNull());
 });
 
 it('says that a linked offer has ended', async () => {

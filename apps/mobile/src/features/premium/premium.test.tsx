@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildSnapshot } from '@test/builders';
-import { Refusal } from '@test/fake-server';
+import { buildConnection, buildSnapshot } from '@test/builders';
+import { createRefusalHandler } from '@test/fake-server';
 import { ACTIVE_PURCHASE, createFakeBilling } from '@test/gateways/billing';
 import { renderApp } from '@test/render-app';
 
@@ -30,7 +30,7 @@ function acceptPurchases(server) {
 }
 
 function refusePurchases(status, code) {
-  return { 'PUT /subscription': () => Promise.reject(new Refusal(status, code)) };
+  return { 'PUT /subscription': createRefusalHandler(status, code) };
 }
 
 describe('checkout', () => {
@@ -124,6 +124,14 @@ describe('checkout', () => {
 });
 
 describe('status', () => {
+  it('leads from a benefit to the screen that uses it', async () => {
+    const { user, getPathname } = await renderPremium({ snapshot: { user: PREMIUM_USER } });
+
+    await user.press(screen.getByRole('button', { name: /プレミアムの通知/ }));
+
+    expect(getPathname()).toBe('/notifications/settings');
+  });
+
   it('gives the deadline of a grace period', async () => {
     const subscription = buildSubscription('grace');
 
@@ -141,13 +149,23 @@ describe('status', () => {
 });
 
 describe('after a downgrade', () => {
-  const connections = Array.from({ length: 11 }, (_, index) => ({
-    id: `connection-${index}`,
-    institutionName: `銀行${index}号`,
-    status: index < 10 ? 'ok' : 'disabled',
-  }));
+  const connections = Array.from({ length: 11 }, (_, index) =>
+    buildConnection({
+      id: `connection-${index}`,
+      institutionName: `銀行${index}号`,
+      status: index < 10 ? 'ok' : 'disabled',
+    }),
+  );
   const snapshot = { connections, isConnectionChoicePending: true };
   const SAVE_BUTTON = { name: 'この連携で続ける' };
+
+  it('offers no choice while every connection is active', async () => {
+    await renderApp('/premium/connections', {
+      snapshot: { connections: connections.slice(0, 10) },
+    });
+
+    expect(screen.getByText('停止中の連携はありません')).toBeVisible();
+  });
 
   it('refuses an eleventh active connection', async () => {
     const { user } = await renderApp('/premium/connections', { snapshot });
@@ -171,8 +189,8 @@ describe('after a downgrade', () => {
   });
 
   it('opens the premium prompt for a plan limit that the app does not know', async () => {
-    const refusal = new Refusal(403, 'plan_limit', { limit: 'future_feature' });
-    const handlers = { 'PUT /plan/connections': () => Promise.reject(refusal) };
+    const refuseChoice = createRefusalHandler(403, 'plan_limit', { limit: 'future_feature' });
+    const handlers = { 'PUT /plan/connections': refuseChoice };
     const { user } = await renderApp('/premium/connections', { snapshot, handlers });
 
     await user.press(screen.getByRole('button', SAVE_BUTTON));

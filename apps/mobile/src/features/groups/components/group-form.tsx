@@ -1,7 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
@@ -23,12 +24,14 @@ import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 import { describeAccounts } from '../lib/group-accounts';
 import { useGroupForm } from '../lib/use-group-form';
 import { DeleteGroupSheet } from './delete-group-sheet';
+import { NameSuggestions } from './name-suggestions';
 
 export function GroupForm({ group }: { group?: GroupResponse }) {
   const { t } = useTranslation();
   const accounts = useAppSelector(selectAccounts);
   const form = useGroupForm(group);
   const { field, fieldState } = useController({ control: form.control, name: 'accountIds' });
+  const groupName = useWatch({ control: form.control, name: 'name' });
   const [isDeleting, setIsDeleting] = useState(false);
   const isDeleted = useRef(false);
   const selectedIds = field.value;
@@ -36,6 +39,8 @@ export function GroupForm({ group }: { group?: GroupResponse }) {
     field.onChange(
       isSelected ? [...selectedIds, accountId] : selectedIds.filter((id) => id !== accountId),
     );
+  const selectName = (name: string) =>
+    form.setValue('name', name, { shouldDirty: true, shouldValidate: true });
   const errorMessage = fieldState.error?.message ?? form.errorMessage;
   const closeAfterDeletion = () => {
     isDeleted.current = true;
@@ -63,13 +68,16 @@ export function GroupForm({ group }: { group?: GroupResponse }) {
         />
       }
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('groups.name')}
-        placeholder={t('groups.namePlaceholder')}
-        enterKeyHint="done"
-      />
+      <View className="gap-1 pt-1">
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('groups.name')}
+          placeholder={t('groups.namePlaceholder')}
+          enterKeyHint="done"
+        />
+        {!group && <NameSuggestions value={groupName} onSelect={selectName} />}
+      </View>
       <SectionHeader
         title={t('groups.accounts')}
         right={

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
 import { updatePreferences } from '@/ledger/preferences/preferences-slice';
@@ -15,11 +16,10 @@ import { premiumPromptOpened } from '@/ledger/status-slice';
 import type { GroupResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { IconButton } from '@/shared/components/icon-button';
-import { playSelectionHaptic } from '@/shared/lib/haptics';
 
-import { describeAccounts, listGroupAccounts } from '../lib/group-accounts';
+import { listGroupAccounts } from '../lib/group-accounts';
 import { DeleteGroupSheet } from './delete-group-sheet';
-import { GroupRow } from './group-row';
+import { GroupCard } from './group-card';
 
 export function GroupList({ groups }: { groups: GroupResponse[] }) {
   const { t } = useTranslation();
@@ -27,16 +27,14 @@ export function GroupList({ groups }: { groups: GroupResponse[] }) {
   const accounts = useAppSelector(selectAccounts);
   const activeGroup = useAppSelector(selectActiveGroup);
   const [groupToDelete, setGroupToDelete] = useState<GroupResponse | null>(null);
-  const selectGroup = (groupId: string | null) => {
-    playSelectionHaptic();
-    void dispatch(updatePreferences({ groupId }));
-  };
+  const selectGroup = (groupId: string | null) => dispatch(updatePreferences({ groupId }));
 
   const renderLockedGroup = (group: GroupResponse) => (
-    <GroupRow
+    <GroupCard
       key={group.id}
       name={group.name}
-      description={t('groups.locked')}
+      subtitle={t('groups.locked')}
+      accounts={listGroupAccounts(accounts, group.id)}
       icon={Lock}
       isSelected={false}
       onSelect={() => dispatch(premiumPromptOpened('groups'))}
@@ -52,10 +50,10 @@ export function GroupList({ groups }: { groups: GroupResponse[] }) {
     />
   );
   const renderGroup = ({ id, name }: GroupResponse) => (
-    <GroupRow
+    <GroupCard
       key={id}
       name={name}
-      description={describeAccounts(listGroupAccounts(accounts, id))}
+      accounts={listGroupAccounts(accounts, id)}
       icon={Layers}
       isSelected={id === activeGroup?.id}
       onSelect={() => selectGroup(id)}
@@ -72,21 +70,21 @@ export function GroupList({ groups }: { groups: GroupResponse[] }) {
   );
 
   return (
-    <>
-      <GroupRow
+    <View className="gap-3 pt-1">
+      <GroupCard
         name={t('groups.allAccounts')}
-        description={describeAccounts(accounts)}
+        accounts={accounts}
         icon={WalletCards}
         isSelected={activeGroup === null}
         onSelect={() => selectGroup(null)}
       />
       {groups.map((group) => (group.isLocked ? renderLockedGroup(group) : renderGroup(group)))}
-      <AppText variant="meta" tone="secondary" className="mt-3">
+      <AppText variant="meta" tone="secondary" className="text-center">
         {t('groups.scope')}
       </AppText>
       {groupToDelete && (
         <DeleteGroupSheet group={groupToDelete} onClose={() => setGroupToDelete(null)} />
       )}
-    </>
+    </View>
   );
 }

@@ -6,8 +6,12 @@ export function listGroupAccounts(accounts: readonly Account[], groupId: string)
   return accounts.filter(({ groupIds }) => groupIds.includes(groupId));
 }
 
+export function sumBalances(accounts: readonly Account[]): number {
+  return accounts.reduce((total, { balanceJpy }) => total + balanceJpy, 0);
+}
+
 /** The count and the net balance of `accounts`. */
 export function describeAccounts(accounts: readonly Account[]): string {
-  const totalJpy = accounts.reduce((total, { balanceJpy }) => total + balanceJpy, 0);
-  return i18n.t('groups.summary', { count: accounts.length, total: formatYen(totalJpy) });
+  const total = formatYen(sumBalances(accounts));
+  return i18n.t('groups.summary', { count: accounts.length, total });
 }

@@ -13,7 +13,7 @@ export function NewGroupScreen() {
 export function EditGroupScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { groups } = useAppSelector(selectSnapshot);
-  // Read once, so that the form stays up while its deletion syncs.
+  // Read once, so that the sync after a deletion does not trigger the redirect.
   const [group] = useState(groups.find((candidate) => candidate.id === id));
   return group ? <GroupForm group={group} /> : <Redirect href="/groups" />;
 }

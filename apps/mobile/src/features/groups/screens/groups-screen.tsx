@@ -8,8 +8,8 @@ import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
 import { selectIsPremium, selectSnapshot } from '@/ledger/selectors/snapshot';
 import { premiumPromptOpened } from '@/ledger/status-slice';
+import { Button } from '@/shared/components/button';
 import { EmptyState } from '@/shared/components/empty-state';
-import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
 
 import { GroupList } from '../components/group-list';
@@ -29,7 +29,11 @@ export function GroupsScreen() {
   return (
     <Screen
       title={t('groups.title')}
-      right={<IconButton icon={Plus} label={t('groups.add')} onPress={startNewGroup} />}
+      footer={
+        groups.length > 0 && (
+          <Button variant="secondary" icon={Plus} label={t('groups.add')} onPress={startNewGroup} />
+        )
+      }
       refreshControl={useRefreshControl()}
     >
       {groups.length > 0 ? (

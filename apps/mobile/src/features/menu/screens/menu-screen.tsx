@@ -1,13 +1,9 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import Crown from 'lucide-react-native/icons/crown';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Gift from 'lucide-react-native/icons/gift';
-import Layers from 'lucide-react-native/icons/layers';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
-import Target from 'lucide-react-native/icons/target';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,15 +13,10 @@ import { ListRow } from '@/shared/components/list-row';
 import { Screen } from '@/shared/components/screen';
 import { useGateways } from '@/shared/gateways/gateways';
 
-import { ProfileCard } from '../components/profile-card';
+import { ProfileHeader } from '../components/profile-header';
+import { ShortcutGrid } from '../components/shortcut-grid';
 
 const SECTIONS = [
-  [
-    { name: 'budget', icon: Target, path: '/budget' },
-    { name: 'groups', icon: Layers, path: '/groups' },
-    { name: 'offers', icon: Gift, path: '/offers' },
-    { name: 'premium', icon: Crown, path: '/premium' },
-  ],
   [
     { name: 'categories', icon: Tags, path: '/categories' },
     { name: 'rules', icon: WandSparkles, path: '/rules' },
@@ -43,7 +34,8 @@ export function MenuScreen() {
   const { MenuExtension } = useGateways();
   return (
     <Screen title={t('menu.title')} left={<CloseButton />}>
-      <ProfileCard />
+      <ProfileHeader />
+      <ShortcutGrid />
       {SECTIONS.map((items) => (
         <View key={items[0].name} className="border-b border-divider py-2">
           {items.map(({ name, icon, path }) => (

@@ -1,7 +1,21 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useAppSelector } from '@/ledger/hooks';
+import { selectUser } from '@/ledger/selectors/snapshot';
+
 import { useOffers } from '../lib/use-offers';
 
-/** Fetches and caches the offers at launch, also when no screen shows one yet. */
+/** Fetches the offers at launch, and again when a profile field that targets them changes. */
 export function OfferEffects() {
-  useOffers();
+  const { refetch } = useOffers();
+  const { bankDataConsent, ageBand, householdSize } = useAppSelector(selectUser);
+  const profileKey = [bankDataConsent, ageBand, householdSize].join();
+  const fetchedProfileKey = useRef(profileKey);
+  const refetchOffers = useEffectEvent(refetch);
+  useEffect(() => {
+    if (fetchedProfileKey.current === profileKey) return;
+    fetchedProfileKey.current = profileKey;
+    refetchOffers();
+  }, [profileKey]);
   return null;
 }

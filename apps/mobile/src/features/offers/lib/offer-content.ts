@@ -4,13 +4,20 @@ import type { OfferResponse } from '@/shared/api/generated';
 import { getLanguage } from '@/shared/i18n/i18n';
 import { toDateString } from '@/shared/lib/dates';
 
+interface OfferText {
+  title: string;
+  body: string;
+  /** The first line of `body`. */
+  summary: string;
+}
+
 /** English is optional for staff, so it falls back to Japanese. */
-export function getOfferText(offer: OfferResponse): { title: string; body: string } {
+export function getOfferText(offer: OfferResponse): OfferText {
   const isEnglish = getLanguage() === 'en';
-  return {
-    title: (isEnglish && offer.englishTitle) || offer.title,
-    body: (isEnglish && offer.englishBody) || offer.body,
-  };
+  const title = (isEnglish && offer.englishTitle) || offer.title;
+  const body = (isEnglish && offer.englishBody) || offer.body;
+  const [summary = ''] = body.split('\n');
+  return { title, body, summary };
 }
 
 /** `endsAt` is exclusive: an offer that ends at midnight last runs on the day before. */

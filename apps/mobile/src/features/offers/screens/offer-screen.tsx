@@ -3,30 +3,29 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { OfferResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
 import { EmptyState } from '@/shared/components/empty-state';
 import { FieldRow } from '@/shared/components/field-row';
-import { GradientCard } from '@/shared/components/gradient-card';
 import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen } from '@/shared/components/screen';
 import { showErrorToast } from '@/shared/components/toast';
 import { formatDate } from '@/shared/i18n/date-format';
 
+import { OfferBadges } from '../components/offer-badges';
+import { OfferBanner } from '../components/offer-banner';
 import { getLastDate, getOfferText } from '../lib/offer-content';
-import { OFFER_STYLES } from '../lib/offer-styles';
 import { useOffers } from '../lib/use-offers';
 
 function OfferDetail({ offer }: { offer: OfferResponse }) {
   const { t } = useTranslation();
-  const { title, body } = getOfferText(offer);
-  const { icon: Icon, gradient } = OFFER_STYLES[offer.kind];
   const { linkUrl } = offer;
   return (
     <Screen
-      title={t(`offers.kinds.${offer.kind}`)}
+      title={t('offers.title')}
       footer={
         linkUrl && (
           <Button
@@ -37,15 +36,11 @@ function OfferDetail({ offer }: { offer: OfferResponse }) {
         )
       }
     >
-      <GradientCard colors={gradient}>
-        <Icon size={30} color="white" />
-        <AppText role="heading" variant="amount" tone="white" className="mt-8">
-          {title}
-        </AppText>
-      </GradientCard>
-      <AppText selectable className="mb-3 mt-5">
-        {body}
-      </AppText>
+      <View className="mb-3 gap-4">
+        <OfferBanner offer={offer} />
+        <OfferBadges offer={offer} />
+        <AppText selectable>{getOfferText(offer).body}</AppText>
+      </View>
       <FieldRow label={t('offers.startDate')} value={formatDate(offer.startsAt, 'fullDay')} />
       <FieldRow label={t('offers.endDate')} value={formatDate(getLastDate(offer), 'fullDay')} />
       <AppText variant="meta" tone="secondary" className="mt-3">

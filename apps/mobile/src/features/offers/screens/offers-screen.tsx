@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { AppText } from '@/shared/components/app-text';
-import { EmptyState } from '@/shared/components/empty-state';
-import { QueryFallback } from '@/shared/components/query-fallback';
+import { EmptyState, ErrorState } from '@/shared/components/empty-state';
 import { Screen } from '@/shared/components/screen';
 
+import { FeaturedOffer } from '../components/featured-offer';
 import { OfferCard } from '../components/offer-card';
+import { OfferSkeleton } from '../components/offer-skeleton';
 import { useOffers } from '../lib/use-offers';
 
 export function OffersScreen() {
@@ -16,8 +17,10 @@ export function OffersScreen() {
   const { offers, error, refetch } = useOffers();
 
   function renderContent() {
-    if (!offers) return <QueryFallback error={error} onRetry={refetch} rowCount={4} />;
-    if (offers.length === 0) {
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (!offers) return <OfferSkeleton />;
+    const [firstOffer, ...otherOffers] = offers;
+    if (!firstOffer) {
       return (
         <EmptyState
           icon={Gift}
@@ -29,7 +32,8 @@ export function OffersScreen() {
     }
     return (
       <View className="gap-3">
-        {offers.map((offer) => (
+        <FeaturedOffer offer={firstOffer} />
+        {otherOffers.map((offer) => (
           <OfferCard key={offer.id} offer={offer} />
         ))}
         <AppText variant="meta" tone="secondary" className="text-center">

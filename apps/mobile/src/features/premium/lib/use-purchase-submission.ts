@@ -3,7 +3,7 @@ import { syncLedger } from '@/ledger/sync/sync-ledger';
 import { type SubscriptionResponse, useSubmitPurchaseMutation } from '@/shared/api/generated';
 import type { StorePurchase } from '@/shared/gateways/billing';
 
-/** Has the server verify a purchase, then syncs the resulting plan. */
+/** Sends a purchase to the server for verification, then syncs the resulting plan. */
 export function usePurchaseSubmission(): (
   purchase: StorePurchase,
 ) => Promise<SubscriptionResponse> {

@@ -16,7 +16,7 @@ export function useStoreStatus(): { status: StoreStatus; reloadStatus: () => voi
     if (isLoading) billing.status().then(setStatus, () => setStatus('unreachable'));
   }, [billing, isLoading]);
   return {
-    // A payment that the server cannot verify would buy nothing.
+    // Without `canVerifyPurchases`, a payment would not activate the plan.
     status: canVerifyPurchases ? status : { isAvailable: false },
     reloadStatus: () => setStatus('loading'),
   };

@@ -9,10 +9,11 @@ import { useAppSelector } from '@/ledger/hooks';
 import { selectAccounts } from '@/ledger/selectors/accounts';
 import { selectIsPremium } from '@/ledger/selectors/snapshot';
 import { AppText } from '@/shared/components/app-text';
-import { Button } from '@/shared/components/button';
+import { Card } from '@/shared/components/card';
 import { CheckRow } from '@/shared/components/check-row';
 import { EmptyState } from '@/shared/components/empty-state';
 import { Screen } from '@/shared/components/screen';
+import { TextButton } from '@/shared/components/text-button';
 import { goBack } from '@/shared/lib/navigation';
 
 import { FREE_CONNECTION_LIMIT } from '../lib/plan-limits';
@@ -23,14 +24,16 @@ export function ConnectionChoiceScreen() {
   const isPremium = useAppSelector(selectIsPremium);
   const accounts = useAppSelector(selectAccounts);
   const { connections, selectedIds, setSelected, saveChoice, action } = useConnectionChoice();
+  const disabledConnections = connections.filter(({ status }) => status === 'disabled');
   const title = t('premium.choice.title');
 
-  if (isPremium || connections.length === 0) {
+  if (isPremium || disabledConnections.length === 0) {
     return (
       <Screen title={title}>
         <EmptyState
           icon={CircleCheck}
           title={t('premium.choice.nothingPaused')}
+          message={t('premium.choice.nothingPausedMessage')}
           action={{ label: t('common.close'), onPress: goBack }}
         />
       </Screen>
@@ -39,7 +42,7 @@ export function ConnectionChoiceScreen() {
 
   // Disabled connections come first; otherwise ten checked rows would fill the screen.
   const orderedConnections = [
-    ...connections.filter(({ status }) => status === 'disabled'),
+    ...disabledConnections,
     ...connections.filter(({ status }) => status !== 'disabled'),
   ];
   const counts = { count: selectedIds.length, limit: FREE_CONNECTION_LIMIT };
@@ -68,16 +71,20 @@ export function ConnectionChoiceScreen() {
         </>
       }
     >
-      <AppText variant="label" tone="secondary" className="mb-2">
-        {t('premium.choice.explanation', counts)}
-      </AppText>
+      <Card className="mb-2 mt-1 items-start gap-1 pb-1">
+        <AppText variant="bodyStrong">{t('premium.choice.heading', counts)}</AppText>
+        <AppText variant="label" tone="secondary">
+          {t('premium.choice.explanation')}
+        </AppText>
+        <TextButton label={t('premium.choice.keepAll')} onPress={() => router.push('/premium')} />
+      </Card>
       {orderedConnections.map(({ id, institutionId, institutionName }, index) => {
-        const ownAccounts = listConnectionAccounts(accounts, id);
+        const accountNames = listConnectionAccounts(accounts, id).map(({ name }) => name);
         return (
           <CheckRow
             key={id}
             title={institutionName}
-            subtitle={ownAccounts.map(({ name }) => name).join(t('common.separator')) || undefined}
+            subtitle={accountNames.join(t('common.separator')) || undefined}
             leading={<InstitutionAvatar institutionId={institutionId} name={institutionName} />}
             isChecked={selectedIds.includes(id)}
             onChange={(isChecked) => setSelected(id, isChecked)}
@@ -85,11 +92,6 @@ export function ConnectionChoiceScreen() {
           />
         );
       })}
-      <Button
-        variant="plain"
-        label={t('premium.choice.keepAll')}
-        onPress={() => router.push('/premium')}
-      />
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import { TextButton } from '@/shared/components/text-button';
 import { showErrorToast } from '@/shared/components/toast';
 import { formatDate } from '@/shared/i18n/date-format';
 
+import { BenefitList } from '../components/benefit-list';
 import { CheckoutActions } from '../components/checkout-actions';
 import { PlanComparison } from '../components/plan-comparison';
 import { PremiumCard } from '../components/premium-card';
@@ -70,8 +71,9 @@ export function PremiumScreen() {
   const store = typeof status === 'object' && status.isAvailable ? status : null;
 
   function renderFooter() {
-    if (user.plan === 'free')
+    if (user.plan === 'free') {
       return <CheckoutActions status={status} reloadStatus={reloadStatus} />;
+    }
     if (!isSubscribed || !store) return null;
     const openStoreSettings = () => openURL(store.managementUrl).catch(showErrorToast);
     return <Button variant="secondary" label={t('premium.manage')} onPress={openStoreSettings} />;
@@ -82,7 +84,7 @@ export function PremiumScreen() {
     <Screen left={<CloseButton />} footer={footer}>
       <PremiumCard title={t('premium.title')} subtitle={subtitle} />
       <SubscriptionNotice user={user} subscription={subscription} />
-      <PlanComparison />
+      {user.plan === 'premium' ? <BenefitList /> : <PlanComparison />}
       {store && footer && <SubscriptionTerms />}
     </Screen>
   );

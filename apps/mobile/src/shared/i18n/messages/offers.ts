@@ -16,7 +16,7 @@ export const offers = defineMessages({
     targetedSource:
       '提携銀行からの広告です。年代や資産の範囲などをもとに表示しています。情報の提供は設定から停止できます。',
     emptyTitle: 'いまはご案内がありません',
-    emptyMessage: '提携銀行のキャンペーンが始まると、\nここに表示されます。',
+    emptyMessage: '提携銀行のキャンペーンなどが届きます。',
     refresh: '更新する',
     ended: 'このご案内は終了しました',
   },

@@ -7,17 +7,16 @@ import { useAppSelector } from '@/ledger/hooks';
 import { selectIsPremium, selectUser } from '@/ledger/selectors/snapshot';
 import { AppText } from '@/shared/components/app-text';
 import { Badge } from '@/shared/components/badge';
-import { Card } from '@/shared/components/card';
 import { IconTile } from '@/shared/components/icon-tile';
 import { useTheme } from '@/shared/theme/theme';
 
-export function ProfileCard() {
+export function ProfileHeader() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { email } = useAppSelector(selectUser);
   const isPremium = useAppSelector(selectIsPremium);
   return (
-    <Card className="mb-1 mt-1 flex-row items-center gap-3">
+    <View className="mb-4 mt-1 flex-row items-center gap-3">
       <IconTile icon={UserRound} color={colors.primary} size={52} />
       <View className="flex-1 items-start gap-1.5">
         <AppText variant="bodyStrong" numberOfLines={1} className="max-w-full">
@@ -29,6 +28,6 @@ export function ProfileCard() {
           <Badge tone="secondary" label={t('menu.freePlan')} />
         )}
       </View>
-    </Card>
+    </View>
   );
 }
