@@ -5,7 +5,7 @@ from sqlalchemy import Engine
 from sqlalchemy.orm import Session, sessionmaker
 
 from tsuzuri.adapters import Adapters
-from tsuzuri.database.engine import create_database_engine
+from tsuzuri.database.engine import create_database_engine, create_session_factory
 from tsuzuri.settings import Settings
 
 
@@ -23,4 +23,4 @@ class AppContext:
 
 def create_context(settings: Settings, adapters: Adapters) -> AppContext:
     engine = create_database_engine(settings.database_url.get_secret_value())
-    return AppContext(settings, adapters, engine, sessionmaker(engine, expire_on_commit=False))
+    return AppContext(settings, adapters, engine, create_session_factory(engine))

@@ -1,11 +1,12 @@
+import os
+import subprocess
+
 import pytest
 from cryptography.fernet import Fernet
 from pydantic import SecretStr
-from typer.testing import CliRunner
 
 from tests.helpers.connections import get_connection, link_institution, refresh_connection
-from tests.helpers.processes import build_environment
-from tsuzuri.cli import app as cli
+from tests.helpers.processes import TSUZURI, build_environment
 
 OLD_KEY = Fernet.generate_key().decode()
 NEW_KEY = Fernet.generate_key().decode()
@@ -19,8 +20,10 @@ def connection_id(user, settings):
 
 
 def run_rotation(database_url, *, vault_keys):
-    environment = build_environment(DATABASE_URL=database_url, VAULT_KEYS=vault_keys)
-    return CliRunner().invoke(cli, ["vault", "rotate"], env=environment)
+    """Use a new process, which has imported only the modules that the command imports."""
+    environment = os.environ | build_environment(DATABASE_URL=database_url, VAULT_KEYS=vault_keys)
+    command = [TSUZURI, "vault", "rotate"]
+    return subprocess.run(command, env=environment, capture_output=True, text=True)
 
 
 def test_key_in_the_standard_base64_alphabet_is_usable(user, settings):
@@ -45,7 +48,7 @@ def test_new_key_alone_decrypts_after_rotation(user, settings, database_url, con
 
     refresh_connection(user, connection_id)
 
-    assert result.output == "Re-encrypted entries: 1\n"
+    assert result.stdout == "Re-encrypted entries: 1\n"
     assert get_connection(user, connection_id)["status"] == "ok"
 
 
@@ -53,8 +56,8 @@ def test_new_key_alone_decrypts_after_rotation(user, settings, database_url, con
 def test_rotation_fails_when_the_old_key_is_missing(database_url):
     result = run_rotation(database_url, vault_keys=NEW_KEY)
 
-    assert result.exit_code == 1
-    assert "Entries that no key in VAULT_KEYS decrypts: 1" in result.output
+    assert result.returncode == 1
+    assert result.stderr == "Entries that no key in VAULT_KEYS decrypts: 1\n"
 
 
 def test_missing_key_is_not_reported_as_a_login_error(user, settings, connection_id):

@@ -7,7 +7,7 @@ from contextlib import contextmanager
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from tsuzuri.database.engine import create_database_engine
+from tsuzuri.database.engine import create_database_engine, create_session_factory
 from tsuzuri.settings import load_database_url
 
 
@@ -24,7 +24,7 @@ def exit_on_database_error() -> Iterator[None]:
 def begin_command_session() -> Iterator[Session]:
     engine = create_database_engine(load_database_url())
     try:
-        with exit_on_database_error(), Session(engine) as session, session.begin():
+        with exit_on_database_error(), create_session_factory(engine).begin() as session:
             yield session
     finally:
         engine.dispose()

@@ -1,4 +1,7 @@
 from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy.orm import Session, sessionmaker
+
+from tsuzuri.database.migration import load_metadata
 
 MAX_REQUEST_SESSIONS = 16
 
@@ -16,3 +19,9 @@ def create_database_engine(database_url: str) -> Engine:
         # Statement parameters hold user data and must stay out of exception messages and logs.
         hide_parameters=True,
     )
+
+
+def create_session_factory(engine: Engine) -> sessionmaker[Session]:
+    # A flush resolves foreign keys, whose target models a CLI command may not have imported.
+    load_metadata()
+    return sessionmaker(engine, expire_on_commit=False)
