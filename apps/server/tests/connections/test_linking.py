@@ -147,6 +147,11 @@ class TestWithoutConnector:
         yield ApiUser(production_app)
         production_app.state.context.engine.dispose()
 
+    def test_snapshot_reports_no_linking_capability(self, production_user):
+        capabilities = production_user.get("/sync").json()["snapshot"]["capabilities"]
+
+        assert capabilities["canLinkInstitutions"] is False
+
     def test_institution_is_not_linkable(self, production_user):
         assert production_user.get("/institutions/0005").json()["isLinkable"] is False
 
