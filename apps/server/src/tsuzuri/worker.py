@@ -6,6 +6,7 @@ from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from tsuzuri.billing import jobs as billing_jobs
+from tsuzuri.bills import jobs as bill_jobs
 from tsuzuri.budgets import jobs as budget_jobs
 from tsuzuri.clock import get_now
 from tsuzuri.connections import jobs as connection_jobs
@@ -24,6 +25,7 @@ JOBS = [
     *notification_jobs.JOBS,
     *budget_jobs.JOBS,
     *billing_jobs.JOBS,
+    *bill_jobs.JOBS,
     *user_jobs.JOBS,
     Job(delete_expired_counters, interval=timedelta(hours=1)),
 ]

@@ -71,9 +71,9 @@ def test_card_funded_paypay_payment_counts_once(user, card, paypay, order):
 
 
 def test_card_funded_paypay_payment_is_owed_to_the_card(user, card, paypay):
-    add_row(user, paypay, "2025-06-02", -1200, "定食の山田屋")
+    add_row(user, paypay, "2026-06-02", -1200, "定食の山田屋")
 
-    add_row(user, card, "2025-06-02", -1200, "ﾍﾟｲﾍﾟｲ ﾃｲｼﾖｸﾉﾔﾏﾀﾞﾔ")
+    add_row(user, card, "2026-06-02", -1200, "ﾍﾟｲﾍﾟｲ ﾃｲｼﾖｸﾉﾔﾏﾀﾞﾔ")
 
     assert (user.get_balance(paypay), user.get_balance(card)) == (0, -1200)
 

@@ -5,11 +5,12 @@ from fastapi import APIRouter, Depends
 from tsuzuri.accounts import service
 from tsuzuri.accounts.deletion import delete_accounts
 from tsuzuri.accounts.models import Account
-from tsuzuri.accounts.reconciliation import anchor_balance, reconcile_balance
+from tsuzuri.accounts.reconciliation import reconcile_balance, record_reconciliation
 from tsuzuri.accounts.schemas import AccountCreate, AccountResponse, AccountUpdate, BalanceUpdate
 from tsuzuri.api.dependencies import Context, DatabaseSession
 from tsuzuri.api.schema import MAX_DATE, Uuid
 from tsuzuri.auth.dependencies import LockedUser
+from tsuzuri.balances.service import add_unknown_balance
 from tsuzuri.clock import get_today
 from tsuzuri.database.ownership import get_owned
 from tsuzuri.institutions.directory import get_institution
@@ -37,11 +38,15 @@ def create_account(
     account = service.create_manual_account(
         session, user, name=body.name, type=body.type, institution=institution
     )
-    # An account without rows can be the other side only of rows dated from its creation on.
-    recalculate_ledger(session, user, start_date=get_today(), end_date=MAX_DATE)
-    if body.balance_jpy is not None:
+    start_date = get_today()
+    if body.balance_jpy is None:
+        add_unknown_balance(session, account)
+    else:
         today = body.date or get_today()
-        anchor_balance(session, user, account, balance_jpy=body.balance_jpy, today=today)
+        record_reconciliation(account, balance_jpy=body.balance_jpy, today=today)
+        start_date = min(start_date, today)
+    # An account without rows can be the other side only of rows dated from its creation on.
+    recalculate_ledger(session, user, start_date=start_date, end_date=MAX_DATE)
     return AccountResponse.model_validate(account)
 
 
@@ -57,12 +62,12 @@ def rename_account(
 def set_account_balance(
     body: BalanceUpdate, account: OwnAccount, user: LockedUser, session: DatabaseSession
 ) -> None:
-    service.refuse_linked(account)
+    service.refuse_linked_account(account)
     reconcile_balance(session, user, account, body)
 
 
 @router.delete("/{account_id}", status_code=204)
 def delete_account(account: OwnAccount, user: LockedUser, session: DatabaseSession) -> None:
-    service.refuse_linked(account)
+    service.refuse_linked_account(account)
     service.refuse_wallet(account)
     delete_accounts(session, user, [account])

@@ -9,7 +9,7 @@ from tsuzuri.api.schema import MIN_DATE
 from tsuzuri.institutions.institution import Institution
 from tsuzuri.users.models import User
 
-# Every account travels in each sync snapshot, so their number is bounded on every plan.
+# Every account is sent in each sync snapshot, so their number is bounded on every plan.
 MAX_MANUAL_ACCOUNT_COUNT = 200
 
 
@@ -27,7 +27,7 @@ class WalletRequiredError(ApiError):
     code = "wallet_required"
 
 
-def refuse_linked(account: Account) -> None:
+def refuse_linked_account(account: Account) -> None:
     if account.connection_id is not None:
         raise AccountLinkedError(f"Account {account.id} is managed by its connection")
 

@@ -50,8 +50,8 @@ def load_history_rows(
     """Return each account's balance on `start_date`, first change, month ends and daily rows."""
     is_change = DailyBalance.date > start_date
     is_daily = DailyBalance.date >= daily_start_date
-    opening_rows = get_row_by_account(session, accounts, ~is_change, newest=True)
-    first_changes = get_row_by_account(session, accounts, is_change, newest=False)
+    opening_rows = get_row_by_account(session, accounts, ~is_change, is_newest=True)
+    first_changes = get_row_by_account(session, accounts, is_change, is_newest=False)
     month_ends = list_month_ends_by_account(session, accounts, is_change & ~is_daily)
     daily_rows = list_rows_by_account(session, accounts, is_change & is_daily)
     rows_by_account = {}
@@ -66,7 +66,7 @@ def collect_balances_by_date(
     session: Session, accounts: Sequence[Account], *, start_date: date, daily_start_date: date
 ) -> dict[date, dict[str, int]]:
     """Return the new balance of each account that changed, per date from `start_date`."""
-    first_reports = get_report_by_account(session, accounts, newest=False)
+    first_reports = get_report_by_account(session, accounts, is_newest=False)
     rows_by_account = load_history_rows(
         session, accounts, start_date=start_date, daily_start_date=daily_start_date
     )

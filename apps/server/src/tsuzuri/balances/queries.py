@@ -1,14 +1,13 @@
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import ColumnElement, Select, asc, case, desc, func, or_, select, true, tuple_
+from sqlalchemy import ColumnElement, Select, asc, desc, func, select, true, tuple_
 from sqlalchemy.orm import Session
 
 from tsuzuri.accounts.models import Account
 from tsuzuri.balances.calculation import DayBalance
 from tsuzuri.balances.models import DailyBalance
-from tsuzuri.transactions.date_range import select_date_range
 from tsuzuri.transactions.models import Transaction
 from tsuzuri.users.models import User
 
@@ -36,11 +35,11 @@ def get_row_by_account(
     accounts: Sequence[Account],
     condition: ColumnElement[bool],
     *,
-    newest: bool,
+    is_newest: bool,
     index_name: str = "PRIMARY",
 ) -> dict[str, DayBalance]:
     """Return the newest or oldest row of each account among those that match `condition`."""
-    direction = desc if newest else asc
+    direction = desc if is_newest else asc
     first_row = (
         select_rows(DailyBalance.account_id == Account.id, condition, index_name=index_name)
         # Without `account_id` in the order, MySQL sorts the account's rows instead of reading one.
@@ -60,11 +59,11 @@ def get_row_by_account(
 
 
 def get_report_by_account(
-    session: Session, accounts: Sequence[Account], *, newest: bool
+    session: Session, accounts: Sequence[Account], *, is_newest: bool
 ) -> dict[str, DayBalance]:
     is_reported = DailyBalance.is_reported == true()
     return get_row_by_account(
-        session, accounts, is_reported, newest=newest, index_name=REPORT_INDEX
+        session, accounts, is_reported, is_newest=is_newest, index_name=REPORT_INDEX
     )
 
 
@@ -92,28 +91,6 @@ def list_month_ends_by_account(
     )
     key = tuple_(DailyBalance.account_id, DailyBalance.date)
     return list_rows_by_account(session, accounts, key == tuple_(*last_keys.c))
-
-
-def sum_movements_by_account(
-    session: Session, user: User, accounts: Sequence[Account], *, start_date: date
-) -> dict[str, Counter[date]]:
-    """Return the net yen that entered each of `accounts` on each day from `start_date`."""
-    account_ids = [account.id for account in accounts]
-    unpaired_account_id = case(
-        (Transaction.transfer_peer_id.is_(None), Transaction.transfer_account_id)
-    ).label("unpaired_account_id")
-    keys = (Transaction.account_id, unpaired_account_id, Transaction.date)
-    query = (
-        select_date_range(user, *keys, func.sum(Transaction.amount_jpy), start_date=start_date)
-        .where(or_(Transaction.account_id.in_(account_ids), unpaired_account_id.in_(account_ids)))
-        .group_by(*keys)
-    )
-    movements: dict[str, Counter[date]] = defaultdict(Counter)
-    for account_id, other_account_id, day, amount in session.execute(query):
-        movements[account_id][day] += int(amount)
-        if other_account_id is not None:
-            movements[other_account_id][day] -= int(amount)
-    return movements
 
 
 def find_earliest_changed_date(session: Session, user: User) -> date | None:

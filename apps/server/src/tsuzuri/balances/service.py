@@ -1,5 +1,5 @@
 from collections.abc import Mapping, Sequence
-from datetime import date
+from datetime import date, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -14,19 +14,37 @@ from tsuzuri.balances.calculation import (
 )
 from tsuzuri.balances.changes import BalanceChanges
 from tsuzuri.balances.models import DailyBalance
+from tsuzuri.balances.movements import sum_movements_by_account, sum_reconciled_movements
 from tsuzuri.balances.queries import (
     find_earliest_changed_date,
     get_report_by_account,
     get_row_by_account,
     list_rows_by_account,
-    sum_movements_by_account,
 )
+from tsuzuri.bills.due_bills import apply_due_bills
 from tsuzuri.users.models import User
+
+
+def add_unknown_balance(session: Session, account: Account) -> None:
+    """Store the first report of a new `account`, so that `update_balances` reads no past rows."""
+    session.add(DailyBalance(account_id=account.id, date=MIN_DATE, balance_jpy=0, is_reported=True))
+
+
+def restore_reconciled_balance(
+    session: Session, user: User, account: Account, *, start_date: date
+) -> None:
+    """Set `dated_balance_jpy` so that the balance at `reconciled_at` stays what it was."""
+    day = account.balance_date + timedelta(days=1)
+    if account.reconciled_balance_jpy is None or account.connection_id is not None:
+        return
+    if day == account.reconciled_date and day >= start_date:
+        movement_jpy = sum_reconciled_movements(session, user, account, day=day)
+        account.dated_balance_jpy = account.reconciled_balance_jpy - movement_jpy
 
 
 def get_report_change_dates(session: Session, accounts: Sequence[Account]) -> dict[str, date]:
     """Return, per account id, the earliest date affected by a dated balance not stored yet."""
-    newest_reports = get_report_by_account(session, accounts, newest=True)
+    newest_reports = get_report_by_account(session, accounts, is_newest=True)
     dates = {}
     for account in accounts:
         report = DayBalance(account.balance_date, account.dated_balance_jpy, True)
@@ -41,7 +59,7 @@ def collect_reports(
 ) -> dict[date, int]:
     """Return the account's reported balances from `start_date` on.
 
-    A report after `balance_date` has been withdrawn. One dated MIN_DATE only stood for an
+    A report after `balance_date` has been withdrawn. One dated MIN_DATE is the placeholder for an
     unknown balance.
     """
     reports = {
@@ -54,7 +72,7 @@ def collect_reports(
     return reports
 
 
-def update_account(
+def update_account_balances(
     account: Account,
     changes: BalanceChanges,
     *,
@@ -89,12 +107,12 @@ def update_account(
         account.balance_jpy = account.dated_balance_jpy
 
 
-def update_accounts(
+def recalculate_daily_balances(
     session: Session, user: User, accounts: Sequence[Account], *, start_date: date
 ) -> None:
-    first_reports = get_report_by_account(session, accounts, newest=False)
+    first_reports = get_report_by_account(session, accounts, is_newest=False)
     previous_rows = get_row_by_account(
-        session, accounts, DailyBalance.date < start_date, newest=True
+        session, accounts, DailyBalance.date < start_date, is_newest=True
     )
     stored_rows = list_rows_by_account(session, accounts, DailyBalance.date >= start_date)
     movements = sum_movements_by_account(session, user, accounts, start_date=start_date)
@@ -102,7 +120,7 @@ def update_accounts(
     changes = BalanceChanges(start_date=start_date)
     for account in accounts:
         first_report = first_reports.get(account.id)
-        update_account(
+        update_account_balances(
             account,
             changes,
             previous_row=previous_rows.get(account.id),
@@ -121,13 +139,18 @@ def update_balances(session: Session, user: User, *, start_date: date) -> None:
     """
     accounts = session.scalars(select(Account).where(Account.user_id == user.id)).all()
     start_date = min(start_date, find_earliest_changed_date(session, user) or start_date)
+    start_date = min([start_date, *apply_due_bills(session, accounts)])
+    for account in accounts:
+        restore_reconciled_balance(session, user, account, start_date=start_date)
     earlier_dates = {
         account_id: change_date
         for account_id, change_date in get_report_change_dates(session, accounts).items()
         if change_date < start_date
     }
     if other_accounts := [account for account in accounts if account.id not in earlier_dates]:
-        update_accounts(session, user, other_accounts, start_date=start_date)
+        recalculate_daily_balances(session, user, other_accounts, start_date=start_date)
     # A new dated balance can reach back by years, but only in its own account.
     if backdated_accounts := [account for account in accounts if account.id in earlier_dates]:
-        update_accounts(session, user, backdated_accounts, start_date=min(earlier_dates.values()))
+        recalculate_daily_balances(
+            session, user, backdated_accounts, start_date=min(earlier_dates.values())
+        )

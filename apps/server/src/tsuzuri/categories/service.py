@@ -9,7 +9,7 @@ from tsuzuri.database.ownership import get_owned
 from tsuzuri.payees.normalization import fold_characters
 from tsuzuri.users.models import User
 
-# Every category travels in each sync snapshot.
+# Every category is sent in each sync snapshot.
 MAX_USER_CATEGORY_COUNT = 200
 
 

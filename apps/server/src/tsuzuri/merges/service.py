@@ -44,8 +44,8 @@ def get_suggested_pair(
     return transaction, entry
 
 
-def adopt_entry(transaction: Transaction, entry: Transaction) -> None:
-    """Move what the user typed to the statement's row, unless they edited that row too."""
+def copy_entry_fields(transaction: Transaction, entry: Transaction) -> None:
+    """Copy the kind, category, memo and payee of `entry`, except over an edited category."""
     if entry.kind == TransactionKind.TRANSFER:
         transaction.kind = entry.kind
         transaction.transfer_account_id = entry.transfer_account_id
@@ -71,7 +71,9 @@ def accept_merge(
     )
     entry_values = {field: getattr(entry, field) for field in ENTRY_FIELDS}
     session.add(MergedEntry(transaction_id=transaction.id, **entry_values))
-    adopt_entry(transaction, entry)
+    copy_entry_fields(transaction, entry)
+    # A balance count that includes the entry must include the row that replaces it.
+    transaction.created_at = min(transaction.created_at, entry.created_at)
     transaction.merge_candidate_id = None
     transaction.revision = user.revision
     start_date, end_date = sorted([entry.date, transaction.date])

@@ -9,11 +9,15 @@ from sqlalchemy.orm import Session
 from tsuzuri.accounts.models import Account
 from tsuzuri.categories.built_in import UNACCOUNTED
 from tsuzuri.merges.models import MergedEntry, MergeDismissal
-from tsuzuri.payees.dictionary import find_merchant
 from tsuzuri.transactions.bulk_update import update_transactions
 from tsuzuri.transactions.date_range import select_date_range
-from tsuzuri.transactions.matching import list_day_offsets, pair_by_amount
-from tsuzuri.transactions.models import ENTRY_SOURCES, Transaction, TransactionKind
+from tsuzuri.transactions.matching import list_day_offsets, may_be_same_merchant, pair_by_amount
+from tsuzuri.transactions.models import (
+    ENTRY_SOURCES,
+    STATEMENT_SOURCES,
+    Transaction,
+    TransactionKind,
+)
 from tsuzuri.users.models import User
 
 # A card posts a purchase up to several days late; an entry is sometimes typed the next day.
@@ -31,7 +35,7 @@ class MergeRow(NamedTuple):
     merge_candidate_id: str | None
 
 
-def load_rows(
+def load_merge_rows(
     session: Session,
     user: User,
     *conditions: ColumnElement[bool],
@@ -56,16 +60,16 @@ def is_same_purchase(entry: MergeRow, row: MergeRow, *, wallet_id: str | None) -
     # Quick Add preselects the wallet, so an entry there may have been paid from any account.
     if entry.account_id != row.account_id and (is_transfer or entry.account_id != wallet_id):
         return False
-    return len({find_merchant(entry.payee), find_merchant(row.payee)} - {None}) <= 1
+    return may_be_same_merchant(entry.payee, row.payee)
 
 
 def suggest_merges(
     session: Session, user: User, *, start_date: datetime.date, end_date: datetime.date
 ) -> None:
-    """Update `merge_candidate_id` of the statement rows within reach of the date range."""
+    """Update `merge_candidate_id` of the statement rows within MAX_GAP of the date range."""
     start_date, end_date = start_date - MAX_GAP, end_date + MAX_GAP
     is_countable = Transaction.kind != TransactionKind.ADJUSTMENT
-    entries = load_rows(
+    entries = load_merge_rows(
         session,
         user,
         Transaction.source.in_(ENTRY_SOURCES),
@@ -80,10 +84,10 @@ def suggest_merges(
         & ~exists().where(MergedEntry.transaction_id == Transaction.id)
         & is_countable
     )
-    nearby_rows = load_rows(
+    nearby_rows = load_merge_rows(
         session,
         user,
-        Transaction.source.not_in(ENTRY_SOURCES),
+        Transaction.source.in_(STATEMENT_SOURCES),
         or_(is_possible_match, Transaction.merge_candidate_id.is_not(None)),
         start_date=start_date - 2 * MAX_GAP,
         end_date=end_date + 2 * MAX_GAP,

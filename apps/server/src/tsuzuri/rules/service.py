@@ -10,7 +10,7 @@ from tsuzuri.database.ownership import get_owned
 from tsuzuri.payees.categorization import match_payee
 from tsuzuri.payees.normalization import format_payee, normalize_payee
 from tsuzuri.rules.models import CategoryRule
-from tsuzuri.rules.queries import load_rules
+from tsuzuri.rules.queries import Rule, find_rule_category_id, load_rules
 from tsuzuri.rules.schemas import RuleUpdate
 from tsuzuri.transactions.errors import CategoryKindMismatchError
 from tsuzuri.transactions.kinds import COUNTED_KINDS, get_category_kind
@@ -22,27 +22,33 @@ def suggest_category(session: Session, user: User, *, payee: str) -> str:
     """Return the category id for a payment to `payee`."""
     payee_key = normalize_payee(payee)
     rules = load_rules(session, user, CategoryRule.payee_key == payee_key)
-    return rules.get((payee_key, False)) or match_payee(payee, is_inflow=False).category_id
+    rule_category_id = find_rule_category_id(rules, payee_key, is_inflow=False)
+    return rule_category_id or match_payee(payee, is_inflow=False).category_id
 
 
-def learn_rule(session: Session, user: User, transaction: Transaction) -> None:
-    """Remember the category of `transaction` for its payee. Uncategorized forgets the rule."""
-    if not transaction.payee_key or transaction.kind not in COUNTED_KINDS:
-        return
-    key = {
+def get_rule_key(user: User, transaction: Transaction) -> dict[str, object]:
+    return {
         "user_id": user.id,
         "payee_key": transaction.payee_key,
         "is_inflow": transaction.amount_jpy > 0,
     }
-    if transaction.category_id == UNCATEGORIZED:
-        session.execute(delete(CategoryRule).filter_by(**key))
+
+
+def save_rule(session: Session, user: User, transaction: Transaction, rule: Rule) -> None:
+    """Insert or replace the rule for the payee and the direction of `transaction`."""
+    values = {"payee": format_payee(transaction.payee), "updated_at": get_now(), **rule._asdict()}
+    statement = insert(CategoryRule).values(**get_rule_key(user, transaction), **values)
+    session.execute(statement.on_duplicate_key_update(values))
+
+
+def learn_category_rule(session: Session, user: User, transaction: Transaction) -> None:
+    """Store the category of `transaction` for its payee. Uncategorized deletes the rule."""
+    if not transaction.payee_key or transaction.kind not in COUNTED_KINDS:
         return
-    values = {
-        "payee": format_payee(transaction.payee),
-        "category_id": transaction.category_id,
-        "updated_at": get_now(),
-    }
-    session.execute(insert(CategoryRule).values(**key, **values).on_duplicate_key_update(values))
+    if transaction.category_id == UNCATEGORIZED:
+        session.execute(delete(CategoryRule).filter_by(**get_rule_key(user, transaction)))
+    else:
+        save_rule(session, user, transaction, Rule(transaction.category_id))
 
 
 def recategorize_payee(
@@ -78,6 +84,7 @@ def update_rule(session: Session, user: User, *, rule_id: str, changes: RuleUpda
     if category.id == UNCATEGORIZED or (category.is_income and not rule.is_inflow):
         raise CategoryKindMismatchError(f"Rule {rule_id} cannot assign category {category.id}")
     rule.category_id = category.id
+    rule.is_transfer, rule.transfer_account_id = False, None
     rule.updated_at = get_now()
     if changes.apply_to_payee:
         recategorize_payee(

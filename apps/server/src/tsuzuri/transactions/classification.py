@@ -8,11 +8,18 @@ from tsuzuri.categories.built_in import FEES, UNCATEGORIZED
 from tsuzuri.payees.categorization import PayeeMatch, match_payee
 from tsuzuri.payees.merchant_codes import CATEGORY_IDS_BY_MERCHANT_CODE
 from tsuzuri.payees.movement import INTERNAL_MOVEMENTS, Movement
-from tsuzuri.payees.normalization import format_payee, normalize_payee
-from tsuzuri.rules.queries import CategoryIdsByRuleKey
+from tsuzuri.payees.normalization import (
+    compile_folded_pattern,
+    fold_characters,
+    format_payee,
+    normalize_payee,
+)
+from tsuzuri.rules.queries import Rule, Rules, find_rule_category_id
 from tsuzuri.transactions.kinds import derive_kind
 from tsuzuri.transactions.models import TransactionKind
 from tsuzuri.transfers.accounts import LedgerAccount
+
+DEBIT_PATTERN = compile_folded_pattern(r"デビット|debit|^v\d{6}")
 
 
 @dataclass(frozen=True, slots=True)
@@ -23,6 +30,12 @@ class Classification:
     category_id: str
     kind: TransactionKind
     movement: Movement | None
+    # The user's rule, if it makes the row a transfer instead of `kind`.
+    transfer_rule: Rule | None
+
+
+def has_debit_wording(payee: str) -> bool:
+    return DEBIT_PATTERN.search(fold_characters(payee)) is not None
 
 
 def is_refund(match: PayeeMatch, account: LedgerAccount) -> bool:
@@ -41,9 +54,13 @@ def is_false_settlement(match: PayeeMatch, account: LedgerAccount, *, is_inflow:
     return not (is_inflow and account.type == AccountType.CARD)
 
 
-def get_movement(match: PayeeMatch, account: LedgerAccount, *, is_inflow: bool) -> Movement | None:
+def get_movement(
+    payee: str, match: PayeeMatch, account: LedgerAccount, *, is_inflow: bool
+) -> Movement | None:
     if match.movement is not None:
         return match.movement
+    if account.type == AccountType.DEPOSIT and has_debit_wording(payee):
+        return Movement.DEBIT
     is_unexplained = match.category_id == UNCATEGORIZED and not match.is_refund
     if account.type == AccountType.CARD:
         return Movement.CODE_PAYMENT if account.is_paypay or match.is_via_paypay else None
@@ -57,13 +74,20 @@ def get_movement(match: PayeeMatch, account: LedgerAccount, *, is_inflow: bool) 
     return Movement.UNSPECIFIED
 
 
+def find_transfer_rule(
+    rules: Rules, payee_key: str, *, is_inflow: bool, account: LedgerAccount
+) -> Rule | None:
+    rule = rules.get((payee_key, is_inflow))
+    return rule if rule and rule.is_transfer and rule.transfer_account_id != account.id else None
+
+
 def classify_row(
     *,
     payee: str,
     merchant_code: str | None,
     is_inflow: bool,
     account: LedgerAccount,
-    rules: CategoryIdsByRuleKey,
+    rules: Rules,
     income_category_ids: Container[str],
 ) -> Classification:
     """Take the category from the learned rule, else the merchant code, else the payee's text."""
@@ -71,9 +95,10 @@ def classify_row(
     match = match_payee(payee, is_inflow=is_inflow)
     if is_false_settlement(match, account, is_inflow=is_inflow):
         match = PayeeMatch()
-    movement = get_movement(match, account, is_inflow=is_inflow)
-    # A rule for such a payee exists only if the user has counted one of its rows before.
-    if movement in INTERNAL_MOVEMENTS and (payee_key, is_inflow) in rules:
+    movement = get_movement(payee, match, account, is_inflow=is_inflow)
+    rule_category_id = find_rule_category_id(rules, payee_key, is_inflow=is_inflow)
+    # A category rule for such a payee exists only if the user has counted one of its rows before.
+    if movement in INTERNAL_MOVEMENTS and rule_category_id is not None:
         movement = Movement.UNSPECIFIED
     code_category_id = CATEGORY_IDS_BY_MERCHANT_CODE.get(merchant_code or "")
     is_income = is_inflow and match.category_id in income_category_ids
@@ -83,11 +108,11 @@ def classify_row(
 
     category_id = match.category_id
     if is_payment:
-        category_id = rules.get((payee_key, False)) or code_category_id or category_id
+        purchase_category_id = find_rule_category_id(rules, payee_key, is_inflow=False)
+        category_id = purchase_category_id or code_category_id or category_id
     elif not is_income and match.movement is None:
         category_id = UNCATEGORIZED
-    if is_inflow:
-        category_id = rules.get((payee_key, True), category_id)
+    category_id = rule_category_id or category_id
 
     kind = derive_kind(
         is_inflow=is_inflow,
@@ -98,4 +123,11 @@ def classify_row(
     if is_payment and category_id == UNCATEGORIZED:
         kind = TransactionKind.EXPENSE
     name = match.merchant_name or format_payee(payee)
-    return Classification(payee_key, None if name == payee else name, category_id, kind, movement)
+    return Classification(
+        payee_key=payee_key,
+        merchant_name=None if name == payee else name,
+        category_id=category_id,
+        kind=kind,
+        movement=movement,
+        transfer_rule=find_transfer_rule(rules, payee_key, is_inflow=is_inflow, account=account),
+    )

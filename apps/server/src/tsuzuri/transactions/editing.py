@@ -1,11 +1,13 @@
 from sqlalchemy.orm import Session
 
+from tsuzuri.api.schema import MAX_DATE, MIN_DATE
 from tsuzuri.categories.built_in import UNCATEGORIZED
 from tsuzuri.categories.queries import get_category
 from tsuzuri.categories.schemas import CategoryResponse
 from tsuzuri.clock import get_now
 from tsuzuri.payees.normalization import normalize_payee
-from tsuzuri.rules.service import learn_rule, recategorize_payee
+from tsuzuri.rules.service import learn_category_rule, recategorize_payee
+from tsuzuri.rules.transfer_rules import learn_transfer_rule, mark_payee_as_transfer
 from tsuzuri.transactions.errors import NotManualError
 from tsuzuri.transactions.kinds import COUNTED_KINDS, get_category_kind, suits_kind
 from tsuzuri.transactions.models import ENTRY_SOURCES, Transaction, TransactionKind
@@ -13,7 +15,7 @@ from tsuzuri.transactions.queries import get_transaction
 from tsuzuri.transactions.recalculation import recalculate_ledger
 from tsuzuri.transactions.schemas import TransactionUpdate
 from tsuzuri.transactions.validation import validate_consistency, validate_fields
-from tsuzuri.transfers.marking import release_counterpart, separate_peer
+from tsuzuri.transfers.marking import reset_counterpart, unpair_peer
 from tsuzuri.users.models import User
 
 ENTRY_ONLY_FIELDS = {"account_id", "date", "amount_jpy", "payee"}
@@ -39,12 +41,38 @@ def update_transfer(
     transaction.is_kind_edited = True
     if transaction.kind == TransactionKind.TRANSFER:
         if update.transfer_account_id is not None:
-            release_counterpart(session, transaction)
+            reset_counterpart(session, transaction)
         return
     if transaction.transfer_peer_id is not None:
-        separate_peer(session, user, peer_id=transaction.transfer_peer_id)
+        unpair_peer(session, user, peer_id=transaction.transfer_peer_id)
     transaction.transfer_peer_id = None
     transaction.transfer_account_id = update.transfer_account_id
+
+
+def learn_rules(
+    session: Session, user: User, transaction: Transaction, update: TransactionUpdate
+) -> None:
+    if update.kind or update.transfer_account_id:
+        learn_transfer_rule(session, user, transaction)
+    if update.category_id or (update.payee and transaction.category_id != UNCATEGORIZED):
+        learn_category_rule(session, user, transaction)
+
+
+def update_payee_rows(
+    session: Session, user: User, transaction: Transaction, update: TransactionUpdate
+) -> None:
+    """Give the category or the transfer that `update` set to the payee's other rows."""
+    if transaction.kind in COUNTED_KINDS and update.category_id:
+        recategorize_payee(
+            session,
+            user,
+            payee_key=transaction.payee_key,
+            is_inflow=transaction.amount_jpy > 0,
+            category=get_category(session, user, category_id=update.category_id),
+        )
+    if transaction.kind == TransactionKind.TRANSFER and (update.kind or update.transfer_account_id):
+        mark_payee_as_transfer(session, user, transaction)
+        recalculate_ledger(session, user, start_date=MIN_DATE, end_date=MAX_DATE)
 
 
 def update_transaction(
@@ -77,16 +105,9 @@ def update_transaction(
     transaction.edited_at = get_now()
     transaction.revision = user.revision
 
-    if update.category_id or (update.payee and transaction.category_id != UNCATEGORIZED):
-        learn_rule(session, user, transaction)
-    if update.category_id and update.apply_to_payee and transaction.kind in COUNTED_KINDS:
-        recategorize_payee(
-            session,
-            user,
-            payee_key=transaction.payee_key,
-            is_inflow=transaction.amount_jpy > 0,
-            category=category,
-        )
+    learn_rules(session, user, transaction, update)
+    if update.apply_to_payee:
+        update_payee_rows(session, user, transaction, update)
     if changes.keys() - DESCRIPTIVE_FIELDS:
         start_date, end_date = sorted([previous_date, transaction.date])
         recalculate_ledger(session, user, start_date=start_date, end_date=end_date)

@@ -5,6 +5,7 @@ from functools import cache
 
 from sqlalchemy.orm import Session
 
+from tsuzuri.accounts.models import AccountType
 from tsuzuri.categories.built_in import UNCATEGORIZED
 from tsuzuri.categories.queries import list_income_category_ids
 from tsuzuri.clock import get_now
@@ -22,7 +23,8 @@ from tsuzuri.users.models import User
 INSERT_CHUNK_SIZE = 2_500
 
 
-@dataclass(frozen=True, slots=True)
+# Not frozen: a frozen dataclass takes three times as long to construct.
+@dataclass(slots=True)
 class IncomingRow:
     """A row from an institution or a file. `None` leaves the field to classification."""
 
@@ -78,6 +80,11 @@ def build_values(
         elif row.kind in COUNTED_KINDS and row.kind != kind:
             # The detected category belongs to the other kind.
             category_id = UNCATEGORIZED
+        declared_kind, transfer_account_id = row.kind, row.transfer_account_id
+        if result.transfer_rule and row.kind is None and given_category_id is None:
+            declared_kind = TransactionKind.TRANSFER
+            transfer_account_id = result.transfer_rule.transfer_account_id
+        is_emoney = accounts[row.account_id].type == AccountType.EMONEY
         values.append(
             {
                 "account_id": row.account_id,
@@ -89,15 +96,22 @@ def build_values(
                 "merchant_name": result.merchant_name,
                 "category_id": category_id,
                 "memo": row.memo,
-                "kind": row.kind or kind,
+                "kind": declared_kind or kind,
                 "movement": Movement.INSTALMENT if row.is_instalment else result.movement,
-                "transfer_account_id": row.transfer_account_id,
+                "funding_card": row.funding_card if is_emoney else None,
+                "transfer_account_id": transfer_account_id,
                 "excluded": row.excluded,
                 "is_category_edited": given_category_id is not None,
-                "is_kind_edited": row.kind is not None,
+                "is_kind_edited": declared_kind is not None,
             }
         )
     return values
+
+
+def generate_sequential_ids(count: int) -> list[str]:
+    """Return UUIDs with one random prefix, which InnoDB inserts into adjacent index pages."""
+    prefix = generate_id()[:-6]
+    return [f"{prefix}{index:06x}" for index in range(count)]
 
 
 def ingest_rows(
@@ -115,8 +129,7 @@ def ingest_rows(
     """
     if not rows:
         return []
-    # InnoDB inserts ascending primary keys faster than random ones.
-    transaction_ids = sorted(generate_id() for _ in rows)
+    transaction_ids = generate_sequential_ids(len(rows))
     shared_values = {
         "user_id": user.id,
         "source": source,

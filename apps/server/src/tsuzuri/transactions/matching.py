@@ -4,6 +4,8 @@ from collections.abc import Callable, Iterable, Sequence
 from itertools import islice
 from typing import Protocol, TypeVar
 
+from tsuzuri.payees.dictionary import find_merchant
+
 # Bounds the work on thousands of rows with one amount and date.
 MAX_COMPARISON_COUNT = 20
 
@@ -49,6 +51,11 @@ def pair_by_amount(
                 remaining_rows.append(row)
         unpaired_rows = remaining_rows
     return pairs
+
+
+def may_be_same_merchant(payee: str, other_payee: str) -> bool:
+    """Return False only for two different known merchants. Statements spell one in many ways."""
+    return len({find_merchant(payee), find_merchant(other_payee)} - {None}) <= 1
 
 
 def list_day_offsets(*, before: int, after: int) -> list[int]:

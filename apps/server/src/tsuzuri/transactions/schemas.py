@@ -54,7 +54,7 @@ class TransactionUpdate(ApiModel):
     """An absent or null field keeps its value."""
 
     category_id: CategoryId | None = None
-    # With `category_id`: also recategorize the payee's other rows.
+    # Also give the new category or transfer to the payee's other rows.
     apply_to_payee: bool = False
     memo: Memo | None = None
     excluded: bool | None = None

@@ -3,12 +3,12 @@ from sqlalchemy.orm import Session
 from tsuzuri.categories.built_in import UNCATEGORIZED
 from tsuzuri.categories.queries import get_category
 from tsuzuri.payees.normalization import normalize_payee
-from tsuzuri.rules.service import learn_rule
+from tsuzuri.rules.service import learn_category_rule
 from tsuzuri.transactions.deletion import delete_transactions
 from tsuzuri.transactions.errors import NotManualError
 from tsuzuri.transactions.models import ENTRY_SOURCES, Transaction, TransactionKind
 from tsuzuri.transactions.queries import find_transaction, get_transaction, require_viewable
-from tsuzuri.transactions.recalculation import recalculate_ledger
+from tsuzuri.transactions.recalculation import recalculate_entry
 from tsuzuri.transactions.schemas import TransactionCreate
 from tsuzuri.transactions.validation import (
     validate_consistency,
@@ -41,8 +41,8 @@ def create_transaction(session: Session, user: User, entry: TransactionCreate) -
     )
     session.add(transaction)
     if entry.category_id != UNCATEGORIZED:
-        learn_rule(session, user, transaction)
-    recalculate_ledger(session, user, start_date=entry.date, end_date=entry.date)
+        learn_category_rule(session, user, transaction)
+    recalculate_entry(session, user, transaction)
     session.refresh(transaction)
     return transaction
 
@@ -52,4 +52,4 @@ def delete_transaction(session: Session, user: User, *, transaction_id: str) -> 
     if transaction.source not in ENTRY_SOURCES:
         raise NotManualError(f"A {transaction.source} row cannot be deleted")
     delete_transactions(session, user, Transaction.id == transaction_id)
-    recalculate_ledger(session, user, start_date=transaction.date, end_date=transaction.date)
+    recalculate_entry(session, user, transaction)

@@ -1,6 +1,7 @@
 """Finds the account that a row's wording refers to."""
 
 import datetime
+from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import lru_cache
 
@@ -11,7 +12,12 @@ from tsuzuri.accounts.models import Account, AccountType
 from tsuzuri.clock import get_tokyo_date
 from tsuzuri.payees.categorization import PAYPAY_PATTERN
 from tsuzuri.payees.movement import Movement
-from tsuzuri.payees.normalization import compact_text, fold_characters, split_words
+from tsuzuri.payees.normalization import (
+    compact_text,
+    compile_folded_pattern,
+    fold_characters,
+    split_words,
+)
 from tsuzuri.payees.wording import COUNTERPARTIES, build_search_text, find_counterparty
 from tsuzuri.users.models import User
 
@@ -23,6 +29,7 @@ ACCOUNT_TYPES_BY_MOVEMENT = {
 }
 # A shorter name, such as カード, occurs in unrelated payees.
 MIN_NAME_LENGTH = 4
+DEBIT_NAME_PATTERN = compile_folded_pattern("デビット|debit")
 
 
 @dataclass(frozen=True, slots=True)
@@ -33,10 +40,17 @@ class LedgerAccount:
     is_wallet: bool
     # PayPay itself or the PayPay card.
     is_paypay: bool
+    is_debit_card: bool
     created_date: datetime.date
+    dated_balance_jpy: int
+    balance_date: datetime.date
     names: tuple[str, ...]
     # Several for a co-branded card.
     counterparty_names: frozenset[str]
+
+
+# By id, oldest first.
+Accounts = Mapping[str, LedgerAccount]
 
 
 @lru_cache(maxsize=1024)
@@ -64,15 +78,22 @@ def build_ledger_account(account: Account) -> LedgerAccount:
         institution_id=account.institution_id,
         is_wallet=account.is_wallet,
         is_paypay=is_payment_account and any(map(PAYPAY_PATTERN.search, compact_names)),
+        is_debit_card=any(map(DEBIT_NAME_PATTERN.search, compact_names)),
         created_date=get_tokyo_date(account.created_at),
+        dated_balance_jpy=account.dated_balance_jpy,
+        balance_date=account.balance_date,
         names=compact_names,
         counterparty_names=find_counterparty_names(names, account.type),
     )
 
 
-def load_accounts(session: Session, user: User) -> dict[str, LedgerAccount]:
+def load_accounts(session: Session, user: User) -> Accounts:
     query = select(Account).filter_by(user_id=user.id).order_by(Account.created_at, Account.id)
     return {account.id: build_ledger_account(account) for account in session.scalars(query)}
+
+
+def list_card_ids(accounts: Accounts) -> set[str]:
+    return {account.id for account in accounts.values() if account.type == AccountType.CARD}
 
 
 def is_same_name(first_name: str, second_name: str) -> bool:

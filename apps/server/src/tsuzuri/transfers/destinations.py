@@ -1,47 +1,63 @@
 """Decides whether a row is a transfer when the other account has no row for it."""
 
 import datetime
-from collections.abc import Mapping
-from typing import NamedTuple
 
 from tsuzuri.accounts.models import AccountType
+from tsuzuri.bills.charges import ChargesByAccount
+from tsuzuri.bills.periods import list_possible_periods
 from tsuzuri.payees.movement import Movement
 from tsuzuri.payees.normalization import compile_folded_pattern
-from tsuzuri.transfers.accounts import ACCOUNT_TYPES_BY_MOVEMENT, LedgerAccount, names_account
-from tsuzuri.transfers.activity import AccountActivity
-from tsuzuri.transfers.candidates import Candidate
+from tsuzuri.transfers.accounts import (
+    ACCOUNT_TYPES_BY_MOVEMENT,
+    Accounts,
+    LedgerAccount,
+    names_account,
+)
+from tsuzuri.transfers.candidates import Candidate, Transfer
 
 ACTIVITY_RANGE_DAYS = 14
 CASH_PATTERN = compile_folded_pattern("現金|券売機|入金機")
 
 
-class Transfer(NamedTuple):
-    """`account_id` is None if the other account is not in the ledger."""
-
-    account_id: str | None = None
-    peer_id: str | None = None
-
-
-def is_recorded(account: LedgerAccount, date: datetime.date, activity: AccountActivity) -> bool:
+def has_history_near(
+    account: LedgerAccount, date: datetime.date, charges: ChargesByAccount
+) -> bool:
     """Tell whether the ledger records what `account` spent around `date`."""
     offsets = range(-ACTIVITY_RANGE_DAYS, ACTIVITY_RANGE_DAYS + 1)
+    charged_dates = charges[account.id].total.amounts_by_date
     return date >= account.created_date or any(
-        date + datetime.timedelta(days=offset) in activity.charges[account.id] for offset in offsets
+        date + datetime.timedelta(days=offset) in charged_dates for offset in offsets
     )
 
 
 def find_named_account_id(
-    row: Candidate, accounts: Mapping[str, LedgerAccount], activity: AccountActivity
+    row: Candidate, accounts: Accounts, charges: ChargesByAccount
 ) -> str | None:
     account_type = row.movement and ACCOUNT_TYPES_BY_MOVEMENT.get(row.movement)
     for account in accounts.values():
         is_named = account.type == account_type and names_account(row.payee_key, account)
-        if is_named and account.id != row.account_id and is_recorded(account, row.date, activity):
+        if (
+            is_named
+            and account.id != row.account_id
+            and has_history_near(account, row.date, charges)
+        ):
             return account.id
     return None
 
 
-def find_wallet_id(row: Candidate, accounts: Mapping[str, LedgerAccount]) -> str | None:
+def find_refunding_card_id(
+    row: Candidate, accounts: Accounts, charges: ChargesByAccount
+) -> str | None:
+    """Return the card whose refunds exceeded its purchases, which the inflow `row` pays out."""
+    for account in accounts.values():
+        if account.type == AccountType.CARD and names_account(row.payee_key, account):
+            sums = map(charges[account.id].total.sum_period, list_possible_periods(row.date))
+            if min(sums) < 0:
+                return account.id
+    return None
+
+
+def find_wallet_id(row: Candidate, accounts: Accounts) -> str | None:
     for account in accounts.values():
         if account.is_wallet and account.id != row.account_id and row.date >= account.created_date:
             return account.id
@@ -49,9 +65,9 @@ def find_wallet_id(row: Candidate, accounts: Mapping[str, LedgerAccount]) -> str
 
 
 def find_one_sided_transfer(
-    row: Candidate, accounts: Mapping[str, LedgerAccount], activity: AccountActivity
+    row: Candidate, accounts: Accounts, charges: ChargesByAccount
 ) -> Transfer | None:
-    """Return None if the row is all that the ledger knows of the money, so that it counts."""
+    """Return None if `row` counts as spending or income, because no other account records it."""
     is_inflow = row.amount_jpy > 0
     account_type = accounts[row.account_id].type
     # Money that pays off a card or loads e-money is not income, wherever it came from.
@@ -61,7 +77,7 @@ def find_one_sided_transfer(
             account_id = find_wallet_id(row, accounts)
             is_transfer = is_funding
         case Movement.SWEEP | Movement.OWN_ACCOUNT:
-            account_id = find_named_account_id(row, accounts, activity)
+            account_id = find_named_account_id(row, accounts, charges)
             is_transfer = True
         case Movement.TOP_UP if is_inflow and account_type == AccountType.EMONEY:
             # The wording names this account's own service, which a second account may share.
@@ -69,10 +85,10 @@ def find_one_sided_transfer(
             account_id = find_wallet_id(row, accounts) if is_cash else None
             is_transfer = True
         case Movement.TOP_UP:
-            account_id = find_named_account_id(row, accounts, activity)
+            account_id = find_named_account_id(row, accounts, charges)
             is_transfer = False
         case Movement.CARD_SETTLEMENT if is_inflow:
-            account_id = None if is_funding else find_named_account_id(row, accounts, activity)
+            account_id = None if is_funding else find_refunding_card_id(row, accounts, charges)
             is_transfer = is_funding
         case _:
             return None

@@ -1,50 +1,57 @@
 """Recomputes which rows are transfers. The result does not depend on the order of arrival."""
 
 import datetime
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
-from tsuzuri.accounts.models import AccountType
+from tsuzuri.bills.service import calculate_bills, save_bills
+from tsuzuri.categories.built_in import UNCATEGORIZED
 from tsuzuri.categories.queries import list_income_category_ids
+from tsuzuri.payees.movement import PURCHASE_MOVEMENTS
 from tsuzuri.transactions.bulk_update import update_transactions
 from tsuzuri.transactions.kinds import derive_kind
 from tsuzuri.transactions.models import TransactionKind
-from tsuzuri.transfers.accounts import LedgerAccount, load_accounts
-from tsuzuri.transfers.activity import INSTALMENT_TERM, AccountActivity
-from tsuzuri.transfers.candidates import Candidate, load_candidates
-from tsuzuri.transfers.destinations import ACTIVITY_RANGE_DAYS, Transfer, find_one_sided_transfer
-from tsuzuri.transfers.pairing import (
-    MAX_PAIR_GAP_DAYS,
-    find_funded_accounts,
-    find_peers,
+from tsuzuri.transfers.accounts import Accounts
+from tsuzuri.transfers.candidates import Candidate, Transfer
+from tsuzuri.transfers.destinations import find_one_sided_transfer
+from tsuzuri.transfers.pairing import find_peers
+from tsuzuri.transfers.repeated_payments import (
+    find_repeated_code_payments,
+    find_repeated_debit_payments,
 )
-from tsuzuri.transfers.settlements import MAX_PURCHASE_AGE, find_settled_cards
+from tsuzuri.transfers.settlements import find_settled_cards
+from tsuzuri.transfers.window import LedgerWindow, load_window
 from tsuzuri.users.models import User
 
-ACTIVITY_RANGE = datetime.timedelta(days=ACTIVITY_RANGE_DAYS)
-PAIR_GAP = datetime.timedelta(days=MAX_PAIR_GAP_DAYS)
 
+def find_transfers(window: LedgerWindow) -> dict[str, Transfer | None]:
+    """Map the id of each of `window.rows` to its transfer. Each step takes the remaining rows."""
+    accounts, charges = window.accounts, window.charges
+    transfers: dict[str, Transfer | None] = {}
+    transfers |= find_repeated_debit_payments(window.rows, window.debit_card_rows, accounts)
 
-def find_transfers(
-    rows: Sequence[Candidate], accounts: Mapping[str, LedgerAccount], activity: AccountActivity
-) -> dict[str, Transfer | None]:
-    settled_card_ids = find_settled_cards(rows, accounts.values(), activity)
-    peers = find_peers(rows, accounts, settled_card_ids)
-    unpaired_rows = [row for row in rows if row.id not in peers]
-    other_account_ids = settled_card_ids | find_funded_accounts(unpaired_rows, accounts)
+    rows = [row for row in window.rows if row.id not in transfers]
+    settled_card_ids = find_settled_cards(rows, accounts, charges)
+    transfers |= find_peers(rows, accounts, settled_card_ids)
 
-    transfers: dict[str, Transfer | None] = {
-        row_id: Transfer(peer.account_id, peer.id) for row_id, peer in peers.items()
+    rows = [row for row in rows if row.id not in transfers]
+    transfers |= {
+        row.id: Transfer(row.transfer_account_id)
+        for row in rows
+        if row.is_kind_edited and row.transfer_account_id in accounts
     }
-    for row in unpaired_rows:
-        if row.is_kind_edited and row.transfer_account_id in accounts:
-            transfers[row.id] = Transfer(row.transfer_account_id)
-        elif row.id in other_account_ids:
-            transfers[row.id] = Transfer(other_account_ids[row.id])
-        else:
-            default = Transfer() if row.is_kind_edited else None
-            transfers[row.id] = find_one_sided_transfer(row, accounts, activity) or default
+
+    rows = [row for row in rows if row.id not in transfers]
+    repeated_payments = find_repeated_code_payments(rows, accounts)
+    for row in rows:
+        card_id = settled_card_ids.get(row.id)
+        transfers[row.id] = (
+            (Transfer(card_id) if card_id else None)
+            or repeated_payments.get(row.id)
+            or find_one_sided_transfer(row, accounts, charges)
+            or (Transfer() if row.is_kind_edited else None)
+        )
     return transfers
 
 
@@ -57,20 +64,25 @@ def save_transfers(
     session: Session,
     user: User,
     changes: Sequence[tuple[Candidate, Transfer | None]],
-    accounts: Mapping[str, LedgerAccount],
+    accounts: Accounts,
 ) -> None:
     income_category_ids = list_income_category_ids(session, user)
-    values_by_id = {}
-    for row, transfer in changes:
-        counted_kind = derive_kind(
+
+    def get_counted_kind(row: Candidate) -> TransactionKind:
+        if row.movement in PURCHASE_MOVEMENTS and row.category_id == UNCATEGORIZED:
+            return TransactionKind.EXPENSE
+        return derive_kind(
             is_inflow=row.amount_jpy > 0,
             category_id=row.category_id,
             account_type=accounts[row.account_id].type,
             income_category_ids=income_category_ids,
         )
+
+    values_by_id = {}
+    for row, transfer in changes:
         account_id, peer_id = transfer or Transfer()
         values_by_id[row.id] = {
-            "kind": counted_kind if transfer is None else TransactionKind.TRANSFER,
+            "kind": get_counted_kind(row) if transfer is None else TransactionKind.TRANSFER,
             "transfer_account_id": account_id,
             "transfer_peer_id": peer_id,
         }
@@ -78,36 +90,21 @@ def save_transfers(
 
 
 def detect_transfers(
-    session: Session, user: User, *, start_date: datetime.date, end_date: datetime.date
-) -> None:
-    """Update every row whose transfer status can depend on the rows in the date range."""
-    start_date, end_date = start_date - ACTIVITY_RANGE, end_date + INSTALMENT_TERM
-    rows = load_candidates(
-        session, user, start_date=start_date - PAIR_GAP, end_date=end_date + PAIR_GAP
-    )
-    affected_ids = {row.id for row in rows if start_date <= row.date <= end_date}
-    if not affected_ids:
-        return
-    # Rows outside the range are loaded only as possible peers, and keep a peer that is outside too.
-    affected_ids |= {row.id for row in rows if row.transfer_peer_id in affected_ids}
-    rows = [row for row in rows if row.id in affected_ids or row.transfer_peer_id is None]
+    session: Session, user: User, *, start_date: datetime.date
+) -> list[datetime.date]:
+    """Update the transfers and card bills that can depend on the rows from `start_date` on.
 
-    accounts = load_accounts(session, user)
-    activity = AccountActivity(
-        session,
-        user,
-        account_ids=[
-            account.id for account in accounts.values() if account.type != AccountType.DEPOSIT
-        ],
-        start_date=rows[0].date - MAX_PURCHASE_AGE,
-        end_date=rows[-1].date + ACTIVITY_RANGE,
-    )
-    transfers = find_transfers(rows, accounts, activity)
+    Return the dates of the changes that `Transaction.revision` does not record.
+    """
+    window = load_window(session, user, change_date=start_date)
+    transfers = find_transfers(window)
+    billing_result = calculate_bills(session, user, window, transfers)
+    transfers |= billing_result.transfers
     changes = [
-        (row, transfer)
-        for row in rows
-        if (transfer := transfers[row.id]) != get_stored_transfer(row)
-        and (row.id in affected_ids or (transfer is not None and transfer.peer_id is not None))
+        (row, transfers[row.id])
+        for row in window.rows
+        if row.date >= window.start_date and transfers[row.id] != get_stored_transfer(row)
     ]
     if changes:
-        save_transfers(session, user, changes, accounts)
+        save_transfers(session, user, changes, window.accounts)
+    return save_bills(session, user, billing_result, start_date=window.start_date)

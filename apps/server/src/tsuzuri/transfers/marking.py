@@ -1,5 +1,7 @@
 """Carries the user's marking of one row over to the other row of the transfer."""
 
+from datetime import timedelta
+
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
@@ -7,15 +9,22 @@ from tsuzuri.accounts.models import Account, AccountType
 from tsuzuri.categories.queries import list_income_category_ids
 from tsuzuri.payees.movement import Movement
 from tsuzuri.transactions.kinds import COUNTED_KINDS, derive_kind
-from tsuzuri.transactions.models import ENTRY_SOURCES, Transaction
-from tsuzuri.transfers.detection import PAIR_GAP
+from tsuzuri.transactions.models import (
+    ENTRY_SOURCES,
+    STATEMENT_SOURCES,
+    Transaction,
+    TransactionKind,
+)
+from tsuzuri.transfers.pairing import MAX_PAIR_GAP_DAYS
 from tsuzuri.users.models import User
 
+PAIR_GAP = timedelta(days=MAX_PAIR_GAP_DAYS)
 
-def separate_peer(session: Session, user: User, *, peer_id: str) -> None:
-    """Take the row `peer_id` out of its pair for good. A transfer that the user typed remains."""
+
+def unpair_peer(session: Session, user: User, *, peer_id: str) -> None:
+    """Unpair the row `peer_id` permanently. A transfer that the user typed remains one."""
     peer = session.get_one(Transaction, peer_id)
-    if peer.source in ENTRY_SOURCES:
+    if peer.source in ENTRY_SOURCES or peer.kind != TransactionKind.TRANSFER:
         return
     account_type = session.get_one(Account, peer.account_id).type
     # A payment to a card or a top-up would otherwise count as a refund or as income.
@@ -31,7 +40,7 @@ def separate_peer(session: Session, user: User, *, peer_id: str) -> None:
     peer.revision = user.revision
 
 
-def release_counterpart(session: Session, transaction: Transaction) -> None:
+def reset_counterpart(session: Session, transaction: Transaction) -> None:
     """Let detection pair `transaction` with the nearest opposite row in the chosen account.
 
     That row may have been separated earlier, or have wording that suggests no transfer.
@@ -43,7 +52,7 @@ def release_counterpart(session: Session, transaction: Transaction) -> None:
             Transaction.date.between(transaction.date - PAIR_GAP, transaction.date + PAIR_GAP),
             Transaction.account_id == transaction.transfer_account_id,
             Transaction.amount_jpy == -transaction.amount_jpy,
-            Transaction.source.not_in(ENTRY_SOURCES),
+            Transaction.source.in_(STATEMENT_SOURCES),
         )
         .order_by(func.abs(func.datediff(Transaction.date, transaction.date)))
         .limit(1)

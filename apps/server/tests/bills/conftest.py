@@ -1,0 +1,1 @@
+from tests.transfers.conftest import bank, card, user  # noqa: F401
