@@ -1,4 +1,5 @@
 from tests.helpers.statements import build_file, list_rows, parse_file
+from tsuzuri.statements.statement import UnreadableRow
 
 SUICA_HEADER = "月日,種別,利用場所,種別,利用場所,残高,入金・利用額"
 
@@ -25,6 +26,14 @@ def test_mobile_suica_ride_names_both_stations():
 
     assert list_rows(statement) == [("2025-03-02", -170, "入 中野 出 新宿")]
     assert statement.rows[0].category_id == "transport.train"
+
+
+def test_mobile_suica_row_may_lack_its_amount_only_if_the_balance_is_unchanged():
+    lines = ["03/04,物販,,,,700,", "03/03,定,中野,出,新宿,830,", "03/02,繰,,,,830,"]
+
+    statement = parse_file(build_file(SUICA_HEADER, *lines))
+
+    assert statement.unreadable_rows == [UnreadableRow(2, "amount")]
 
 
 def test_sfcard_viewer_top_up_is_an_inflow():

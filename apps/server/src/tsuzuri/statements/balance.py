@@ -54,6 +54,17 @@ def derive_amounts(
     return amounts
 
 
+def find_missing_amounts(sorted_lines: Sequence[ParsedLine]) -> list[ParsedLine]:
+    """Return the lines whose amount is 0 although the balance changes."""
+    return [
+        line
+        for previous, line in pairwise(sorted_lines)
+        if line.row.amount_jpy == 0
+        and None not in (previous.row.balance_jpy, line.row.balance_jpy)
+        and previous.row.balance_jpy != line.row.balance_jpy
+    ]
+
+
 def find_closing_balance(sorted_rows: Sequence[StatementRow]) -> ClosingBalance | None:
     """Return the last printed balance plus the rows after it."""
     later_sum_jpy = 0

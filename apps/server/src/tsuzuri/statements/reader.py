@@ -2,7 +2,7 @@ import datetime
 from collections.abc import Iterable, Mapping
 from itertools import islice
 
-from tsuzuri.statements.balance import find_closing_balance, sort_oldest_first
+from tsuzuri.statements.balance import find_closing_balance, find_missing_amounts, sort_oldest_first
 from tsuzuri.statements.dates import resolve_dates
 from tsuzuri.statements.errors import EmptyStatementError, TooManyRowsError
 from tsuzuri.statements.format import StatementFormat
@@ -64,18 +64,17 @@ def parse_statement(
     dates = resolve_dates(fields_by_line, today=today, latest_year=latest_year)
     lines, invalid_rows = parse_records(records, dates, layout.format)
     sorted_lines = sort_oldest_first(lines, is_newest_first=layout.format.is_newest_first)
-    undecidable_lines = set(resolve_signs(sorted_lines))
+    causes_by_line = dict.fromkeys(resolve_signs(sorted_lines), UnreadableCause.DIRECTION)
+    if layout.format.allows_empty_amount:
+        causes_by_line |= dict.fromkeys(find_missing_amounts(sorted_lines), UnreadableCause.AMOUNT)
     unreadable_rows += invalid_rows
-    unreadable_rows += (
-        UnreadableRow(line.number, UnreadableCause.DIRECTION) for line in undecidable_lines
-    )
-    rows = [line.row for line in lines if line not in undecidable_lines]
+    unreadable_rows += (UnreadableRow(line.number, cause) for line, cause in causes_by_line.items())
+    rows = [line.row for line in lines if line not in causes_by_line]
+    sorted_rows = [line.row for line in sorted_lines if line not in causes_by_line]
     return Statement(
         format=refine_account_type(layout.format, rows),
         rows=rows,
         unreadable_rows=sorted(unreadable_rows, key=lambda row: row.line_number),
-        closing_balance=find_closing_balance(
-            [line.row for line in sorted_lines if line not in undecidable_lines]
-        ),
+        closing_balance=find_closing_balance(sorted_rows),
         is_year_inferred=any(len(fields) == 2 for fields in fields_by_line.values()),
     )

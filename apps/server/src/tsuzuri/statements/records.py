@@ -67,6 +67,16 @@ def name_cells(line: Line, layout: Layout) -> dict[str, str]:
     return {}
 
 
+def has_amount(cells: dict[str, str], layout: Layout) -> bool:
+    return any(cells.get(column, "").strip("-0") for column in layout.format.amounts)
+
+
+def has_total_label(cells: dict[str, str], layout: Layout) -> bool:
+    return layout.format.origin == ImportOrigin.STATEMENT and (
+        cells.get(layout.format.payee_columns[0]) in TOTAL_LABELS
+    )
+
+
 def update_section(section: Section, line: Line, *, index: int) -> Section | None:
     """Return the section that `line` starts, or None if it is neither a header nor a title."""
     layout = section.layout
@@ -85,8 +95,8 @@ def update_section(section: Section, line: Line, *, index: int) -> Section | Non
         return None
     if billing_month := read_billing_month(dict(pairwise(line.cells))):
         return replace(section, billing_month=billing_month)
-    texts = [cell for cell in line.cells if cell.strip("-0")]
-    if len(texts) == 1 and REFUND_TITLE_PATTERN.fullmatch(texts[0]):
+    is_refund_title = any(map(REFUND_TITLE_PATTERN.fullmatch, line.cells))
+    if is_refund_title and not has_amount(name_cells(line, layout), layout):
         return replace(section, refund_title_index=index)
     return None
 
@@ -100,24 +110,14 @@ def find_unreadable_cause(
         return UnreadableCause.COLUMN_COUNT if is_dated else None
     statement_format = layout.format
     date_text = "".join(cells.get(column, "") for column in statement_format.date_columns)
-    # A payee can contain the word for a total, so the other cells count only without a date.
-    summary_cells = [date_text] if date_text else line.cells
+    # A payee can contain the word for a total, so later cells count only without a date.
+    summary_cells = [line.cells[0], date_text] if date_text else line.cells
     if any(map(SUMMARY_PATTERN.search, summary_cells)) or has_total_label(cells, layout):
         return None
     has_payee = any(cells.get(column) for column in statement_format.payee_columns)
-    has_amount = any(cells.get(column, "").strip("-0") for column in statement_format.amounts)
-    is_transaction = has_amount and (date_text or has_payee)
-    return (
-        UnreadableCause.DATE
-        if is_transaction or LEADING_DATE_PATTERN.match(line.cells[0])
-        else None
-    )
-
-
-def has_total_label(cells: dict[str, str], layout: Layout) -> bool:
-    return layout.format.origin == ImportOrigin.STATEMENT and (
-        cells.get(layout.format.payee_columns[0]) in TOTAL_LABELS
-    )
+    if has_amount(cells, layout) and (date_text or has_payee):
+        return UnreadableCause.DATE
+    return UnreadableCause.DATE if LEADING_DATE_PATTERN.match(line.cells[0]) else None
 
 
 def read_records(lines: Iterable[Line], layout: Layout) -> tuple[list[Record], list[UnreadableRow]]:

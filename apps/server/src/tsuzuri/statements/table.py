@@ -20,7 +20,7 @@ INVISIBLE_PATTERN = re.compile(
 )
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Line:
     number: int
     cells: list[str]
