@@ -33,6 +33,7 @@ function AndroidPicker(props: DateTimePickerProps) {
       ...getPickerOptions(props),
       onValueChange: (_event, date) => confirmSelection(props, date),
       onDismiss: props.onClose,
+      onError: props.onClose,
     }),
   );
   useEffect(() => openDialog(), []);
