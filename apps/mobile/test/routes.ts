@@ -68,7 +68,7 @@ const OFFER = {
 
 const MESSAGE = { id, body: '更新されません。', isFromStaff: false, createdAt };
 
-/** `renderApp` options under which every screen has something to show. */
+/** `renderApp` options under which every screen has data. */
 export const ROUTE_FIXTURES = {
   snapshot: {
     user: { plan: 'premium' },

@@ -17,7 +17,7 @@ export function setStoreBehavior(behavior: StoreBehavior): void {
   storeBehavior = behavior;
 }
 
-/** Talks to the dev server's stand-in store, where the user's token is the store account. */
+/** Calls the dev server's stand-in store, where the user's token is the store account. */
 export function createStandInBilling(tokenStorage: TokenStorage): BillingGateway {
   const http = createHttpClient(devApiUrl);
 

@@ -1,6 +1,6 @@
 import type { PermissionState, PushData, Unsubscribe } from '@/shared/gateways/push';
 
-/** Browser tests preset this key. Unset, the simulated prompt is answered with "allow". */
+/** Browser tests preset this key. If it is unset, a request grants the permission. */
 const PERMISSION_KEY = 'dev.notificationPermission';
 const BANNER_DURATION_MS = 8_000;
 const BANNER_STYLE = `position: fixed; top: 8px; left: 8px; right: 8px; z-index: 10000;
@@ -33,7 +33,7 @@ export function createEmitter() {
   };
 }
 
-/** Stands in for the system's notification banner. */
+/** Simulates the system's notification banner. */
 export function showBanner(
   { title, body, data }: NotificationContent,
   onTap: (data: PushData) => void,

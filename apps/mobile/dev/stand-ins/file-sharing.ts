@@ -2,7 +2,7 @@ import type { FileSharingGateway } from '@/shared/gateways/file-sharing';
 
 const objectUrls: string[] = [];
 
-/** A download plays the share sheet. */
+/** A download simulates the share sheet. */
 export const browserFileSharing: FileSharingGateway = {
   async shareFile({ name, mimeType, bytes }) {
     const link = document.createElement('a');

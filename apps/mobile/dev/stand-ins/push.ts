@@ -19,7 +19,7 @@ import {
 
 const POLL_INTERVAL_MS = 2_000;
 
-/** Everything of a push gateway but its transport. */
+/** A push gateway without its transport. */
 interface PushDisplay extends Omit<PushGateway, 'register' | 'unregister'> {
   present(content: NotificationContent): Promise<void>;
 }
@@ -73,7 +73,7 @@ export const standInPush: PushGateway = {
   ...display,
   async register(sessionToken) {
     clearInterval(pollTimer);
-    // A poll that fails while offline is made up for by the next one.
+    // A failed poll is ignored, because the next one retries.
     pollTimer = setInterval(
       () => fireServerPushes(sessionToken).catch(() => null),
       POLL_INTERVAL_MS,

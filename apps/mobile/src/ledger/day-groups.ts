@@ -1,7 +1,7 @@
 import { sumTotals } from './totals';
 import type { Transaction } from './types';
 
-/** A list builds its items in pages, so 50,000 search results cost no more than 200. */
+/** The rows per page of a list, which bounds the cost of rendering any number of results. */
 export const LIST_PAGE_SIZE = 200;
 
 export type ListItem =

@@ -1,6 +1,6 @@
 import type { Transaction } from './types';
 
-/** Transfers and adjustments have a category in storage, but it means nothing. */
+/** Transfers and adjustments store a `categoryId`, but it is unused. */
 export function hasCategory(row: Transaction): boolean {
   return row.kind === 'expense' || row.kind === 'income';
 }

@@ -9,7 +9,7 @@ interface StatusState {
   /** The phone's local date. */
   today: string;
   isOffline: boolean;
-  /** Why the last sync failed. */
+  /** The error of the last sync, or null if it succeeded. */
   syncError: ApiError | null;
   /** From 0 to 1 while a sync spans several pages. */
   syncProgress: number | null;

@@ -20,7 +20,7 @@ import { statusSlice } from './status-slice';
 import { createSerialTask, type SerialTask } from './sync/serial-task';
 import type { KeyValueStorage } from './types';
 
-/** What the ledger needs from the platform. It imports no native module itself. */
+/** Injected, so that the ledger imports no native module and runs in plain Node. */
 export interface StoreDependencies {
   http: AxiosInstance;
   storage: KeyValueStorage;
@@ -57,7 +57,7 @@ export function createAppStore(dependencies: StoreDependencies) {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
-        // Both checks walk the whole ledger on every action.
+        // Both checks traverse the whole ledger on every action.
         immutableCheck: false,
         serializableCheck: false,
       }).concat(baseApi.middleware),

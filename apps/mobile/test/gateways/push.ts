@@ -9,7 +9,7 @@ export function createHandlerSet() {
   };
 }
 
-/** `promptAnswer` is what `permission` becomes when the app asks for it. */
+/** `requestPermission` sets `permission` to `promptAnswer`. */
 export function createFakePush({ permission = 'undetermined', promptAnswer = 'granted' } = {}) {
   const arrivals = createHandlerSet();
   const taps = createHandlerSet();

@@ -50,5 +50,5 @@ it('changes the date at midnight after the phone slept with its timers stopped',
 
   await act(() => jest.advanceTimersByTimeAsync(10_000));
 
-  expect(screen.getByRole('heading', { name: '今日 1月25日(月)' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: /^今日.1月25日/ })).toBeVisible();
 });

@@ -21,10 +21,10 @@ function discardCache(error: unknown): AppThunk {
 function loadMonths(months: readonly string[]): AppThunk {
   return async (dispatch, getState, { cacheStorage }) => {
     const partitions = await cacheStorage.loadMonths(months);
-    // Indexing now spreads the cost over the reads, instead of stalling the first save.
+    // Building each id index here keeps that cost out of the first save.
     Object.values(partitions).forEach((rows) => getRowsById(rows));
     const { cache } = getState();
-    // Signing out empties `unloadedMonths` while a read is under way.
+    // `unloadedMonths` is empty if the session ended during the read.
     if (cache.unloadedMonths.length === 0) return;
     dispatch(
       cacheChanged({
@@ -35,7 +35,7 @@ function loadMonths(months: readonly string[]): AppThunk {
   };
 }
 
-/** Reads what Home needs for the first paint. */
+/** Reads the snapshot and the months that Home needs for the first paint. */
 export function loadRecentCache(userId: string): AppThunk {
   return async (dispatch, getState, { cacheStorage }) => {
     try {

@@ -10,7 +10,7 @@ function compareNewestFirst(left: Transaction, right: Transaction): number {
   return left.id < right.id ? 1 : -1;
 }
 
-/** Built on first use and kept as long as the partition itself. */
+/** Memoized for the lifetime of `rows`. */
 export const getRowsById = weakMapMemoize(
   (rows: readonly Transaction[]) => new Map(rows.map((row) => [row.id, row])),
 );
@@ -27,7 +27,7 @@ export function findRow(partitions: MonthPartitions, id: string): Transaction | 
   return undefined;
 }
 
-/** Compares from the smaller side: a sync page can be far larger or smaller than a month. */
+/** Iterates the smaller of `rows` and `ids`, whose sizes can differ widely. */
 function containsAny(rows: readonly Transaction[], ids: ReadonlySet<string>): boolean {
   if (rows.length < ids.size) return rows.some((row) => ids.has(row.id));
   const rowsById = getRowsById(rows);

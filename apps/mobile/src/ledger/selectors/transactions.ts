@@ -42,7 +42,7 @@ export const selectIsVisible = createSelector(
     accountIds ? (row) => isViewable(row) && involvesAccount(row, accountIds) : isViewable,
 );
 
-/** Returns up to `limit` matching rows, newest first, and reads no further than it needs. */
+/** Returns up to `limit` matching rows, newest first, and stops reading at `limit`. */
 export function findRows(
   months: MonthPartitions,
   predicate: RowPredicate,
@@ -51,7 +51,8 @@ export function findRows(
   const matches: Transaction[] = [];
   for (const month of listMonthsNewestFirst(months)) {
     for (const row of months[month] ?? []) {
-      if (predicate(row) && matches.push(row) >= limit) return matches;
+      if (predicate(row)) matches.push(row);
+      if (matches.length >= limit) return matches;
     }
   }
   return matches;
@@ -85,7 +86,7 @@ export const selectPeriodSpendingByCategory = createSelector(
   sumSpendingByCategory,
 );
 
-/** `(state, limit)` */
+/** `(state, limit)`: the newest `limit` visible rows. */
 export const selectLatestRows = createSelector(
   [selectMonths, selectIsVisible, (_state: RootState, limit: number) => limit],
   findRows,

@@ -52,8 +52,8 @@ export function endSession({ isExpired }: { isExpired: boolean }): AppThunk {
 
 export function signOut(): AppThunk {
   return async (dispatch, _getState, { http }) => {
-    // The request reads the token synchronously. The session ends before the response arrives, so
-    // that another request's 401 is not reported as an expiry. Offline, the token expires unrevoked.
+    // The request reads the token synchronously. The session ends before the response, so another
+    // request's 401 is not reported as an expiry. Offline, the token expires without revocation.
     const revocation = http.post('/auth/logout').catch(() => null);
     await Promise.all([dispatch(endSession({ isExpired: false })), revocation]);
   };

@@ -1,6 +1,6 @@
 type Task = (signal: AbortSignal) => Promise<void>;
 
-/** Runs one task at a time. Requests made during a run share the single run that follows it. */
+/** Runs one task at a time. Requests made during a run are coalesced into one following run. */
 export function createSerialTask() {
   let controller = new AbortController();
   let lastRun: Promise<void> = Promise.resolve();

@@ -4,6 +4,6 @@ it('accepts an HTTPS address', () => {
   expect(requireHttpsUrl('https://api.example.com')).toBe('https://api.example.com');
 });
 
-it.each(['http://api.example.com', '', undefined])('refuses %j', (url) => {
+it.each(['http://api.example.com', '', undefined])('rejects %j', (url) => {
   expect(() => requireHttpsUrl(url)).toThrow('EXPO_PUBLIC_API_URL must start with https://');
 });

@@ -1,4 +1,4 @@
-/** Passwords and tokens cross this address, so a release refuses anything but TLS. */
+/** Passwords and tokens are sent to `url`, so a release requires TLS. */
 export function requireHttpsUrl(url: string | undefined): string {
   if (!url?.startsWith('https://')) {
     throw new Error(`EXPO_PUBLIC_API_URL must start with https://, but is "${url ?? ''}"`);

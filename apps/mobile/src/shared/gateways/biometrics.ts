@@ -1,4 +1,4 @@
-/** The phone's own lock: biometrics, with the device passcode as the fallback. */
+/** Device authentication: biometrics, with the device passcode as the fallback. */
 export interface BiometricsGateway {
   /** False if the phone has neither biometrics nor a passcode set up. */
   isAvailable(): Promise<boolean>;

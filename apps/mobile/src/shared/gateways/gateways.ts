@@ -9,7 +9,7 @@ import type { PushGateway } from './push';
 import type { ReminderGateway } from './reminders';
 import type { TokenStorage } from './token-storage';
 
-/** Platform facilities and outside services. An entry point hands them in. */
+/** Platform facilities and external services. An entry point injects them. */
 export interface Gateways {
   tokenStorage: TokenStorage;
   push: PushGateway;

@@ -11,7 +11,7 @@ export interface PushGateway {
   register(token: string): Promise<void>;
   /** Ends the subscription at the push service, which also covers a sign-out made offline. */
   unregister(): Promise<void>;
-  /** For a push that arrives while the app is in front. */
+  /** For a push that arrives while the app is in the foreground. */
   onReceive(handler: (data: PushData) => void): Unsubscribe;
   /** For a tapped push, including the one that launched the app. */
   onOpen(handler: (data: PushData) => void): Unsubscribe;

@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 
 export function playSelectionHaptic(): void {
-  // On Android `selectionAsync` drives the vibrator, even with touch feedback turned off.
+  // On Android `selectionAsync` vibrates even with touch feedback turned off.
   if (Platform.OS === 'android') {
     void Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key);
   } else {

@@ -9,7 +9,7 @@ import { ErrorState } from '@/shared/components/empty-state';
 import { Screen } from '@/shared/components/screen';
 import { ListSkeleton, Skeleton } from '@/shared/components/skeleton';
 
-/** Stands in for every signed-in screen until the phone has a ledger to show. */
+/** Replaces every signed-in screen until the cache has a snapshot. */
 export function FirstSyncScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -22,7 +22,7 @@ export const nativeBiometrics: BiometricsGateway = {
         ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : disableAppSwitcherProtectionAsync();
     }
-    // Android takes its snapshot before JavaScript learns of it; only FLAG_SECURE blanks it.
+    // Android takes the snapshot before the `AppState` event; only FLAG_SECURE blanks it.
     return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
   },
 };

@@ -9,7 +9,7 @@ export type Channel = 'activity' | 'reminders';
 
 export const REMINDER_KIND = 'reminder';
 
-// Without a handler, the system discards a notification that arrives while the app is in front.
+// Without a handler, the system discards a notification that arrives in the foreground.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,

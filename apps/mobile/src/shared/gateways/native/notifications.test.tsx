@@ -8,7 +8,7 @@ import { createNativePush } from './push';
 import { nativeReminders } from './reminders';
 
 jest.mock('@/shared/api/push-registration');
-// jest-expo imitates Expo Go, which has no pushes on Android.
+// jest-expo simulates Expo Go, which has no pushes on Android.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 const {
@@ -130,7 +130,7 @@ describe('push', () => {
     ['undetermined', { status: 'denied', granted: false, canAskAgain: true }],
     ['denied', { status: 'denied', granted: false, canAskAgain: false }],
     ['denied', { status: 'denied', granted: true, canAskAgain: true }],
-  ])('reports %s for the system’s answer %j', async (expectedState, permission) => {
+  ])('reports %s for the native permission %j', async (expectedState, permission) => {
     permissions.getPermissionsAsync.mockResolvedValue(permission);
 
     expect(await push.permissionState()).toBe(expectedState);
