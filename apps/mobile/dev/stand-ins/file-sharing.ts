@@ -12,7 +12,7 @@ export const browserFileSharing: FileSharingGateway = {
     objectUrls.push(link.href);
   },
 
-  deleteSharedFiles() {
+  deleteCachedFiles() {
     objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
   },
 };

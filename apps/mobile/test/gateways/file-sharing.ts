@@ -1,3 +1,3 @@
 export function createFakeFileSharing() {
-  return { shareFile: jest.fn(async () => {}), deleteSharedFiles: jest.fn() };
+  return { shareFile: jest.fn(async () => {}), deleteCachedFiles: jest.fn() };
 }

@@ -57,10 +57,10 @@ describe('Sign-out', () => {
     expect(getPathname()).toBe('/welcome');
   });
 
-  it('deletes exported files', async () => {
+  it('deletes cached files', async () => {
     const { gateways } = await signOut();
 
-    expect(gateways.fileSharing.deleteSharedFiles).toHaveBeenCalled();
+    expect(gateways.fileSharing.deleteCachedFiles).toHaveBeenCalled();
   });
 
   it('warns that an unverified address cannot reset the password', async () => {

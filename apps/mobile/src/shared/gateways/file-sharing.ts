@@ -7,6 +7,6 @@ export interface SharedFile {
 export interface FileSharingGateway {
   /** Opens the share sheet. */
   shareFile(file: SharedFile): Promise<void>;
-  /** Deletes the copies that `shareFile` left on the phone. */
-  deleteSharedFiles(): void;
+  /** Deletes the app's copies of exports, picked statements and receipt photos. */
+  deleteCachedFiles(): void;
 }

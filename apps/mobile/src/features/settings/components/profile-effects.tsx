@@ -31,14 +31,14 @@ function useLanguageUpload(): void {
   }, [i18n.language, isOffline]);
 }
 
-/** An export is a copy of the ledger, so it is erased at sign-out as the cache is. */
-function useExportCleanup(): void {
+/** Exports, statements and receipt photos hold the user's data, so sign-out erases them. */
+function useFileCleanup(): void {
   const { fileSharing } = useGateways();
-  useEffect(() => () => fileSharing.deleteSharedFiles(), [fileSharing]);
+  useEffect(() => () => fileSharing.deleteCachedFiles(), [fileSharing]);
 }
 
 export function ProfileEffects() {
   useLanguageUpload();
-  useExportCleanup();
+  useFileCleanup();
   return null;
 }
