@@ -33,6 +33,7 @@ from tests.helpers.receipt_text import parse_lines
         "Apr 6, 2025",
         "06 APR 2025",
         "レジ0134 2025/4/6(日) 17:02 No.88",
+        "取引No:000320250406191608857",
         "2025年O4月06日",
         "2025年4目6日(日)",
     ],
@@ -55,6 +56,19 @@ def test_resolves_two_digit_year_by_weekday():
 
 def test_skips_expiry_date():
     assert parse_lines("有効期限 2026年2月28日", "2026年2月1日").date == date(2026, 2, 1)
+
+
+def test_skips_date_below_expiry_label():
+    receipt = parse_lines("2026年2月1日", "有効期限", "2026年2月28日(土) 23:59")
+
+    assert receipt.date == date(2026, 2, 1)
+
+
+@pytest.mark.parametrize("label", ["仕上日", "配送日", "上映日"])
+def test_prefers_purchase_date_to_service_date(label):
+    receipt = parse_lines("2026/03/01", f"{label} 2026/03/04(水) 17:00")
+
+    assert receipt.date == date(2026, 3, 1)
 
 
 def test_prefers_date_with_time_to_announcement():

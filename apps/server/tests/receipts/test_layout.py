@@ -1,7 +1,9 @@
 import cmath
 import math
 
+from tests.helpers.receipt_text import TODAY
 from tsuzuri.receipts.layout import TextBox, TextSpan, build_rows
+from tsuzuri.receipts.parser import Receipt, parse_spans
 
 
 def create_span(text, center, *, width=120, height=30, angle=0.0):
@@ -23,6 +25,22 @@ def test_joins_label_and_amount_of_skewed_row():
     ]
 
     assert get_texts(spans) == ["小計 ¥980", "合計 ¥1,078"]
+
+
+def test_recovers_total_from_amounts_shifted_against_their_labels():
+    rows = [
+        ("小計", "¥780"),
+        ("外税", "¥62"),
+        ("合計", "¥842"),
+        ("現金", "¥1,042"),
+        ("お釣", "¥200"),
+    ]
+    spans = []
+    for index, (label, amount) in enumerate(rows):
+        y = 100 + 36 * index
+        spans += [create_span(label, complex(60, y)), create_span(amount, complex(560, y - 24))]
+
+    assert parse_spans(spans, today=TODAY) == Receipt(total_jpy=842, is_low_confidence=True)
 
 
 def test_keeps_overlapping_lines_in_separate_rows():

@@ -21,8 +21,17 @@ def read_name(*header, footer=()):
         ("口ーソン", "ローソン"),
         ("FamilyMarl", "ファミリーマート"),
         ("マツモトキヨツ", "マツモトキヨシ"),
+        ("東横|NN", "東横INN"),
     ],
-    ids=["latin", "with branch", "voicing mark", "homoglyph", "misread letter", "misread kana"],
+    ids=[
+        "latin",
+        "with branch",
+        "voicing mark",
+        "homoglyph",
+        "misread letter",
+        "misread kana",
+        "bar for I",
+    ],
 )
 def test_recognizes_known_chain(text, expected_name):
     assert read_name(text) == expected_name
@@ -82,6 +91,36 @@ def test_joins_logo_of_two_lines():
 
 def test_prefers_printed_name_to_partly_read_logo():
     assert read_name(create_logo("こは"), "こはる亭", "TEL 03-0000-0000") == "こはる亭"
+
+
+def test_prefers_printed_name_to_misread_logo():
+    assert read_name(create_logo("こはる停", confidence=0.8), "こはる亭") == "こはる亭"
+
+
+def test_restores_long_vowel_mark():
+    assert read_name("ベ一カリーこはる") == "ベーカリーこはる"
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["氏名 山田 花子 殿", "御会計票", "乗船券 兼 領収書", "[販売]", "印刷面を内側に折って保管"],
+)
+def test_does_not_take_form_text_for_name(text):
+    assert read_name(text) is None
+
+
+def test_does_not_take_row_below_date_for_name():
+    assert parse_lines("領収書", "2026年3月1日", "住民票の写し", "合計 ¥300").merchant_name is None
+
+
+def test_prefers_clinic_to_its_corporation():
+    footer = ["医療法人社団 青葉会", "こはる内科", "TEL 03-0000-0000"]
+
+    assert read_name("領収書", footer=footer) == "こはる内科"
+
+
+def test_finds_issuer_without_contact_in_last_row():
+    assert read_name("領収書", footer=["民宿こはる"]) == "民宿こはる"
 
 
 def test_removes_company_type_and_phone_number():

@@ -103,11 +103,20 @@ def test_refuses_image_over_pixel_limit_from_its_header(user, size):
     assert get_refusal(upload_receipt(user, header)) == (413, "receipt_image_too_large")
 
 
-def test_limits_reads_per_user(user, other_user):
+def exhaust_rate_limit(user):
     for _ in range(60):
         upload_receipt(user, b"")
 
+
+def test_refuses_read_over_rate_limit(user):
+    exhaust_rate_limit(user)
+
     assert get_refusal(upload_receipt(user, b"")) == (429, "rate_limited")
+
+
+def test_rate_limit_does_not_affect_other_user(user, other_user):
+    exhaust_rate_limit(user)
+
     assert upload_receipt(other_user, b"").status_code == 422
 
 

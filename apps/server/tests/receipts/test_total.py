@@ -80,6 +80,11 @@ CONFIRMED_TOTALS = {
     "digit for the yen sign of large text": (["合計 42,926", "クレジット支払 2,926"], 2926),
     "total after a discount": (["小計 ¥900", "値引 -100", "値引後合計 ¥800"], 800),
     "unread total row": (["小計 ¥1,000", "外税 ¥80", "お預り ¥2,000", "お釣り ¥920"], 1080),
+    "sum of items": (["牛乳 ¥248", "食パン ¥178", "値引 -26", "合計 ¥400"], 400),
+    "similar kanji": (["小甜 ¥860", "合針 ¥860"], 860),
+    "yen sign restored from the change": (["合計 42,640", "お預り ¥3,000", "お返し ¥360"], 2640),
+    "monthly total": (["合計 ¥980", "現金 ¥980", "今月のお買上額 ¥31,240"], 980),
+    "coupon below the total": (["合計 ¥980", "現金 ¥980", "税込合計3,000円以上で500円引"], 980),
     "cashier number": (["小計 ¥860", "合計 ¥860", "会計担当 12"], 860),
 }
 
@@ -98,6 +103,8 @@ UNCONFIRMED_TOTALS = {
     "railway receipt": (["金額 ¥2,070(消費税等込み)"], 2070),
     "unread label and yen sign": (["全圣 2,070(消費税等込み) 10%"], 2070),
     "parking fee": (["入庫 10:02", "駐車料金 600円"], 600),
+    "ticket machine": (["取引内容:乗車券類購入 金600円"], 600),
+    "top-up": (["ICOCAチャージ", "入金額 2,000円", "残額 2,431円"], 2000),
     "admission ticket": (["入館券", "大人 800円"], 800),
     "misread digit": (["小計 ¥1,280", "合計 ¥1,230", "お預り ¥2,000", "お釣り ¥720"], 1280),
     "refuted by the payment": (["合計 ¥1,230", "(内消費税 ¥111)", "クレジット ¥1,280"], 1230),
@@ -115,6 +122,20 @@ def test_marks_unconfirmed_total_as_low_confidence(lines, expected_total):
 
 def test_marks_total_below_the_payment_as_low_confidence():
     receipt = parse_lines("小計 ¥1,000", "合計 ¥1,000", "消費税 ¥100", "お支払額 ¥1,100")
+
+    assert receipt.is_low_confidence
+
+
+def test_marks_total_far_below_the_subtotal_as_low_confidence():
+    receipt = parse_lines("小計 ¥2,150", "¥215", "合計 ¥215", "¥2,365")
+
+    assert receipt.is_low_confidence
+
+
+def test_marks_total_of_card_slip_below_illegible_total_as_low_confidence():
+    receipt = parse_lines(
+        "小計 ¥5,000", "¥5,000", "クレジット ¥3,000", "クレジット売上票", "合計金額 ¥3,000"
+    )
 
     assert receipt.is_low_confidence
 

@@ -1,19 +1,17 @@
 import re
-from collections import Counter
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
-from itertools import zip_longest
 
 from tsuzuri.receipts.amount_roles import Role, classify_label, clean_label
 from tsuzuri.receipts.text_row import TextRow
 
 # An amount follows a yen sign, has a thousands separator, precedes 円 or ends its row.
-# 半, 羊, 学, 未 and Y are how a yen sign is misread. Wide digits are read with spaces.
+# 半, 羊, 学, 未, V and Y are how a yen sign is misread. Wide digits are read with spaces.
 AMOUNT_PATTERN = re.compile(
     r"""
     (?P<minus>[-▲△]\ ?)?
     (?:
-        (?:¥|(?<![^ (計])[半羊学未Y])\ ?(?P<inner_minus>-)?
+        (?:¥|(?<![^ (計])[半羊学未VY])\ ?(?P<inner_minus>-)?
         (?P<prefixed>[0-9](?:[0-9,. ]*[0-9])?)(?![0-9]*\ ?[点個%])
       | (?<![0-9@])(?<![0-9][,./:])  # Not a unit price or the end of a longer number.
         (?:
@@ -28,7 +26,9 @@ AMOUNT_PATTERN = re.compile(
 NUMBER_PATTERN = re.compile(
     r"0|[1-9][0-9]{0,6}|[1-9][0-9]{0,2}([,.][0-9]{3})|[1-9]([,.][0-9]{3}){2}"
 )
-MISREAD_YEN_SIGN_PATTERN = re.compile("[147](?=[1-9])")
+# The words after an amount in an advertisement: 3,000円以上で500円引.
+OFFER_PATTERN = re.compile("円? ?(以上|引|分|毎|ごと|につき|(?i:off))")
+CARD_SLIP_PATTERN = re.compile("(売上|利用|支払)票")
 
 
 @dataclass(frozen=True)
@@ -39,6 +39,8 @@ class Amount:
     role: Role
     has_currency_sign: bool
     is_large: bool
+    # Whether the amount is below the heading of a card slip that follows the receipt.
+    is_on_card_slip: bool = False
 
     @property
     def value_jpy(self) -> int:
@@ -58,7 +60,8 @@ def parse_row_amounts(row: TextRow) -> Iterator[Amount]:
         number = (match["prefixed"] or match["grouped"] or match["bare"]).replace(" ", "")
         is_negative = bool(match["minus"] or match["inner_minus"])
         is_identifier = is_negative and row.text[: match.start()][-1:].isdigit()
-        if NUMBER_PATTERN.fullmatch(number) and not is_identifier:
+        is_offer = OFFER_PATTERN.match(row.text, match.end()) is not None
+        if NUMBER_PATTERN.fullmatch(number) and not is_identifier and not is_offer:
             yield Amount(
                 label,
                 number,
@@ -71,44 +74,28 @@ def parse_row_amounts(row: TextRow) -> Iterator[Amount]:
 def parse_amounts(rows: Sequence[TextRow]) -> Iterator[Amount]:
     """Yield the amounts in printed order. One without a label takes the label above it."""
     role_above = Role.UNKNOWN
+    has_price = is_on_card_slip = False
     for row in rows:
+        is_on_card_slip |= has_price and CARD_SLIP_PATTERN.search(row.text) is not None
         amounts = list(parse_row_amounts(row))
+        has_price |= any(amount.is_price for amount in amounts)
         for amount in amounts:
             is_unlabelled = not amount.label and amount.role is Role.UNKNOWN
             if is_unlabelled and amount.is_price:
                 amount = replace(amount, role=role_above)
-            yield amount
+            yield replace(amount, is_on_card_slip=is_on_card_slip)
             role_above = Role.UNKNOWN
         if not amounts:
             role_above = classify_label(clean_label(row.text))
 
 
-def restore_yen_signs(amounts: Sequence[Amount]) -> Iterator[Amount]:
-    """Read 4980 as ¥980 if no other row shows 4980 and one shows the price 980."""
-    value_counts = Counter(amount.value_jpy for amount in amounts)
-    prices = {amount.value_jpy for amount in amounts if amount.is_price}
-    for amount in amounts:
-        is_suspect = not amount.has_currency_sign and value_counts[amount.value_jpy] == 1
-        if is_suspect and MISREAD_YEN_SIGN_PATTERN.match(amount.number):
-            corrected = replace(amount, number=amount.number[1:], has_currency_sign=True)
-            if corrected.value_jpy in prices:
-                amount = corrected
-        yield amount
+def select_values(amounts: Sequence[Amount], *roles: Role) -> list[int]:
+    return [amount.value_jpy for amount in amounts if amount.role in roles]
 
 
-def infer_roles_from_order(amounts: Sequence[Amount]) -> Iterator[Amount]:
-    has_total = is_paid = False
-    for amount, next_amount in zip_longest(amounts, amounts[1:]):
-        if amount.role is Role.UNKNOWN and next_amount and next_amount.role is Role.CHANGE:
-            amount = replace(amount, role=Role.TENDERED)
-        # A card slip below the receipt has a 合計 too, which can be a part of the total.
-        elif amount.role is Role.TOTAL and is_paid:
-            amount = replace(amount, role=Role.PAYMENT)
-        has_total |= amount.role is Role.TOTAL
-        is_paid |= has_total and amount.role in (Role.PAYMENT, Role.TENDERED)
-        yield amount
-
-
-def find_amounts(rows: Sequence[TextRow]) -> list[Amount]:
-    amounts = list(restore_yen_signs(list(parse_amounts(rows))))
-    return list(infer_roles_from_order(amounts))
+def calculate_net_payments(amounts: Sequence[Amount]) -> set[int]:
+    return {
+        tendered - change
+        for tendered in select_values(amounts, Role.TENDERED)
+        for change in select_values(amounts, Role.CHANGE)
+    }

@@ -78,11 +78,11 @@ def get_row_offset(first: TextBox, second: TextBox, *, angle: float) -> float:
     return abs(distance.imag) / statistics.fmean((first.height, second.height))
 
 
-def group_spans(spans: Sequence[TextSpan]) -> list[list[TextSpan]]:
+def group_spans(spans: Sequence[TextSpan], *, skew: float) -> list[list[TextSpan]]:
     lines = [span.box for span in spans if span.box.width > MIN_LINE_ASPECT_RATIO * span.box.height]
     groups: list[list[TextSpan]] = []
     for span in sorted(spans, key=lambda span: span.box.center.real - span.box.width / 2):
-        angle = estimate_local_angle(span.box.center, lines)
+        angle = estimate_local_angle(span.box.center, lines) + skew
         offsets = [get_row_offset(group[-1].box, span.box, angle=angle) for group in groups]
         if offsets and min(offsets) < MAX_ROW_OFFSET:
             groups[offsets.index(min(offsets))].append(span)
@@ -92,8 +92,11 @@ def group_spans(spans: Sequence[TextSpan]) -> list[list[TextSpan]]:
     return sorted(groups, key=lambda group: (group[0].box.center * rotation).imag)
 
 
-def build_rows(spans: Sequence[TextSpan]) -> list[TextRow]:
-    """Join roughly horizontal `spans` into rows, from top to bottom."""
+def build_rows(spans: Sequence[TextSpan], *, skew: float = 0) -> list[TextRow]:
+    """Join roughly horizontal `spans` into rows, from top to bottom.
+
+    `skew` is added to the estimated direction of the rows.
+    """
     if not spans:
         return []
     body_height = statistics.median(span.box.height for span in spans)
@@ -103,5 +106,5 @@ def build_rows(spans: Sequence[TextSpan]) -> list[TextRow]:
             relative_height=max(span.box.height for span in group) / body_height,
             confidence=min(span.confidence for span in group),
         )
-        for group in group_spans(spans)
+        for group in group_spans(spans, skew=skew)
     ]

@@ -6,19 +6,25 @@ from rapidfuzz import fuzz
 from tsuzuri.payees.dictionary import Spelling
 from tsuzuri.payees.normalization import compact_text
 from tsuzuri.receipts.chains import find_exact_spelling, find_misread_spelling
-from tsuzuri.receipts.name_rows import find_footer_names, find_header_names, is_logo
+from tsuzuri.receipts.name_rows import (
+    find_footer_names,
+    find_header_names,
+    has_business_word,
+    is_logo,
+)
 from tsuzuri.receipts.text_row import TextRow
 
 MIN_NAME_CONFIDENCE = 0.6
 MAX_SCORED_HEIGHT = 2
 MAX_FRAGMENT_LENGTH = 3
 MIN_REPETITION_SIMILARITY = 80
+MIN_MISREAD_LOGO_SIMILARITY = 60
 # 商店, 書店 and the like end a name. Any other 店 ends a branch, as a wing or a floor does.
 BRANCH_PATTERN = re.compile(r"(?<![商書売飯酒茶門貨肉])店$|[東西南北本新別]館$|[0-9][F階]$|モール")
 
 
 def is_japanese_text(text: str) -> bool:
-    """A misread logo often has a Chinese character, which no Japanese register can print."""
+    """Tell whether CP932 has every kanji in `text`. A misread logo often has a Chinese one."""
     return all(character < "一" or character.encode("cp932", "ignore") for character in text)
 
 
@@ -33,14 +39,14 @@ def is_repeated(name: TextRow, names: Sequence[TextRow]) -> bool:
     )
 
 
-def is_fragment(name: TextRow, names: Sequence[TextRow]) -> bool:
-    """Tell whether `name` is a partly read logo whose full text is another of `names`."""
-    return len(name.text) <= MAX_FRAGMENT_LENGTH and any(
-        name.text in other.text
-        and name.text != other.text
-        and not BRANCH_PATTERN.search(other.text)
-        for other in names
-    )
+def is_full_text_of(name: TextRow, logo: TextRow) -> bool:
+    """Tell whether the legible `name` spells out `logo`, which is incomplete or misread."""
+    if name.text == logo.text or not name.is_legible or BRANCH_PATTERN.search(name.text):
+        return False
+    if logo.is_legible:
+        return len(logo.text) <= MAX_FRAGMENT_LENGTH and logo.text in name.text
+    similarity = fuzz.partial_ratio(compact_text(logo.text), compact_text(name.text))
+    return similarity >= MIN_MISREAD_LOGO_SIMILARITY
 
 
 def score_name(name: TextRow, all_names: Sequence[TextRow]) -> float:
@@ -61,11 +67,12 @@ def find_prominent_name(names: Sequence[TextRow], all_names: Sequence[TextRow]) 
     scores = {
         name: score_name(name, all_names)
         for name in names
-        if name.confidence >= MIN_NAME_CONFIDENCE
-        and is_japanese_text(name.text)
-        and not is_fragment(name, names)
+        if name.confidence >= MIN_NAME_CONFIDENCE and is_japanese_text(name.text)
     }
-    return max(scores, key=scores.__getitem__, default=None)
+    if not scores:
+        return None
+    best_name = max(scores, key=scores.__getitem__)
+    return next((name for name in all_names if is_full_text_of(name, best_name)), best_name)
 
 
 def get_printed_name(text: str, spelling: Spelling) -> str:
@@ -83,7 +90,8 @@ def get_printed_name(text: str, spelling: Spelling) -> str:
 def resolve_chain_name(name: TextRow) -> str | None:
     if spelling := find_exact_spelling(name.text):
         return get_printed_name(name.text, spelling)
-    spelling = find_misread_spelling(name.text, is_stylized=is_logo(name) and not name.is_legible)
+    is_stylized = is_logo(name) and not name.is_legible
+    spelling = find_misread_spelling(name.text, is_stylized=is_stylized)
     return spelling.merchant.name if spelling else None
 
 
@@ -106,5 +114,6 @@ def find_merchant_name(rows: Sequence[TextRow]) -> str | None:
     is_header_legible = header_name is not None and header_name.is_legible
     if chain_name := find_chain_name(header_names if is_header_legible else all_names):
         return chain_name
-    name = header_name or find_prominent_name(footer_names, all_names)
+    business_names = list(filter(has_business_word, footer_names))
+    name = header_name or find_prominent_name(business_names or footer_names, all_names)
     return name.text if name else None

@@ -5,6 +5,8 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import groupby, takewhile
 
+from tsuzuri.categories.built_in import UNCATEGORIZED
+from tsuzuri.payees.categorization import match_payee
 from tsuzuri.receipts.text_row import TextRow
 
 MAX_HEADER_ROW_COUNT = 12
@@ -21,7 +23,12 @@ PHONE_PATTERN = re.compile(
 ADDRESS_PATTERN = re.compile(
     r"丁目(?!.{0,4}店)|番地|〒|[都道府県].{1,6}[市区郡](?!.{0,6}店)|[市区].+[0-9]"
 )
-COMPANY_MARK_PATTERN = re.compile(r"(株式|有限|合同)会社|\([株有]\)|加盟店名?|発行[者元]")
+ISSUER_MARK_PATTERN = re.compile(
+    r"(株式|有限|合同)会社|\([株有]\)|(医療|[社財]団)法人([社財]団)?|加盟店名?|発行[者元]|連絡先"
+)
+POSTAL_CODE_PATTERN = re.compile("^[〒T] ?[0-9]{3}-[0-9]{4}")
+DATE_PATTERN = re.compile(r"[0-9] ?年 ?[0-9]+ ?月|20[0-9]{2} ?[/.-][ -]?[0-9]+ ?[/.-]")
+HEADING_PATTERN = re.compile(r"[\[<〈]\w+[\]>〉]")
 DECORATION_PATTERN = re.compile(r"^[\W_]+|(?<=[\w」)])[^\w」)]+$")
 # Recognition puts spaces between widely set characters.
 LETTER_SPACING_PATTERN = re.compile(r"(?<!\S\S)(?<=[^\W0-9]) (?=[^\W0-9](?!\S))")
@@ -30,15 +37,25 @@ NON_NAME_PATTERN = re.compile(
     r"[0-9]{4}|[0-9] ?[-:/.] ?[0-9]|[0-9][年月時名]|番号|登録|営業時|定休|担当|レジ|コード"
     r"|(?i:\bno\b|http|www|\.jp|\.com|thank|welcome|^tax|^super ?market$|^since)"
     r"|ありがと|いらっしゃ|ませ|ます|です|くださ|下さ|毎度|募集|[!%]|様$|御中|^但|上記|控え?$"
-    r"|明細|納品書|計算書|請求書|売上|伝票|利用票|買上|再発行|印紙|税|金額|料金|現金|クレジット"
+    r"|明細|納品書|計算書|請求書|売上|伝票|利用票|買上|再発行|印紙|(?<!免)税|金額|料金|現金|クレジット"
     r"|[ポボ]イント|カード|アプリ|会員|クーポン|キャンペーン|品名"
+    r"|殿$|氏名|名前|会計|勘定|証明書|(?<!証)券$|\b兼|チャージ|保管|場合|お願い|お知らせ|問い?合"
+    r"|忘れ物|\w[、。]\w.{5}| [0-9]{3}$|[@→]"
 )
-ISSUER_PATTERN = re.compile(rf"{COMPANY_MARK_PATTERN.pattern}|店$")
+ISSUER_PATTERN = re.compile(rf"{ISSUER_MARK_PATTERN.pattern}|(店|局|鉄道|タクシー|[役務業]所)$")
+
+NAME_NOISE_PATTERNS = (
+    POSTAL_CODE_PATTERN,
+    TITLE_PATTERN,
+    PHONE_PATTERN,
+    ISSUER_MARK_PATTERN,
+    DECORATION_PATTERN,
+)
 
 
 def clean_name(text: str) -> str:
-    """Remove the title, phone number, company type and decoration that share a row with a name."""
-    for pattern in (TITLE_PATTERN, PHONE_PATTERN, COMPANY_MARK_PATTERN, DECORATION_PATTERN):
+    """Remove the title, contact, company type and decoration that share a row with a name."""
+    for pattern in NAME_NOISE_PATTERNS:
         text = pattern.sub("", text)
     return LETTER_SPACING_PATTERN.sub("", text)
 
@@ -78,7 +95,11 @@ def has_contact(rows: Sequence[TextRow]) -> bool:
 
 
 def select_names(rows: Sequence[TextRow]) -> list[TextRow]:
-    cleaned_rows = (replace(row, text=clean_name(row.text)) for row in rows)
+    cleaned_rows = (
+        replace(row, text=clean_name(row.text))
+        for row in rows
+        if not HEADING_PATTERN.fullmatch(row.text)
+    )
     return [row for row in cleaned_rows if is_name(row.text)]
 
 
@@ -89,14 +110,22 @@ def split_header(rows: Sequence[TextRow]) -> tuple[list[TextRow], list[TextRow]]
     return header, list(rows[len(header) :])
 
 
+def has_business_word(row: TextRow) -> bool:
+    """Tell whether `row` names a known merchant or a trade, such as 歯科."""
+    return match_payee(row.text, is_inflow=False).category_id != UNCATEGORIZED
+
+
 def find_header_names(rows: Sequence[TextRow]) -> list[TextRow]:
     header = join_logo_rows(split_header(rows)[0])
-    # Further down, a plain row far from the address is more often the first item.
+    date_indexes = (index for index, row in enumerate(header) if DATE_PATTERN.search(row.text))
+    # Below the date, a plain row far from the address is more often the first item.
+    first_item_index = next(date_indexes, CONTACT_DISTANCE)
     return select_names(
         [
             row
             for index, row in enumerate(header)
-            if index < CONTACT_DISTANCE
+            if index < first_item_index
+            or (index < CONTACT_DISTANCE and has_business_word(row))
             or is_logo(row)
             or ISSUER_PATTERN.search(row.text)
             or has_contact(header[index - 1 : index + 1 + CONTACT_DISTANCE])
@@ -114,5 +143,6 @@ def find_footer_names(rows: Sequence[TextRow]) -> list[TextRow]:
             if ISSUER_PATTERN.search(row.text)
             or has_contact(body[index : index + CONTACT_DISTANCE])
             or (index > 0 and "加盟店" in body[index - 1].text)
+            or (index == len(body) - 1 and has_business_word(row))
         ]
     )

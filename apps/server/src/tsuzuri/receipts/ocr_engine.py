@@ -76,7 +76,7 @@ class OcrEngine:
         self._executor = ThreadPoolExecutor(THREAD_COUNT, thread_name_prefix="ocr")
 
     def detect_boxes(self, image: Image.Image, *, pixel_count: int) -> list[TextBox]:
-        """Find the text in a copy of `image` with `pixel_count` pixels, which sets the time."""
+        """Find the text in a copy of `image` resized to `pixel_count` pixels."""
         scale = get_scale(image, pixel_count=pixel_count)
         resized = image.resize((math.ceil(image.width * scale), math.ceil(image.height * scale)))
         quads = cast(TextDetOutput, self._detector(resized)).boxes
@@ -90,7 +90,7 @@ class OcrEngine:
         ]
 
     def recognize_spans(self, image: Image.Image, boxes: Sequence[TextBox]) -> list[TextSpan]:
-        """Read `boxes` and return the legible ones."""
+        """Read `boxes` and return the spans with at least MIN_SPAN_CONFIDENCE."""
         spans = self._executor.map(lambda box: self._recognize_span(image, box), boxes)
         return [span for span in spans if span.text and span.confidence >= MIN_SPAN_CONFIDENCE]
 

@@ -5,9 +5,8 @@ from collections.abc import Sequence
 
 from PIL import Image
 
-from tsuzuri.receipts.layout import TextBox, build_rows, estimate_text_angle
+from tsuzuri.receipts.layout import TextBox, TextSpan, estimate_text_angle
 from tsuzuri.receipts.ocr_engine import OcrEngine, crop_box, get_scale
-from tsuzuri.receipts.text_row import TextRow
 
 MAX_SKEW = math.radians(4)
 # The detector merges and drops lines that are lower than this at its own resolution.
@@ -61,10 +60,10 @@ def limit_box_count(boxes: list[TextBox]) -> list[TextBox]:
     return boxes[:HEADER_BOX_COUNT] + boxes[HEADER_BOX_COUNT + surplus_count :]
 
 
-def recognize_rows(
+def recognize_text(
     engine: OcrEngine, image: Image.Image, *, detection_pixels: int
-) -> list[TextRow]:
-    """Return the printed rows of `image` in reading order, at any rotation of the receipt."""
+) -> list[TextSpan]:
+    """Return the text of `image` in upright coordinates, at any rotation of the receipt."""
     boxes = engine.detect_boxes(image, pixel_count=detection_pixels)
     if not boxes:
         return []
@@ -76,4 +75,4 @@ def recognize_rows(
         image = crop_box(image, region)
         boxes = engine.detect_boxes(image, pixel_count=detection_pixels)
     upright_boxes = [box.align_to(0) for box in limit_box_count(boxes)]
-    return build_rows(engine.recognize_spans(image, upright_boxes))
+    return engine.recognize_spans(image, upright_boxes)

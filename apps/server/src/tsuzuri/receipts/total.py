@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from tsuzuri.receipts.amount_roles import Role
-from tsuzuri.receipts.amounts import Amount
+from tsuzuri.receipts.amounts import Amount, select_values
 from tsuzuri.receipts.total_evidence import Evidence, collect_evidence
 
 WEIGHTS = dict.fromkeys(Evidence, 1) | {
@@ -18,7 +18,9 @@ WEIGHTS = dict.fromkeys(Evidence, 1) | {
 MIN_SCORE = 2
 MIN_CONFIDENT_SCORE = 5
 MIN_CONFIDENT_LEAD = 3
-# These hold for a total with a misread digit too, so they confirm nothing.
+# A subtotal, tax base or payment above this multiple of the total suggests misaligned rows.
+MAX_PART_RATIO = 2
+# A total with a misread digit also has this evidence, so it does not count as confirmation.
 APPROXIMATE_EVIDENCE = {Evidence.LARGE_TEXT, Evidence.ONLY_PRICE, Evidence.INCLUDED_TAX}
 
 
@@ -62,8 +64,8 @@ def list_candidates(amounts: Sequence[Amount]) -> list[Candidate]:
     ]
 
 
-def rank_candidate(candidate: Candidate) -> tuple[bool, int, bool, int]:
-    # A confirmed 合計 outranks the rest: after points, every payment row shows a lower amount.
+def get_candidate_rank(candidate: Candidate) -> tuple[bool, int, bool, int]:
+    # A confirmed 合計 ranks first, because points used lower the amount of every payment row.
     is_confirmed_total = candidate.has_total_label and candidate.is_confirmed
     return is_confirmed_total, candidate.score, candidate.is_confirmed, candidate.value_jpy
 
@@ -77,11 +79,19 @@ def is_contradiction(other: Candidate, *, best: Candidate) -> bool:
     return best.score - other.score < MIN_CONFIDENT_LEAD
 
 
+def is_below_its_parts(candidate: Candidate, amounts: Sequence[Amount]) -> bool:
+    prices = [amount for amount in amounts if amount.is_price]
+    parts = select_values(prices, Role.SUBTOTAL, Role.TAX_BASE, Role.PAYMENT)
+    return max(parts, default=0) > MAX_PART_RATIO * candidate.value_jpy
+
+
 def find_total(amounts: Sequence[Amount]) -> Total | None:
-    candidates = sorted(list_candidates(amounts), key=rank_candidate, reverse=True)
+    candidates = sorted(list_candidates(amounts), key=get_candidate_rank, reverse=True)
     if not candidates or candidates[0].score < MIN_SCORE:
         return None
     best, *others = candidates
-    is_contradicted = any(is_contradiction(other, best=best) for other in others)
+    is_contradicted = is_below_its_parts(best, amounts) or any(
+        is_contradiction(other, best=best) for other in others
+    )
     is_confident = best.is_confirmed and best.score >= MIN_CONFIDENT_SCORE and not is_contradicted
     return Total(best.value_jpy, is_low_confidence=not is_confident)

@@ -1,11 +1,11 @@
-"""The ways in which the rows of a receipt can support a value as its total."""
+"""Collects the evidence that supports each value as the total of a receipt."""
 
 from collections.abc import Sequence
 from enum import Enum, auto
-from itertools import combinations
+from itertools import accumulate, combinations
 
 from tsuzuri.receipts.amount_roles import Role
-from tsuzuri.receipts.amounts import Amount
+from tsuzuri.receipts.amounts import Amount, calculate_net_payments, select_values
 
 TAX_RATES_PERCENT = (8, 10)
 # Bounds the number of combinations. A receipt has at most two tax rates and a few discounts.
@@ -20,6 +20,7 @@ class Evidence(Enum):
     PAYMENT = auto()
     PAYMENT_SUM = auto()
     SUBTOTAL = auto()
+    ITEM_SUM = auto()
     TAX_BASES = auto()
     INCLUDED_TAX = auto()
     REPETITION = auto()
@@ -27,22 +28,10 @@ class Evidence(Enum):
     ONLY_PRICE = auto()
 
 
-def select_values(amounts: Sequence[Amount], *roles: Role) -> list[int]:
-    return [amount.value_jpy for amount in amounts if amount.role in roles]
-
-
 def get_subset_sums(values: Sequence[int]) -> set[int]:
     """Return every sum of `values`, 0 included: a row may itself be the sum of other rows."""
     terms = values[-MAX_TERM_COUNT:]
     return {sum(subset) for size in range(len(terms) + 1) for subset in combinations(terms, size)}
-
-
-def calculate_net_payments(amounts: Sequence[Amount]) -> set[int]:
-    return {
-        tendered - change
-        for tendered in select_values(amounts, Role.TENDERED)
-        for change in select_values(amounts, Role.CHANGE)
-    }
 
 
 def calculate_payment_sums(amounts: Sequence[Amount]) -> set[int]:
@@ -84,6 +73,20 @@ def find_tax_inclusive_values(amounts: Sequence[Amount]) -> set[int]:
     }
 
 
+def find_item_sums(amounts: Sequence[Amount]) -> set[int]:
+    """Return the printed values that are the sum of two or more items directly above them."""
+    sums = set()
+    terms: list[int] = []
+    for amount in amounts:
+        if amount.value_jpy in list(accumulate(reversed(terms)))[1:]:
+            sums.add(amount.value_jpy)
+        if amount.role is Role.DISCOUNT:
+            terms.append(-amount.value_jpy)
+        elif amount.role in (Role.UNKNOWN, Role.POSSIBLE_TOTAL) and amount.value_jpy > 0:
+            terms.append(amount.value_jpy)
+    return sums
+
+
 def collect_evidence(amounts: Sequence[Amount]) -> dict[Evidence, set[int]]:
     """Return the values that each kind of evidence supports."""
     unlabelled = [amount for amount in amounts if amount.role is Role.UNKNOWN]
@@ -97,6 +100,7 @@ def collect_evidence(amounts: Sequence[Amount]) -> dict[Evidence, set[int]]:
         Evidence.PAYMENT: set(select_values(amounts, Role.PAYMENT)),
         Evidence.PAYMENT_SUM: calculate_payment_sums(amounts),
         Evidence.SUBTOTAL: set(select_values(amounts, Role.SUBTOTAL)),
+        Evidence.ITEM_SUM: find_item_sums(amounts),
         Evidence.TAX_BASES: calculate_tax_base_totals(amounts),
         Evidence.INCLUDED_TAX: find_tax_inclusive_values(amounts),
         Evidence.REPETITION: {value for value in neutral_values if neutral_values.count(value) > 1},
