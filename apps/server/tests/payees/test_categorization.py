@@ -59,7 +59,7 @@ def test_wording_brands_and_trades_apply_in_order(payee, expected_id):
         "ｼﾝｼﾞﾕｸ",
     ],
 )
-def test_part_of_a_word_is_not_taken_for_a_brand(payee):
+def test_substring_does_not_match_a_brand(payee):
     assert get_category_id(payee) == "uncategorized"
 
 

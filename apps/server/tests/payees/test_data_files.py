@@ -20,12 +20,12 @@ def test_no_spelling_belongs_to_two_merchants():
     assert {text: names for text, names in merchants.items() if len(names) > 1} == {}
 
 
-def test_no_wording_rule_hides_a_merchant_of_another_category():
-    hidden_spellings = [
+def test_no_wording_rule_shadows_a_merchant_of_another_category():
+    shadowed_spellings = [
         spelling.text
         for spelling in SPELLINGS
         if match_payee(spelling.text, is_inflow=False).category_id.split(".")[0]
         != spelling.merchant.category_id.split(".")[0]
     ]
 
-    assert hidden_spellings == []
+    assert shadowed_spellings == []

@@ -10,7 +10,6 @@ from tsuzuri.payees.normalization import compact_text, compile_folded_pattern
 BRANCH_SUFFIXES = ("テン", "店")
 # A shorter reading is the start of too many ordinary words, so it must be the whole text.
 MIN_PLACE_PREFIX_LENGTH = 4
-MIN_PLACE_LENGTH = 3
 KANJI_NAME_PATTERN = re.compile("[一-鿿々ヶケノの]+")
 # A facility or company that only locates the payee: 市立病院前店, 日本生命ビル.
 LANDMARK_PATTERN = compile_folded_pattern(
@@ -23,13 +22,12 @@ LANDMARK_PATTERN = compile_folded_pattern(
 @cache
 def load_place_readings() -> frozenset[str]:
     """Return the kana of towns and stations, taken from the bank branches named after them."""
-    readings = {
-        branch.kana
+    return frozenset(
+        compact_text(branch.kana)
         for bank in Bank.all.values()
         for branch in bank.branches.values()
         if KANJI_NAME_PATTERN.fullmatch(branch.name)
-    }
-    return frozenset(text for text in map(compact_text, readings) if len(text) >= MIN_PLACE_LENGTH)
+    )
 
 
 def is_branch_name(text: str) -> bool:

@@ -76,7 +76,7 @@ def match_merchant(words: tuple[str, ...], *, may_be_person: bool) -> PayeeMatch
             return PayeeMatch(trade_rule.category_id)
     if spelling is None:
         return PayeeMatch()
-    # "ライフ 渋谷店" is probably the supermarket, which is not certain enough to rename the row.
+    # An ambiguous spelling, as in ライフ 渋谷店, sets the category but not the merchant name.
     merchant_name = None if spelling.is_ambiguous else spelling.merchant.name
     return PayeeMatch(spelling.merchant.category_id, merchant_name)
 
@@ -141,7 +141,7 @@ def match_payee(text: str, *, is_inflow: bool) -> PayeeMatch:
         return match
     if REFUND_PATTERN.search(folded_text):
         return replace(match, is_refund=True)
-    # A company that wires money may be paying a salary, so its trade says nothing.
+    # A transfer from a company can be a salary, so the company's trade is no evidence.
     if BANK_TRANSFER_PATTERN.search(folded_text) and match.category_id != FEES:
         return replace(match, category_id=UNCATEGORIZED)
     return match

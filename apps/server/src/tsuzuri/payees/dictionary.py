@@ -11,7 +11,7 @@ from tsuzuri.payees.data_files import read_data_rows
 from tsuzuri.payees.normalization import compact_text, compile_folded_pattern, get_payee_words
 
 AMBIGUOUS_PREFIX = "?"
-# A spelling this long is distinctive enough to match inside a word, or when cut off.
+# A spelling this long is distinctive enough to match inside a word, or when truncated.
 MIN_DISTINCTIVE_LENGTH = 7
 MIN_KANA_PREFIX_LENGTH = 4
 MIN_BRANCH_PREFIX_LENGTH = 3

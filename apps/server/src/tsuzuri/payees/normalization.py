@@ -23,7 +23,7 @@ def normalize_width(text: str) -> str:
 
 
 def format_payee(text: str) -> str:
-    """Return `text` as a person would type it: ｻﾄｳﾍﾞ-ｶﾘ- becomes サトウベーカリー."""
+    """Return `text` in display form: ｻﾄｳﾍﾞ-ｶﾘ- becomes サトウベーカリー."""
     return LONG_VOWEL_PATTERN.sub("ー", " ".join(normalize_width(text).split()))[:MAX_PAYEE_LENGTH]
 
 
