@@ -1,6 +1,8 @@
 import pytest
 from zengin_code import Bank
 
+from tsuzuri.institutions.directory import load_non_banks
+
 
 def search_names(user, **params):
     response = user.get("/institutions", params=params).raise_for_status()
@@ -11,6 +13,12 @@ def test_directory_holds_every_zengin_bank(user):
     banks = user.get("/institutions", params={"kind": "bank"}).json()["institutions"]
 
     assert {bank["code"] for bank in banks} == {*Bank.all, None}
+
+
+def test_non_bank_ids_are_unique():
+    ids = [institution.id for institution in load_non_banks()]
+
+    assert len(set(ids)) == len(ids)
 
 
 def test_directory_size_ignores_filters(user):
@@ -62,6 +70,8 @@ def test_bank_has_its_full_display_name(user, code, expected_name):
         ("城南信金", "城南信用金庫"),
         ("JA今金町", "今金町農業協同組合"),
         ("すいか", "モバイルSuica"),
+        ("いおんぺい", "AEON Pay"),
+        ("高島屋", "タカシマヤカード"),
     ],
 )
 def test_search_ranks_the_named_institution_first(user, query, expected_name):
