@@ -57,6 +57,17 @@ it('counts the categorized rows but not the skipped ones, also offline', async (
   expect(screen.getByText('2件を分類しました')).toBeVisible();
 });
 
+it('categorizes every row of a payee while offline', async () => {
+  const { user, server } = await renderApp('/categories', { transactions: ROWS });
+  await goOffline(server);
+  await pressButton(user, /^未分類を整理/);
+
+  await chooseTile(user, '日用品');
+  await pressButton(user, '戻る');
+
+  expect(screen.getByRole('button', { name: /^未分類を整理/ })).toHaveTextContent('未分類を整理1');
+});
+
 it('omits transfers and excluded rows', async () => {
   const transactions = [
     buildRow('a', 'スズキ', { kind: 'transfer' }),

@@ -86,7 +86,11 @@ export function PayeeQueue({ queue }: { queue: PayeeQueueState }) {
         )}
       </View>
       {group && (
-        <ScrollView className="shrink grow-0" contentContainerClassName="px-5">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          className="shrink grow-0"
+          contentContainerClassName="px-5"
+        >
           <ChoiceGrid
             isInflow={group.totalJpy > 0}
             choice={queue.choice}

@@ -66,7 +66,7 @@ export const selectPayeeGroups = createSelector(
 export function listEdits(
   { rows, isWholePayee }: PayeeGroup,
   choice: Choice,
-  previousChoice?: Choice,
+  { previousChoice, isOffline }: { previousChoice?: Choice; isOffline: boolean },
 ): [transactionId: string, changes: TransactionChanges][] {
   if (choice === 'transfer') return rows.map(({ id }) => [id, { kind: 'transfer' }]);
   const categoryId = choice.id;
@@ -75,6 +75,7 @@ export function listEdits(
     const kind = choice.isIncome ? 'income' : 'expense';
     return rows.map(({ id }) => [id, { categoryId, kind }]);
   }
-  if (isWholePayee) return [[rows[0].id, { categoryId, applyToPayee: true }]];
+  // Only the server applies `applyToPayee`, so offline the other rows would stay uncategorized.
+  if (isWholePayee && !isOffline) return [[rows[0].id, { categoryId, applyToPayee: true }]];
   return rows.map(({ id }) => [id, { categoryId }]);
 }

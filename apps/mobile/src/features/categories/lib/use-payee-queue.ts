@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 
-import { useAppDispatch, useAppStore } from '@/ledger/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/ledger/hooks';
 import { editTransaction } from '@/ledger/outbox/outbox-actions';
+import { selectIsOffline } from '@/ledger/status-slice';
 import { showErrorToast } from '@/shared/components/toast';
 import { playSelectionHaptic } from '@/shared/lib/haptics';
 
@@ -11,6 +12,7 @@ import { type Choice, listEdits, type PayeeGroup, selectPayeeGroups } from './pa
 export function usePayeeQueue() {
   const store = useAppStore();
   const dispatch = useAppDispatch();
+  const isOffline = useAppSelector(selectIsOffline);
   const [groups] = useState(() => selectPayeeGroups(store.getState()));
   const [index, setIndex] = useState(0);
   const [choices, setChoices] = useState<ReadonlyMap<PayeeGroup, Choice>>(new Map());
@@ -21,7 +23,8 @@ export function usePayeeQueue() {
     if (!group || isSaving.current) return;
     isSaving.current = true;
     try {
-      for (const [transactionId, changes] of listEdits(group, choice, choices.get(group))) {
+      const edits = listEdits(group, choice, { previousChoice: choices.get(group), isOffline });
+      for (const [transactionId, changes] of edits) {
         await dispatch(editTransaction(transactionId, changes));
       }
       playSelectionHaptic();
