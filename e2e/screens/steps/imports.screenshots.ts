@@ -33,7 +33,7 @@ test('bank file', async ({ page, user, t, tapControl, captureStep, previewFile, 
   await captureStep('imports-new-refused');
   await previewFile(BANK_LINES);
   await captureStep('imports-preview');
-  await tapControl(t('imports.destination'));
+  await tapControl(t('imports.newAccount', { name: '三菱UFJ銀行' }));
   await captureStep('imports-preview-destination');
   await tapControl(t('common.close'));
   await importRows(3);

@@ -16,6 +16,17 @@ it('lists only the rows of the account', async () => {
   expect(screen.queryByText('パン屋')).toBeNull();
 });
 
+it.each([
+  ['2026-02-10', 1],
+  ['2026-06-10', 0],
+])('with an oldest row on %s, shows %i offers of older history', async (date, expectedCount) => {
+  const transactions = [buildTransaction({ accountId: 'bank', date })];
+
+  await renderAccounts('/accounts/bank', { transactions, historyStartDate: '2026-01-24' });
+
+  expect(screen.queryAllByRole('button', { name: 'すべて見る' })).toHaveLength(expectedCount);
+});
+
 it('explains a balance that is only the sum of the rows', async () => {
   const accounts = [WALLET, { ...CARD, type: 'deposit', balanceDate: '1990-01-01' }];
 

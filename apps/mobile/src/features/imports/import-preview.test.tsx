@@ -123,6 +123,12 @@ describe('the preview', () => {
     expect(await screen.findByRole('button', { name: '残高だけ更新する' })).toBeVisible();
   });
 
+  it('offers the categories of a Zaim export whose rows are all duplicates', async () => {
+    await pickFile({ preview: { formatId: 'zaim', formatName: 'Zaim', newCount: 0 } });
+
+    expect(await screen.findByRole('button', { name: 'カテゴリとメモを反映する' })).toBeEnabled();
+  });
+
   it('maps one account of a Zaim export and keeps the others', async () => {
     const accounts = [IMPORTED_BANK, { ...IMPORTED_BANK, name: 'へそくり', type: 'cash' }];
     const { server, user } = await pickFile({

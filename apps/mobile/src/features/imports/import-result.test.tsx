@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildTransaction } from '@test/builders';
 import { Refusal } from '@test/fake-server';
-import { buildImport } from '@test/imports';
+import { buildImport, IMPORTED_BANK } from '@test/imports';
 import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
@@ -82,6 +82,14 @@ describe('past imports', () => {
     await renderApp('/imports', { handlers: { 'GET /imports': refuse } });
 
     expect(await screen.findByRole('button', { name: 'もう一度試す' })).toBeVisible();
+  });
+
+  it('names a statement after its account', async () => {
+    const record = buildImport({ accounts: [{ ...IMPORTED_BANK, accountId: 'wallet' }] });
+
+    await renderApp('/imports', { handlers: { 'GET /imports': () => [record] } });
+
+    expect(await screen.findByRole('button', { name: /^財布/ })).toBeVisible();
   });
 
   it('opens a listed import while offline', async () => {

@@ -21,6 +21,7 @@ export function AccountList({ accounts, hasFullNames }: AccountListProps) {
       title={hasFullNames ? getAccountFullName(account) : account.name}
       leading={<IconTile {...ACCOUNT_TYPE_STYLES[account.type]} size={38} />}
       trailing={<AppText variant="bodyStrong">{formatYen(account.balanceJpy)}</AppText>}
+      hasChevron={false}
       isLast={index === accounts.length - 1}
       onPress={() => router.push(`/accounts/${account.id}`)}
     />

@@ -15,6 +15,7 @@ import { Screen } from '@/shared/components/screen';
 import { AccountHero } from '../components/account-hero';
 import { BalanceSheet } from '../components/balance-sheet';
 import { DeleteAccountSheet } from '../components/delete-account-sheet';
+import { HiddenHistoryBanner } from '../components/hidden-history-banner';
 import { MissingRecordScreen } from '../components/missing-record-screen';
 import { RenameSheet } from '../components/rename-sheet';
 import { selectAccountRows } from '../lib/account-selectors';
@@ -32,6 +33,7 @@ export function AccountScreen() {
   const { institutionName, name, type } = account;
   const title =
     institutionName && institutionName !== name ? institutionName : t(`accounts.types.${type}`);
+  const oldestRow = rows.at(-1);
   const isManual = account.connectionId === null;
   const sheetProps = { account, onClose: () => setOpenSheet(null) };
   const deleteButton = (
@@ -59,6 +61,7 @@ export function AccountScreen() {
             onSetBalance={() => setOpenSheet('balance')}
           />
         }
+        footer={oldestRow && <HiddenHistoryBanner oldestDate={oldestRow.date} />}
         emptyState={
           <EmptyState
             icon={ReceiptText}

@@ -30,7 +30,7 @@ function StatementRow({ source, onPress }: SourceRowProps) {
   const account = useAppSelector((state) => selectAccount(state, source.accountId));
   return (
     <FieldRow
-      label={t('imports.destination')}
+      label={t('imports.account')}
       value={account ? getAccountFullName(account) : t('imports.newAccount', { name: source.name })}
       onPress={onPress}
     />

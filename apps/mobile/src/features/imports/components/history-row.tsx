@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppSelector } from '@/ledger/hooks';
+import { getAccountFullName } from '@/ledger/names';
+import { selectAccount } from '@/ledger/selectors/accounts';
 import type { ImportResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { Badge } from '@/shared/components/badge';
@@ -9,7 +12,7 @@ import { ListRow } from '@/shared/components/list-row';
 import { toCountOptions } from '@/shared/i18n/count-options';
 import { formatTimestamp } from '@/shared/i18n/date-format';
 
-import { formatPeriod, getFormatLabel } from '../lib/labels';
+import { formatPeriod, getFormatLabel, isLedgerAppExport } from '../lib/labels';
 import { FormatIcon } from './format-icon';
 
 const STATUS_TONES = { running: 'primary', failed: 'danger', undone: 'secondary' } as const;
@@ -17,6 +20,9 @@ const STATUS_TONES = { running: 'primary', failed: 'danger', undone: 'secondary'
 export function HistoryRow({ record, isLast }: { record: ImportResponse; isLast: boolean }) {
   const { t } = useTranslation();
   const { status } = record;
+  // Statements of different banks can share a format, so their account names them.
+  const accountId = isLedgerAppExport(record) ? null : (record.accounts[0]?.accountId ?? null);
+  const account = useAppSelector((state) => selectAccount(state, accountId));
   const outcome =
     status === 'completed' || status === 'preview' ? (
       <AppText variant="bodyStrong">
@@ -27,7 +33,7 @@ export function HistoryRow({ record, isLast }: { record: ImportResponse; isLast:
     );
   return (
     <ListRow
-      title={getFormatLabel(record)}
+      title={account ? getAccountFullName(account) : getFormatLabel(record)}
       subtitle={
         <AppText variant="meta" tone="secondary" numberOfLines={1}>
           {formatPeriod(record)}

@@ -21,7 +21,7 @@ export function ImportOutcome({ record }: { record: ImportResponse }) {
     <>
       <HiddenRowsBanner hiddenCount={record.hiddenCount} />
       {hasUncategorizedRows && <UncategorizedRow />}
-      {accounts.length > 0 && <SectionHeader title={t('imports.destination')} />}
+      {accounts.length > 0 && <SectionHeader title={t('imports.importedInto')} />}
       <AccountList hasFullNames accounts={accounts} />
     </>
   );

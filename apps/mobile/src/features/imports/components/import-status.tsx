@@ -14,6 +14,8 @@ import { toCountOptions } from '@/shared/i18n/count-options';
 import { formatDate } from '@/shared/i18n/date-format';
 import { formatDigits } from '@/shared/lib/money';
 
+import { isLedgerAppExport } from '../lib/labels';
+
 // The remaining 10% of the bar covers recalculating transfers and balances after the last row.
 const ROW_SHARE_OF_PROGRESS = 0.9;
 
@@ -35,9 +37,11 @@ export function ImportStatus({ record }: { record: ImportResponse }) {
   const { t } = useTranslation();
   switch (record.status) {
     case 'completed': {
-      const title = record.newCount
-        ? t('imports.completed', toCountOptions(record.newCount))
-        : t('imports.completedBalance');
+      const update = isLedgerAppExport(record) ? 'completedDetails' : 'completedBalance';
+      const title = t(
+        `imports.${record.newCount ? 'completed' : update}`,
+        toCountOptions(record.newCount),
+      );
       const message = formatDate(record.createdAt, 'dayAndTime');
       return <ScreenHero icon={Check} tone="success" title={title} message={message} />;
     }

@@ -15,6 +15,7 @@ import { toCountOptions } from '@/shared/i18n/count-options';
 import { formatDate } from '@/shared/i18n/date-format';
 import { formatYen } from '@/shared/lib/money';
 
+import { isLedgerAppExport } from '../lib/labels';
 import type { ImportDraft } from '../lib/use-import-draft';
 import { DestinationFields } from './destination-fields';
 import { HiddenRowsBanner } from './hidden-rows-banner';
@@ -36,6 +37,12 @@ function PrimaryAction({ draft, preview }: PreviewStepProps) {
   if (preview.newCount > 0) {
     const label = t('imports.start', toCountOptions(preview.newCount));
     return <SubmitButton action={draft} label={label} onPress={draft.startImport} />;
+  }
+  // A ledger app's file also gives its categories and memos to the rows that already exist.
+  if (isLedgerAppExport(preview) && preview.duplicateCount > 0) {
+    return (
+      <SubmitButton action={draft} label={t('imports.applyDetails')} onPress={draft.startImport} />
+    );
   }
   return hasNewerBalance ? (
     <SubmitButton action={draft} label={t('imports.updateBalance')} onPress={draft.startImport} />

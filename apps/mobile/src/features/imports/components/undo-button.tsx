@@ -40,7 +40,7 @@ export function UndoButton({ record, onChange }: UndoButtonProps) {
           isDestructive
           title={t('imports.undoTitle')}
           message={t('imports.undoMessage')}
-          confirmLabel={t('imports.undoConfirm')}
+          confirmLabel={t(record.newCount > 0 ? 'imports.undoConfirm' : 'imports.undoShort')}
           isLoading={action.isPending}
           errorMessage={action.errorMessage}
           onConfirm={confirmUndo}

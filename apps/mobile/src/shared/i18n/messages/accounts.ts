@@ -61,7 +61,7 @@ export const accounts = defineMessages({
       changeLogin: 'ログイン情報を変更する',
       chooseActive: '更新する連携を選ぶ',
       notes: {
-        login_error: 'ログインできず、更新を止めています。',
+        login_error: 'ログインできず、更新を停止中です',
         maintenance: '金融機関がメンテナンス中か、応答がありません。自動でもう一度取得します。',
         disabled: '無料プランの連携数を超えているため、更新を止めています。',
       },
@@ -84,6 +84,7 @@ export const accounts = defineMessages({
       setBalance: '残高を修正',
       unknownBalance: 'この残高は明細の合計です。実際と違うときは修正してください。',
       unknownCardBalance: '支払日前の利用分の合計です。実際と違うときは修正してください。',
+      hiddenHistory: '無料プランは過去1年分まで',
       rename: '名前を変更',
       renamed: '名前を変更しました',
       import: '取り込む',
@@ -164,8 +165,8 @@ export const accounts = defineMessages({
     },
     updated: {
       justNow: 'Updated just now',
-      minutesAgo: '{{count}} min ago',
-      hoursAgo: '{{count}} hr ago',
+      minutesAgo: 'Updated {{count}} min ago',
+      hoursAgo: 'Updated {{count}} hr ago',
       onDate: 'Updated {{date}}',
     },
     neverUpdated: 'Not synced yet',
@@ -223,6 +224,7 @@ export const accounts = defineMessages({
         'This balance is only the sum of its transactions. Set the actual one if it differs.',
       unknownCardBalance:
         'This is the sum of purchases not yet due. Set the actual amount if it differs.',
+      hiddenHistory: 'The free plan shows one year',
       rename: 'Rename',
       renamed: 'Account renamed',
       import: 'Import',

@@ -3,8 +3,9 @@ import { defineMessages } from '../define-messages';
 export const copyLinks = defineMessages({
   ja: {
     title: '連携をコピー',
-    signInTitle: '総合家計簿アプリから',
-    signInMessage: 'そのアカウントでログインすると、金融機関の連携をそのまま引き継げます。',
+    signInTitle: 'いまの連携を引き継ぐ',
+    signInMessage:
+      '総合家計簿アプリのアカウントでログインしてください。金融機関のIDの再入力は不要です。',
     email: 'メールアドレス',
     password: 'パスワード',
     emailRequired: 'メールアドレスを入力してください。',

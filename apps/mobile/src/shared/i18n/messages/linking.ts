@@ -33,7 +33,7 @@ export const linking = defineMessages({
     loginRejected: 'ログインできませんでした。IDとパスワードをご確認ください。',
     later: 'あとで再連携する',
     alternatives: '連携せずに使う',
-    notLinkable: '自動連携には対応していません。明細のCSVファイルから記録できます。',
+    notLinkable: '自動連携は未対応です。CSVから記録できます。',
     importNote: '明細のCSVをお持ちの方はこちら',
     progress: {
       syncing: { title: '取得しています', message: 'この画面を閉じても、取得は続きます。' },
@@ -85,7 +85,7 @@ export const linking = defineMessages({
     notLinkable: 'It can’t be linked automatically. Import its statement as a CSV file instead.',
     importNote: 'Already have a CSV statement?',
     progress: {
-      syncing: { title: 'Fetching transactions', message: 'This continues if you leave.' },
+      syncing: { title: 'Fetching…', message: 'This continues if you leave.' },
       ok: { title: 'Linked', message: 'New transactions will be recorded for you.' },
       maintenance: {
         title: 'Can’t fetch right now',
