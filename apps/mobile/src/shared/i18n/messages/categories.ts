@@ -51,7 +51,7 @@ export const categories = defineMessages({
       previous: '前へ',
       skip: 'スキップ',
       empty: '未分類はありません',
-      emptyMessage: 'すべての明細が分類されています。',
+      emptyMessage: 'すべて分類済みです。',
       finished: '{{number}}件を分類しました',
       finishedMessage: '同じお店は、次から自動で分類されます。',
       skipped: 'すべてスキップしました',
