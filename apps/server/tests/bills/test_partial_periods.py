@@ -42,7 +42,11 @@ def test_remainder_is_a_card_payment_on_the_day_of_the_settlement(card, remainde
     fields = ("accountId", "date", "amountJpy", "kind", "categoryId")
 
     assert [remainder[field] for field in fields] == [
-        *(card, "2026-05-27", -30000, "expense", "card_payment")
+        card,
+        "2026-05-27",
+        -30000,
+        "expense",
+        "card_payment",
     ]
 
 
@@ -66,6 +70,14 @@ def test_undoing_an_import_restores_the_remainder(user, card, remainder):
     content = build_card_file("2026/04/20,ｽｼﾛｰ,本人,1回払い,30000,0,30000,30000")
 
     undo_import(user, import_file(user, content, accountId=card))
+
+    assert get_spending_by_category(user)["card_payment"] == 30000
+
+
+def test_moving_an_entry_off_the_card_restores_the_remainder(user, card, remainder):
+    entry = user.add_entry(accountId=card, date="2026-04-20", amountJpy=-30000)
+
+    edit_row(user, entry["id"], accountId=user.wallet_id)
 
     assert get_spending_by_category(user)["card_payment"] == 30000
 

@@ -93,7 +93,7 @@ def test_deletion_removes_the_subcategories(user):
 @pytest.mark.parametrize(
     ("destination_id", "expected_ids"), [("social", ["social"]), ("uncategorized", [])]
 )
-def test_deletion_moves_or_forgets_the_rules(user, destination_id, expected_ids):
+def test_deletion_moves_or_deletes_the_rules(user, destination_id, expected_ids):
     category_id = create_category(user, "推し活")
     user.add_entry(categoryId=category_id, payee="ぴあ")
 

@@ -81,7 +81,7 @@ def test_latest_edit_replaces_the_rule(user):
     assert list_rules(user) == [("やまだ商会", "car")]
 
 
-def test_choosing_uncategorized_forgets_the_rule(user):
+def test_choosing_uncategorized_deletes_the_rule(user):
     edit_row(user, user.add_entry(payee="やまだ商会")["id"], categoryId="uncategorized")
 
     assert list_rules(user) == []

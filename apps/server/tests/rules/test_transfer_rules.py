@@ -90,7 +90,7 @@ def test_giving_the_rule_a_category_counts_the_next_row(user, bank, marked_id):
     assert (row["kind"], row["categoryId"]) == ("expense", "social")
 
 
-def test_rule_outlives_its_account(user, bank, savings, marked_id):
+def test_rule_applies_without_its_deleted_account(user, bank, savings, marked_id):
     user.delete(f"/accounts/{savings}").raise_for_status()
 
     row = add_next_row(user, bank)

@@ -152,7 +152,8 @@ def test_rows_that_a_file_declares_transfers_are_paired(user, bank, savings):
     assert get_row(user, row_id)["transferAccountId"] == bank
 
 
-def test_rows_of_two_users_are_never_paired(user, other_user, pair, bank):
+def test_rows_of_two_users_are_never_paired(user, other_user, bank):
+    add_row(user, bank, "2025-06-06", -50000, "振込 ﾔﾏﾀﾞ ﾀﾛｳ")
     other_user.set_premium()
     other_bank = create_account(other_user, "みずほ銀行", "deposit")
 

@@ -27,7 +27,7 @@ def delete_accounts(session: Session, user: User, accounts: Sequence[Account]) -
     delete_transactions(session, user, is_own_row)
     session.execute(
         update(Transaction)
-        .where(Transaction.user_id == user.id, is_counterpart)
+        .where(Transaction.user_id == user.id, Transaction.date >= start_date, is_counterpart)
         .values(transfer_account_id=None, transfer_peer_id=None, revision=user.revision)
     )
     for account in accounts:

@@ -18,7 +18,7 @@ ONE_DAY = timedelta(days=1)
 
 
 def record_reconciliation(account: Account, *, balance_jpy: int, today: date) -> None:
-    """Make `balance_jpy` the balance at this instant, whatever happens to the existing rows.
+    """Make `balance_jpy` the balance at this instant, independent of changes to the existing rows.
 
     The dated balance is that of the end of yesterday, so an entry made later today still counts.
     `update_balances` derives it from `reconciled_balance_jpy`.
@@ -55,7 +55,7 @@ def build_difference_row(user: User, account: Account, update: BalanceUpdate) ->
 def reconcile_balance(
     session: Session, user: User, account: Account, update: BalanceUpdate
 ) -> None:
-    """Fix the ledger's balance, then add a row for its difference from `update.balance_jpy`.
+    """Record the current balance, then add a row for its difference from `update.balance_jpy`.
 
     The row is newer than `reconciled_at`, so deleting it restores the previous balance.
     """

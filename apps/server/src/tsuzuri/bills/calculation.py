@@ -1,4 +1,4 @@
-"""Follows one card's debt from bill to bill."""
+"""Computes one card's remaining debt after each bill."""
 
 import datetime
 from collections.abc import Sequence
@@ -130,17 +130,19 @@ class BillCalculator:
             return max(paid_jpy, min(payment.amount_jpy, -self.account.dated_balance_jpy))
         return paid_jpy
 
+    def get_remainder(self, payment: Payment, *, paid_jpy: int) -> int:
+        """Return the part of `payment` that no row explains and that counts as spending."""
+        remainder_jpy = max(payment.amount_jpy - paid_jpy - max(payment.funded_jpy, 0), 0)
+        is_explained = paid_jpy > 0 and self.is_late_posting(remainder_jpy)
+        return remainder_jpy if payment.is_detected and not is_explained else 0
+
     def apply_payment(self, payment: Payment) -> int:
-        """Pay single payments first, then instalments. Return the yen that count as spending."""
+        """Pay single payments first, then instalments. Return the remainder of `payment`."""
         self.assume_earlier_payments(payment)
         bill = self.close_period(payment.period.closing_date)
         paid_jpy = min(payment.amount_jpy, bill.carried_jpy + bill.instalment_jpy)
         repaid_jpy = min(bill.instalment_jpy, max(paid_jpy - bill.carried_jpy, 0))
-
-        remainder_jpy = max(payment.amount_jpy - paid_jpy - max(payment.funded_jpy, 0), 0)
-        if not payment.is_detected or (paid_jpy > 0 and self.is_late_posting(remainder_jpy)):
-            remainder_jpy = 0
-        recorded_jpy = payment.amount_jpy - remainder_jpy
+        remainder_jpy = self.get_remainder(payment, paid_jpy=paid_jpy)
         bill = bill._replace(
             date=payment.row.date,
             is_assumed=False,
@@ -148,8 +150,10 @@ class BillCalculator:
             instalment_jpy=bill.instalment_jpy - repaid_jpy,
             correction_jpy=0,
         )
-        # A typed transfer moves the balance by its full amount, and reveals no schedule.
+        # A typed transfer moves the balance by its full amount, and implies no schedule.
         if payment.row.source not in ENTRY_SOURCES:
+            # The rows move the balance by the payment less its remainder.
+            recorded_jpy = payment.amount_jpy - remainder_jpy
             bill = bill._replace(
                 closing_day=estimate_closing_day(payment.row.date),
                 correction_jpy=self.get_settled_debt(payment, paid_jpy=paid_jpy) - recorded_jpy,

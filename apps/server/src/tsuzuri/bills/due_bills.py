@@ -13,7 +13,7 @@ from tsuzuri.clock import get_today
 
 # Holidays and an estimated schedule can put the real payment this long after the due date.
 MAX_PAYMENT_DELAY = datetime.timedelta(days=7)
-# Beyond this, a bank balance is too old to say anything about a card's debt.
+# A bill is assumed paid once a period closes this long after it, whatever the bank's balance date.
 MAX_BANK_BALANCE_AGE = datetime.timedelta(days=60)
 
 

@@ -1,4 +1,4 @@
-"""Sets each card's payments against its purchases, so that a bill counts exactly once."""
+"""Allocates each card's payments to its purchases, so that a bill counts exactly once."""
 
 import datetime
 from collections.abc import Sequence

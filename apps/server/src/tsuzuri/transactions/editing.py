@@ -12,14 +12,18 @@ from tsuzuri.transactions.errors import NotManualError
 from tsuzuri.transactions.kinds import COUNTED_KINDS, get_category_kind, suits_kind
 from tsuzuri.transactions.models import ENTRY_SOURCES, Transaction, TransactionKind
 from tsuzuri.transactions.queries import get_transaction
-from tsuzuri.transactions.recalculation import recalculate_ledger
+from tsuzuri.transactions.recalculation import (
+    affects_transfers,
+    recalculate_ledger,
+    update_derived_values,
+)
 from tsuzuri.transactions.schemas import TransactionUpdate
 from tsuzuri.transactions.validation import validate_consistency, validate_fields
 from tsuzuri.transfers.marking import reset_counterpart, unpair_peer
 from tsuzuri.users.models import User
 
 ENTRY_ONLY_FIELDS = {"account_id", "date", "amount_jpy", "payee"}
-# A change to nothing but these moves no balance, transfer or merge suggestion.
+# An update of only these fields changes no balance, transfer or merge suggestion.
 DESCRIPTIVE_FIELDS = {"memo", "category_id"}
 # An imported row can break the consistency rules; its memo must stay editable.
 UNCHECKED_FIELDS = {"memo", "excluded", "date", "payee"}
@@ -28,7 +32,7 @@ UNCHECKED_FIELDS = {"memo", "excluded", "date", "payee"}
 def align_kind_and_category(
     transaction: Transaction, update: TransactionUpdate, category: CategoryResponse
 ) -> None:
-    """Make whichever of the two `update` omits follow the other."""
+    """If `update` sets only one of `kind` and `category_id`, derive the other from it."""
     if update.kind is None and update.category_id and transaction.kind in COUNTED_KINDS:
         transaction.kind = get_category_kind(category) or transaction.kind
     if update.kind and update.category_id is None and not suits_kind(category, update.kind):
@@ -90,6 +94,7 @@ def update_transaction(
     )
 
     previous_date = transaction.date
+    affected_transfers = affects_transfers(session, transaction)
     for field, value in changes.items():
         setattr(transaction, field, value)
     if update.payee is not None:
@@ -110,6 +115,9 @@ def update_transaction(
         update_payee_rows(session, user, transaction, update)
     if changes.keys() - DESCRIPTIVE_FIELDS:
         start_date, end_date = sorted([previous_date, transaction.date])
-        recalculate_ledger(session, user, start_date=start_date, end_date=end_date)
+        if affected_transfers or affects_transfers(session, transaction):
+            recalculate_ledger(session, user, start_date=start_date, end_date=end_date)
+        else:
+            update_derived_values(session, user, start_date=start_date, end_date=end_date)
         session.refresh(transaction)
     return transaction

@@ -8,7 +8,7 @@ from tsuzuri.balances.queries import find_earliest_changed_date
 from tsuzuri.balances.service import update_balances
 from tsuzuri.clock import get_today
 from tsuzuri.merges.suggestions import suggest_merges
-from tsuzuri.transactions.models import Transaction, TransactionKind
+from tsuzuri.transactions.models import ENTRY_SOURCES, Transaction, TransactionKind
 from tsuzuri.transactions.refunds import categorize_refunds
 from tsuzuri.transfers.accounts import build_ledger_account
 from tsuzuri.transfers.detection import detect_transfers
@@ -36,13 +36,20 @@ def recalculate_ledger(session: Session, user: User, *, start_date: date, end_da
     )
 
 
-def recalculate_entry(session: Session, user: User, entry: Transaction) -> None:
-    """Update everything derived from `entry`, which was added or deleted."""
-    account = build_ledger_account(session.get_one(Account, entry.account_id))
-    if entry.kind == TransactionKind.TRANSFER or has_charges(account):
-        recalculate_ledger(session, user, start_date=entry.date, end_date=entry.date)
+def affects_transfers(session: Session, transaction: Transaction) -> bool:
+    """Return False for an entry that transfer detection does not read, such as cash spending."""
+    if transaction.source not in ENTRY_SOURCES or transaction.kind == TransactionKind.TRANSFER:
+        return True
+    return has_charges(build_ledger_account(session.get_one(Account, transaction.account_id)))
+
+
+def recalculate_transaction(session: Session, user: User, transaction: Transaction) -> None:
+    """Update everything derived from `transaction`, which was added or deleted."""
+    dates = {"start_date": transaction.date, "end_date": transaction.date}
+    if affects_transfers(session, transaction):
+        recalculate_ledger(session, user, **dates)
     else:
-        update_derived_values(session, user, start_date=entry.date, end_date=entry.date)
+        update_derived_values(session, user, **dates)
 
 
 def recalculate_transfers(session: Session, user: User) -> None:

@@ -8,7 +8,7 @@ from tsuzuri.transactions.deletion import delete_transactions
 from tsuzuri.transactions.errors import NotManualError
 from tsuzuri.transactions.models import ENTRY_SOURCES, Transaction, TransactionKind
 from tsuzuri.transactions.queries import find_transaction, get_transaction, require_viewable
-from tsuzuri.transactions.recalculation import recalculate_entry
+from tsuzuri.transactions.recalculation import recalculate_transaction
 from tsuzuri.transactions.schemas import TransactionCreate
 from tsuzuri.transactions.validation import (
     validate_consistency,
@@ -42,7 +42,7 @@ def create_transaction(session: Session, user: User, entry: TransactionCreate) -
     session.add(transaction)
     if entry.category_id != UNCATEGORIZED:
         learn_category_rule(session, user, transaction)
-    recalculate_entry(session, user, transaction)
+    recalculate_transaction(session, user, transaction)
     session.refresh(transaction)
     return transaction
 
@@ -52,4 +52,4 @@ def delete_transaction(session: Session, user: User, *, transaction_id: str) -> 
     if transaction.source not in ENTRY_SOURCES:
         raise NotManualError(f"A {transaction.source} row cannot be deleted")
     delete_transactions(session, user, Transaction.id == transaction_id)
-    recalculate_entry(session, user, transaction)
+    recalculate_transaction(session, user, transaction)

@@ -1,4 +1,4 @@
-"""Carries the user's marking of one row over to the other row of the transfer."""
+"""Updates the other row of a transfer after the user marks or unmarks one row."""
 
 from datetime import timedelta
 
