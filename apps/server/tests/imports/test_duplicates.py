@@ -89,7 +89,7 @@ def test_one_id_in_two_accounts_is_two_rows(user):
     assert list_amounts(user) == [-480, -480]
 
 
-def test_ids_destroyed_by_a_spreadsheet_neither_merge_nor_double_rows(user):
+def test_ids_corrupted_by_a_spreadsheet_neither_merge_nor_duplicate_rows(user):
     import_file(user, build_money_forward_file(build_money_forward_line("-aB")))
 
     import_file(user, build_money_forward_file(*[build_money_forward_line("#NAME?")] * 2))

@@ -90,6 +90,14 @@ def test_identical_purchases_on_two_bills_are_still_two_after_repeated_imports(u
     assert list_amounts(user) == [-480, -480]
 
 
+def test_same_amount_on_a_second_cards_bill_for_the_same_month_is_new(user):
+    import_file(user, build_rakuten_bill(4, COFFEE, BOOK))
+
+    import_file(user, build_rakuten_bill(4, ("山手薬局", 480)))
+
+    assert list_amounts(user) == [-1650, -480, -480]
+
+
 def test_bills_pasted_under_one_header_add_nothing(user):
     import_file(user, build_rakuten_bill(5, COFFEE, BOOK))
 
@@ -130,6 +138,33 @@ def test_store_respelled_on_the_settled_vpass_statement_is_the_same_row(user, st
     import_files(user, *[build_unsettled_vpass_bill(4, RESPELLED_COFFEE), settled_file][::step])
 
     assert list_amounts(user) == [-480]
+
+
+def build_unsettled_vpass_file(*purchases):
+    """Each of `purchases` is a day in March 2025, a store and an amount."""
+    line = "2025/3/{0},{1},ご本人,1回払い,,'25/04,{2},{2},,,,,"
+    return build_file(*(line.format(*purchase) for purchase in purchases))
+
+
+def build_settled_vpass_file(*purchases):
+    line = "2025/3/{0},{1},{2},１,１,{2},"
+    return build_file(*(line.format(*purchase) for purchase in purchases))
+
+
+def test_purchase_redated_on_the_settled_statement_is_the_same_row(user):
+    import_file(user, build_unsettled_vpass_file((1, *BOOK), (2, *BOOK), (9, *COFFEE)))
+
+    import_file(user, build_settled_vpass_file((1, *BOOK), (2, *BOOK), (10, *COFFEE)))
+
+    assert list_amounts(user) == [-1650, -1650, -480]
+
+
+def test_pending_purchase_a_day_after_a_similar_one_on_the_previous_bill_is_new(user):
+    import_file(user, build_settled_vpass_file((15, *COFFEE)))
+
+    import_file(user, build_unsettled_vpass_file((14, *BOOK), (16, *COFFEE)))
+
+    assert list_amounts(user) == [-1650, -480, -480]
 
 
 def test_store_respelled_in_a_file_that_shares_another_row_is_the_same_row(user):

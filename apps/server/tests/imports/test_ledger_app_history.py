@@ -60,7 +60,7 @@ def test_uncategorized_money_forward_row_is_classified(user):
     assert row["categoryId"] == "utilities.gas"
 
 
-def test_preview_lists_each_account_with_a_guessed_type(user):
+def test_preview_lists_each_account_with_an_inferred_type(user):
     content = build_money_forward_file(
         "1,2025/03/02,青空堂,-900,楽天カード,食費,カフェ,,0,a",
         "1,2025/03/03,水道料,-8400,三菱UFJ銀行,水道・光熱費,水道代,,0,b",
@@ -135,6 +135,14 @@ def test_custom_zaim_category_is_created(user):
     assert names[user.list_transactions()[0]["categoryId"]] == "推し活"
 
 
+def test_import_creates_no_category_beyond_the_limit(user):
+    line = "2025-03-02,payment,分類{},-,財布,-,-,-,売店,JPY,0,250,0,0,,"
+
+    import_file(user, build_zaim_file(*map(line.format, range(201))))
+
+    assert sum(category["userDefined"] for category in user.get_snapshot()["categories"]) == 200
+
+
 def test_identical_zaim_rows_are_both_kept(user):
     line = "2025-03-02,payment,食費,食料品,財布,-,牛乳,-,青空商店,JPY,0,250,0,0,,"
 
@@ -171,7 +179,7 @@ RENT_FILE = build_money_forward_file(
 )
 
 
-def test_history_gives_its_category_and_memo_to_a_row_that_arrived_first(user):
+def test_history_copies_its_category_and_memo_to_a_stored_row(user):
     import_file(user, BANK_FILE)
 
     import_file(user, RENT_FILE)
@@ -198,7 +206,7 @@ def test_history_leaves_a_row_that_the_user_edited(user):
     ],
     ids=["zaim_transfer", "money_forward_transfer", "exclusion"],
 )
-def test_history_takes_a_row_that_arrived_first_out_of_spending(user, history):
+def test_history_removes_a_stored_row_from_spending(user, history):
     import_file(user, BANK_FILE)
 
     import_file(user, history)

@@ -29,7 +29,7 @@ def list_fee_sources(user):
     return [row["source"] for row in user.list_transactions() if row["amountJpy"] == FEE_JPY]
 
 
-def test_import_into_a_linked_account_does_not_double_its_synced_row(user, connection_id):
+def test_import_into_a_linked_account_does_not_duplicate_its_synced_row(user, connection_id):
     sync_fee(user, connection_id)
 
     import_fee(user)
@@ -45,7 +45,7 @@ def test_import_leaves_the_balance_that_the_institution_reports(user, connection
     assert list_linked_accounts(user) == accounts
 
 
-def test_sync_after_an_import_does_not_double_its_row(user, connection_id):
+def test_sync_after_an_import_does_not_duplicate_its_row(user, connection_id):
     import_fee(user)
 
     sync_fee(user, connection_id)
@@ -61,7 +61,7 @@ def test_link_after_an_import_continues_the_imported_account(user):
     assert list_fee_sources(user) == ["sync"]
 
 
-def test_imported_row_absorbs_only_one_of_two_identical_synced_rows(user, connection_id):
+def test_imported_row_matches_only_one_of_two_identical_synced_rows(user, connection_id):
     import_fee(user)
 
     sync_fee(user, connection_id)

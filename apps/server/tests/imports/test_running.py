@@ -98,7 +98,7 @@ def test_failed_import_can_be_retried(premium_user, failed_import):
     assert list_amounts(premium_user) == [-8400, 280000]
 
 
-def test_worker_resumes_an_import_whose_process_died(premium_user, context, monkeypatch):
+def test_worker_resumes_an_import_whose_process_exited(premium_user, context, monkeypatch):
     monkeypatch.setattr(router, "run_import", lambda *_args, **_kwargs: None)
     start_import(premium_user, preview_file(premium_user, MARCH_FILE)["id"])
 

@@ -45,20 +45,20 @@ def revert_annotations(session: Session, user: User, undone: StatementImport) ->
         Transaction.date.between(undone.start_date, undone.end_date),
         Transaction.edited_at.is_(None),
     )
-    stored_values = {id_: RowValues._make(values) for id_, *values in session.execute(query)}
+    stored_values = {row_id: RowValues._make(values) for row_id, *values in session.execute(query)}
     category_ids = {category.id for category in list_categories(session, user)}
     reverted_values: dict[str, RowValues] = {}
     for annotation in reversed(annotations):
-        id_ = annotation.transaction_id
-        if values := reverted_values.get(id_) or stored_values.get(id_):
-            reverted_values[id_] = revert_values(values, annotation, category_ids=category_ids)
+        row_id = annotation.transaction_id
+        if values := reverted_values.get(row_id) or stored_values.get(row_id):
+            reverted_values[row_id] = revert_values(values, annotation, category_ids=category_ids)
 
-    values_by_id = {id_: values._asdict() for id_, values in reverted_values.items()}
+    values_by_id = {row_id: values._asdict() for row_id, values in reverted_values.items()}
     update_transactions(session, user, values_by_id)
     # Transfer detection sets these again on a row that is still a transfer.
     cleared_links = {
-        id_: {"transfer_account_id": None, "transfer_peer_id": None}
-        for id_, values in reverted_values.items()
-        if values.kind != stored_values[id_].kind
+        row_id: {"transfer_account_id": None, "transfer_peer_id": None}
+        for row_id, values in reverted_values.items()
+        if values.kind != stored_values[row_id].kind
     }
     update_transactions(session, user, cleared_links)

@@ -111,9 +111,10 @@ def annotate_duplicates(session: Session, user: User, comparison: Comparison) ->
             )
             if applied != previous:
                 annotations.append(Annotation(transaction_id, previous, applied))
-    values_by_id = {each.transaction_id: each.applied._asdict() for each in annotations}
-    update_transactions(session, user, values_by_id)
-    recalculate_ledger(session, user, start_date=start_date, end_date=end_date)
+    if annotations:
+        values_by_id = {each.transaction_id: each.applied._asdict() for each in annotations}
+        update_transactions(session, user, values_by_id)
+        recalculate_ledger(session, user, start_date=start_date, end_date=end_date)
     return annotations
 
 

@@ -1,4 +1,4 @@
-"""Records a file's closing balance on its account, and withdraws it on undo."""
+"""Records a file's closing balance on its account, and reverts it on undo."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -21,11 +21,11 @@ def apply_closing_balance(account: Account, import_account: ImportAccount) -> No
     record_closing_balance(account, import_account)
 
 
-def withdraw_closing_balance(session: Session, account: Account, undone: ImportAccount) -> None:
-    """Return to the balance before `undone`, then reapply those of the remaining imports."""
+def revert_closing_balance(session: Session, account: Account, undone: ImportAccount) -> None:
+    """Restore the balance from before `undone`, then reapply those of the remaining imports."""
     if undone.previous_balance_jpy is None or undone.previous_balance_date is None:
         return
-    withdrawn_balance = (undone.balance_jpy, undone.balance_date)
+    undone_balance = (undone.balance_jpy, undone.balance_date)
     remaining_imports = session.scalars(
         select(ImportAccount)
         .join(StatementImport)
@@ -37,10 +37,10 @@ def withdraw_closing_balance(session: Session, account: Account, undone: ImportA
         .order_by(StatementImport.created_at)
     ).all()
     for remaining in remaining_imports:
-        if (remaining.previous_balance_jpy, remaining.previous_balance_date) == withdrawn_balance:
+        if (remaining.previous_balance_jpy, remaining.previous_balance_date) == undone_balance:
             remaining.previous_balance_jpy = undone.previous_balance_jpy
             remaining.previous_balance_date = undone.previous_balance_date
-    is_current = (account.dated_balance_jpy, account.balance_date) == withdrawn_balance
+    is_current = (account.dated_balance_jpy, account.balance_date) == undone_balance
     if is_current and account.connection_id is None:
         account.dated_balance_jpy = undone.previous_balance_jpy
         account.balance_date = undone.previous_balance_date

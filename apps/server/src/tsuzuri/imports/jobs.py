@@ -29,7 +29,7 @@ def claim_stalled_import(context: AppContext) -> StatementImport | None:
 
 
 def resume_stalled_imports(context: AppContext) -> None:
-    """Run again the imports whose API process died."""
+    """Rerun the imports without progress for `PROGRESS_TIMEOUT`, whose process has exited."""
     while statement_import := claim_stalled_import(context):
         run_import(context, user_id=statement_import.user_id, import_id=statement_import.id)
 

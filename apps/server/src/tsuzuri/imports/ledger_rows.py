@@ -1,4 +1,4 @@
-"""Turns a statement into ledger rows. The preview and the import share it."""
+"""Converts a statement to incoming rows and compares them, for a preview or an import."""
 
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from sqlalchemy.orm import Session
 
+from tsuzuri.categories.built_in import FEES
 from tsuzuri.imports.models import StatementImport
 from tsuzuri.plans.limits import get_history_start_date
 from tsuzuri.statements.statement import Statement, StatementRow
@@ -32,7 +33,14 @@ def expand_row(row: StatementRow) -> Iterator[StatementRow]:
     yield row
     if row.fee_jpy:
         payee = f"{FEE_PAYEE_PREFIX} {row.payee}"[:MAX_PAYEE_LENGTH]
-        yield StatementRow(row.date, -row.fee_jpy, payee, category_id="fees")
+        yield StatementRow(
+            row.date,
+            -row.fee_jpy,
+            payee,
+            category_id=FEES,
+            billing_month=row.billing_month,
+            is_pending=row.is_pending,
+        )
     if row.transfer_account_name is not None:
         yield replace(row, amount_jpy=-row.amount_jpy, account_name=row.transfer_account_name)
 

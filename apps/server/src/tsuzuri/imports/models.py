@@ -57,7 +57,7 @@ class StatementImport(Base):
     kept_count: Mapped[int] = mapped_column(default=0)
     error_code: Mapped[str | None] = mapped_column(String(64))
     created_at: Mapped[CreatedAt]
-    # Progress renews it, so an old value on a running import means that its process died.
+    # Progress updates it, so an old value on a running import means that its process has exited.
     updated_at: Mapped[datetime.datetime] = mapped_column(default=get_now, onupdate=get_now)
 
     accounts: Mapped[list["ImportAccount"]] = relationship(
@@ -77,7 +77,7 @@ class ImportAccount(Base):
     # As the file names it. Empty in a file that covers one account.
     source_name: Mapped[str] = mapped_column(create_binary_string_type(100))
     row_count: Mapped[int]
-    # Null asks for a new account, described by the next three.
+    # Null requests a new account, described by the next three.
     account_id: Mapped[str | None] = mapped_column(
         UUID_TYPE, ForeignKey("accounts.id", ondelete="SET NULL")
     )

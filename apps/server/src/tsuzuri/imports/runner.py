@@ -38,7 +38,7 @@ def mark_running(statement_import: StatementImport) -> bool:
 
 
 def publish_state(context: AppContext, import_id: str, **values: object) -> None:
-    """Commit `values` apart from the import's own transaction, so that polling sees them."""
+    """Commit `values` in a separate transaction, so that a poll can read them."""
     with context.engine.begin() as connection:
         connection.execute(
             update(StatementImport)
@@ -74,7 +74,7 @@ def prepare_accounts(
 def write_import(
     context: AppContext, session: Session, user: User, statement_import: StatementImport
 ) -> None:
-    """Leave `statement_import` unchanged until the end: its row lock would block the progress."""
+    """Update `statement_import` last, because its row lock would block `publish_state`."""
     statement = load_statement(statement_import)
     prepare_accounts(context, session, user, statement_import)
     assign_custom_categories(session, user, statement.rows)

@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 from tsuzuri.accounts.deletion import delete_accounts
 from tsuzuri.accounts.models import Account
 from tsuzuri.imports.annotation_undo import revert_annotations
-from tsuzuri.imports.balances import withdraw_closing_balance
+from tsuzuri.imports.balances import revert_closing_balance
 from tsuzuri.imports.errors import ImportStateError
 from tsuzuri.imports.models import ImportAccount, ImportStatus, StatementImport
 from tsuzuri.imports.overlaps import (
@@ -38,38 +38,45 @@ def delete_unused_accounts(session: Session, user: User, *, account_ids: set[str
         delete_accounts(session, user, accounts)
 
 
-def revert_import(session: Session, user: User, statement_import: StatementImport) -> None:
-    """Revert the import's changes, except to edited and shared rows. It is idempotent."""
-    if statement_import.status == ImportStatus.UNDONE:
-        return
-    start_date, end_date = statement_import.start_date, statement_import.end_date
-    if statement_import.status != ImportStatus.COMPLETED:
-        raise ImportStateError(f"A {statement_import.status} import cannot be undone")
-
-    account_ids = list_account_ids(statement_import)
-    overlaps = list_overlapping_imports(session, user, statement_import) if start_date else []
-    reassign_shared_rows(session, user, statement_import, overlaps)
-    revert_annotations(session, user, statement_import)
-    is_imported = (Transaction.user_id == user.id) & (Transaction.import_id == statement_import.id)
+def delete_imported_rows(session: Session, user: User, undone: StatementImport) -> int:
+    """Delete the rows of `undone` that the user has not edited, and return how many remain."""
+    is_imported = (Transaction.user_id == user.id) & (Transaction.import_id == undone.id)
     is_removable = is_imported & Transaction.edited_at.is_(None)
     transaction_ids = session.scalars(select(Transaction.id).where(is_removable)).all()
     restore_merged_entries(session, user, transaction_ids=transaction_ids)
     delete_transactions(session, user, is_removable)
-    for import_account in statement_import.accounts:
-        if import_account.account is not None:
-            withdraw_closing_balance(session, import_account.account, import_account)
-    if start_date and end_date:
-        recalculate_ledger(session, user, start_date=start_date, end_date=end_date)
-    for overlap in overlaps:
-        replay_import(session, user, overlap, account_ids=account_ids)
+    return session.execute(select(func.count()).where(is_imported)).scalar_one()
 
-    kept_count = session.execute(select(func.count()).where(is_imported)).scalar_one()
-    statement_import.kept_count = kept_count
+
+def revert_changes(session: Session, user: User, undone: StatementImport) -> None:
+    if undone.start_date is None or undone.end_date is None:
+        # The file had no readable row.
+        return
+    overlaps = list_overlapping_imports(session, user, undone)
+    reassign_shared_rows(session, user, undone, overlaps)
+    revert_annotations(session, user, undone)
+    undone.kept_count = delete_imported_rows(session, user, undone)
+    for import_account in undone.accounts:
+        if import_account.account is not None:
+            revert_closing_balance(session, import_account.account, import_account)
+    recalculate_ledger(session, user, start_date=undone.start_date, end_date=undone.end_date)
+    for overlap in overlaps:
+        replay_import(session, user, overlap, account_ids=list_account_ids(undone))
+
+
+def revert_import(session: Session, user: User, statement_import: StatementImport) -> None:
+    """Revert the import's changes, except to edited and shared rows. It is idempotent."""
+    if statement_import.status == ImportStatus.UNDONE:
+        return
+    if statement_import.status != ImportStatus.COMPLETED:
+        raise ImportStateError(f"A {statement_import.status} import cannot be undone")
+
+    revert_changes(session, user, statement_import)
     statement_import.status = ImportStatus.UNDONE
     statement_import.duplicate_keys = None
     statement_import.file_rows = None
     statement_import.annotations = None
-    delete_unused_accounts(session, user, account_ids=account_ids)
+    delete_unused_accounts(session, user, account_ids=list_account_ids(statement_import))
     session.flush()
     # The database has cleared the ids of deleted accounts.
     session.expire_all()

@@ -20,7 +20,8 @@ class ComparableRow:
     balance_jpy: int | None = None
     billing_month: int | None = None
     is_pending: bool = False
-    # The next two describe a stored row: its import, and whether the incoming file overlaps that.
+    # The next three describe the import of a stored row; see file_evidence.py.
     import_id: str | None = None
-    is_overlapped: bool = False
+    is_import_covered: bool = False
+    has_shared_row: bool = False
     is_matched: bool = False

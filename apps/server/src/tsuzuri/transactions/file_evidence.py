@@ -1,7 +1,7 @@
 """Compares a file as a whole with the stored rows, before single rows are matched."""
 
 import datetime
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
 
 from tsuzuri.transactions.comparable_row import ComparableRow
@@ -56,7 +56,23 @@ def discard_merged_billing_months(incoming_rows: Rows, stored_rows: Rows) -> Non
             row.billing_month = None
 
 
-def mark_overlapped_rows(incoming_rows: Rows, stored_rows: Rows) -> None:
+def mark_covered_imports(incoming_rows: Rows, stored_rows: Rows) -> None:
+    """Mark the rows of each import whose dates and amounts are mostly in the incoming file.
+
+    A later version of a statement covers the earlier one. A second card's statement does not.
+    """
+    incoming_keys = {(row.account_id, row.date, row.amount_jpy) for row in incoming_rows}
+    row_counts = Counter(row.import_id for row in stored_rows)
+    covered_counts = Counter(
+        row.import_id
+        for row in stored_rows
+        if (row.account_id, row.date, row.amount_jpy) in incoming_keys
+    )
+    for row in stored_rows:
+        row.is_import_covered = 2 * covered_counts[row.import_id] > row_counts[row.import_id]
+
+
+def mark_sharing_imports(incoming_rows: Rows, stored_rows: Rows) -> None:
     """Mark the rows of each import that shares a row with the incoming file.
 
     An instalment purchase does not count, because every statement repeats it.
@@ -70,11 +86,12 @@ def mark_overlapped_rows(incoming_rows: Rows, stored_rows: Rows) -> None:
         row.import_id for row in stored_rows if (row.account_id, row.fingerprint) in incoming_keys
     }
     for row in stored_rows:
-        row.is_overlapped = row.import_id in import_ids
+        row.has_shared_row = row.import_id in import_ids
 
 
 def apply_file_evidence(incoming_rows: Rows, stored_rows: Rows) -> None:
     """Both arguments include the rows that their external ids have already matched."""
     discard_unrelated_balances(incoming_rows, stored_rows)
     discard_merged_billing_months(incoming_rows, stored_rows)
-    mark_overlapped_rows(incoming_rows, stored_rows)
+    mark_covered_imports(incoming_rows, stored_rows)
+    mark_sharing_imports(incoming_rows, stored_rows)

@@ -61,17 +61,19 @@ def is_reworded_row(incoming: ComparableRow, stored: ComparableRow) -> bool:
 
 
 def is_reissued_row(incoming: ComparableRow, stored: ComparableRow) -> bool:
-    """Return True if the incoming file would list `stored`, so its payee must have changed."""
+    """Return True if the rows are on two versions of one statement, whatever their payees."""
     is_same_bill = incoming.billing_month is not None and (
         incoming.billing_month == stored.billing_month
     )
-    return may_be_same_row(incoming, stored) and (
-        is_same_bill or stored.is_overlapped or incoming.is_pending != stored.is_pending
+    is_same_statement = stored.is_import_covered and (
+        is_same_bill or stored.has_shared_row or incoming.is_pending != stored.is_pending
     )
+    return is_same_statement and may_be_same_row(incoming, stored)
 
 
 def is_redated_row(incoming: ComparableRow, stored: ComparableRow) -> bool:
-    return has_other_origin(incoming, stored) and has_same_payee(incoming, stored)
+    has_settled = stored.is_import_covered and incoming.is_pending != stored.is_pending
+    return (has_other_origin(incoming, stored) or has_settled) and has_same_payee(incoming, stored)
 
 
 def group_single_rows(rows: Iterable[ComparableRow]) -> list[RowGroup]:
