@@ -66,7 +66,7 @@ def kill_worker_before_commit(context):
         worker.kill()
     assert first_line == "stalled\n"
     with context.session_factory() as session:
-        # Returns once MySQL has rolled the dead worker back and released its locks.
+        # Returns once MySQL has rolled the killed worker back and released its locks.
         session.execute(select(Connection).with_for_update())
 
 

@@ -24,7 +24,7 @@ def request_links(user, *, count):
     return [request_link(user, login_id=f"member-{index}").json()["id"] for index in range(count)]
 
 
-def test_link_answers_before_the_first_sync(user):
+def test_link_responds_before_the_first_sync(user):
     response = request_link(user)
 
     assert (response.status_code, response.json()["status"]) == (201, "syncing")

@@ -65,6 +65,12 @@ def test_row_in_a_foreign_currency_is_unreadable():
     assert statement.unreadable_rows == [UnreadableRow(2, "amount")]
 
 
+def test_surplus_cell_is_reported_when_the_date_spans_three_columns():
+    content = build_file("区分,年,月,日,内容,金額", "支出,2025,3,27,ガス料,8,400")
+
+    assert parse_file(content).unreadable_rows == [UnreadableRow(2, "column_count")]
+
+
 def test_row_under_the_header_of_another_layout_is_unreadable():
     other_lines = ["利用日,利用先,承認番号,利用金額", "2025/03/27,青空堂,123456,"]
 
@@ -79,13 +85,13 @@ def test_unclosed_quote_names_its_line():
     assert (error.code, error.details) == ("statement_malformed", {"line": 3})
 
 
-def test_date_order_that_no_row_settles_is_refused():
+def test_date_order_that_no_row_determines_is_refused():
     error = get_error(build_file(HEADER, "03/04/2025,ガス料,8400,"))
 
     assert (error.code, error.details) == ("statement_date_ambiguous", {"line": 2})
 
 
-def test_one_row_settles_the_date_order_of_the_file():
+def test_one_row_determines_the_date_order_of_the_file():
     content = build_file(HEADER, "03/04/2025,ガス料,8400,", "25/04/2025,給与,,280000")
 
     assert parse_file(content).rows[0].date.isoformat() == "2025-04-03"
@@ -95,7 +101,7 @@ def test_file_over_the_row_limit_is_refused():
     assert get_error(build_file(HEADER, *[VALID_LINE] * 100_001)).code == "statement_too_many_rows"
 
 
-def test_file_of_endless_empty_lines_is_refused():
+def test_file_over_the_line_limit_is_refused():
     assert get_error(build_file(HEADER) + b"\n" * 2_000_000).code == "statement_too_many_rows"
 
 

@@ -39,7 +39,9 @@ def store_accounts(
             for row in fetched.transactions
             if row.external_id not in fetched.cancelled_external_ids
         ]
-        cancelled_keys += [(account.id, id_) for id_ in fetched.cancelled_external_ids]
+        cancelled_keys += [
+            (account.id, external_id) for external_id in fetched.cancelled_external_ids
+        ]
     cancel_rows(session, user, cancelled_keys)
     new_rows = reconcile_synced_rows(session, user, rows)
     transaction_ids = ingest_rows(session, user, new_rows, source=TransactionSource.SYNC)

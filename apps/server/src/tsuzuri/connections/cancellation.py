@@ -28,7 +28,7 @@ def cancel_rows(session: Session, user: User, keys: Collection[RowKey]) -> None:
     if not rows:
         return
     excluded_ids = [row.id for row in rows if row.edited_at and not row.excluded]
-    update_transactions(session, user, {id_: {"excluded": True} for id_ in excluded_ids})
+    update_transactions(session, user, {row_id: {"excluded": True} for row_id in excluded_ids})
     deleted_ids = [row.id for row in rows if row.edited_at is None]
     restore_merged_entries(session, user, transaction_ids=deleted_ids)
     delete_transactions(session, user, Transaction.id.in_(deleted_ids))

@@ -59,7 +59,7 @@ class FetchRequest:
     connection_id: str
     institution: Institution
     credentials: Credentials
-    # The first date to return. None asks for all the history that the institution has.
+    # The first date to return. None requests all the history that the institution has.
     start_date: datetime.date | None
 
 

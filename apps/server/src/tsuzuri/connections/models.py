@@ -33,7 +33,7 @@ class Connection(Base):
     last_sync_at: Mapped[datetime | None]
     credential_ref: Mapped[str] = mapped_column(UUID_TYPE)
     # When a worker may claim the connection; null stops syncing. A claim moves it to the end of
-    # the lease, so the connection of a worker that died becomes due again.
+    # the lease, so the connection of a crashed worker becomes due again.
     next_sync_at: Mapped[datetime | None] = mapped_column(index=True)
     # Identifies the one claim whose result may be stored.
     lease_id: Mapped[str | None] = mapped_column(UUID_TYPE)

@@ -38,7 +38,7 @@ LockedConnection = Annotated[Connection, Depends(get_locked_connection)]
 def create_connection(
     body: ConnectionCreate, user: LockedUser, session: DatabaseSession, context: Context
 ) -> ConnectionResponse:
-    """Answer with status `syncing`. The worker fetches, and `GET /sync` brings the result."""
+    """Respond with status `syncing`. The worker fetches, and `GET /sync` returns the result."""
     institution = get_institution(context.adapters, institution_id=body.institution_id)
     connection = service.create_connection(
         session, context, user, institution=institution, credentials=body

@@ -144,6 +144,6 @@ def enable_connections(session: Session, user: User) -> None:
 
 
 def delete_all_credentials(session: Session, user: User) -> None:
-    """Empty the vault of `user` and stop every sync."""
+    """Delete the credentials of `user` and stop every sync."""
     disable_connections(session, user, keep_ids=())
     vault.delete_user_credentials(session, user_id=user.id)

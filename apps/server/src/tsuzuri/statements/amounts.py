@@ -9,7 +9,7 @@ MAX_AMOUNT_JPY = 999_999_999_999
 # Nearly every cell has this form, which needs no normalization.
 PLAIN_NUMBER_PATTERN = re.compile(r"-?(?:[0-9]{1,12}|[0-9]{1,3}(?:,[0-9]{3}){1,3})")
 # CP932 encodes the yen sign as a backslash, and passbooks pad with asterisks.
-# `="1"` and `'1` keep a spreadsheet from converting.
+# `="1"` and `'1` prevent a spreadsheet's type conversion.
 DECORATION_PATTERN = re.compile(r"""[¥\\円\s="*]|^'|JPY""", re.IGNORECASE)
 MINUS_SIGNS = str.maketrans("−‐–—―ー▲△", "--------")
 # `1.000` is refused: it is a thousand in some locales and one in others.

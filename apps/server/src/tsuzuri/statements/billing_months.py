@@ -11,7 +11,7 @@ PAYMENT_DATE_PATTERN = re.compile(
 )
 # 楽天カード puts the month in the name of the billed amount's column.
 BILLED_AMOUNT_PATTERN = re.compile(r"(1[0-2]|[1-9])月支払金額")
-# Other spellings, such as 04/10/2025, leave the position of the month open.
+# In other spellings, such as 04/10/2025, the position of the month is ambiguous.
 MONTH_PATTERN = re.compile(
     r"(?:(?:20|')\d\d\s*[-/.年]\s*|(?=\d+月$))0?(1[0-2]|[1-9])(?:月?$|\D+\d)"
 )

@@ -1,4 +1,4 @@
-"""Reads the date column as a whole, because one cell can leave the order or the year open."""
+"""Reads the date column as a whole, because one cell can omit the year or be ambiguous."""
 
 import calendar
 import re
@@ -7,6 +7,7 @@ from collections.abc import Iterable, Mapping, Sequence
 from contextlib import suppress
 from datetime import date, timedelta
 from itertools import pairwise
+from typing import NoReturn
 
 from tsuzuri.api.schema import MAX_DATE, MIN_DATE
 from tsuzuri.statements.errors import AmbiguousDateError
@@ -17,7 +18,7 @@ LEAP_YEAR = 2000
 MAX_DATE_LENGTH = 50
 MONTH_NAMES = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
 
-# A weekday, a time of day, and the marks that keep a spreadsheet from converting a cell.
+# A weekday, a time of day, and the marks that prevent a spreadsheet's type conversion.
 NOISE_PATTERN = re.compile(
     r"\(.{1,3}\)|.曜日|(mon|tue|wed|thu|fri|sat|sun)[a-z]*,?|[t\s]\d{1,2}[:時].*|[='\"]"
 )
@@ -67,43 +68,46 @@ def apply_order(fields: DateFields, order: FieldOrder) -> date | None:
     return build_date(int(year), int(month), int(day))
 
 
+def raise_ambiguous_date(fields: DateFields, *, line_number: int) -> NoReturn:
+    raise AmbiguousDateError(
+        f"Line {line_number}: the date {'/'.join(fields)} has more than one reading; "
+        "save the dates as yyyy/mm/dd",
+        line=line_number,
+    )
+
+
 def choose_order(line_numbers: Mapping[DateFields, int], today: date) -> FieldOrder:
     """Return the order that reads the most dates. Year first, the Japanese order, wins a tie."""
-    open_fields = [fields for fields in line_numbers if len(fields[0]) != 4]
+    short_dates = sorted(
+        (fields for fields in line_numbers if len(fields[0]) != 4), key=line_numbers.__getitem__
+    )
 
     def count_dates(order: FieldOrder) -> int:
-        dates = (apply_order(fields, order) for fields in open_fields)
+        dates = (apply_order(fields, order) for fields in short_dates)
         return sum(value is not None and value.year <= today.year + 1 for value in dates)
 
     order = max((YEAR_FIRST, MONTH_FIRST, DAY_FIRST), key=count_dates)
     if order == MONTH_FIRST and count_dates(MONTH_FIRST) == count_dates(DAY_FIRST):
-        for fields in open_fields:
+        for fields in short_dates:
             if apply_order(fields, MONTH_FIRST) != apply_order(fields, DAY_FIRST):
-                raise AmbiguousDateError(
-                    f"Line {line_numbers[fields]}: the date {'/'.join(fields)} can be month first "
-                    "or day first; save the dates as yyyy/mm/dd",
-                    line=line_numbers[fields],
-                )
+                raise_ambiguous_date(fields, line_number=line_numbers[fields])
+    # 07-03-25 is less likely to be in 2007 than to start with a month or a year of the Reiwa era.
     max_ambiguous_year = max(12, today.year - ERA_YEAR_OFFSETS["r"])
-    years = [int(fields[0]) for fields in open_fields if apply_order(fields, YEAR_FIRST)]
+    year_first_dates = [fields for fields in short_dates if apply_order(fields, YEAR_FIRST)]
+    years = [int(fields[0]) for fields in year_first_dates]
     if order == YEAR_FIRST and years and max(years) <= max_ambiguous_year:
-        line_number = min(line_numbers[fields] for fields in open_fields)
-        raise AmbiguousDateError(
-            f"Line {line_number}: the date can start with a year of the Reiwa era, a month or a "
-            "day; save the dates as yyyy/mm/dd",
-            line=line_number,
-        )
+        raise_ambiguous_date(year_first_dates[0], line_number=line_numbers[year_first_dates[0]])
     return order
 
 
-def measure_span(days: Iterable[date]) -> int:
+def count_spanned_days(days: Iterable[date]) -> int:
     """Return the number of days from the first of `days` to the last, if they ascend."""
     return sum((later - earlier).days % 366 for earlier, later in pairwise(days))
 
 
 def infer_years(days: Sequence[date], latest_date: date) -> list[date | None]:
     """Move each of `days` from `LEAP_YEAR` to the latest year that keeps the file's order."""
-    is_ascending = measure_span(days) < measure_span(reversed(days))
+    is_ascending = count_spanned_days(days) < count_spanned_days(reversed(days))
     year, next_day = latest_date.year, latest_date.replace(year=LEAP_YEAR)
     dates = []
     for index, day in enumerate(reversed(days) if is_ascending else days):

@@ -1,4 +1,4 @@
-"""The vocabulary in which formats are described. Column names are normalized header cells."""
+"""The types that describe a format. Column names are normalized header cells."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass
@@ -18,7 +18,7 @@ class Sign(Enum):
     # The next two ignore the written sign.
     OUTFLOW = auto()
     INFLOW = auto()
-    # The rest are first guesses, which signs.py checks against the whole file.
+    # The rest are provisional, and signs.py checks them against the whole file.
     # An outflow if it has the sign of most withdrawals in the file, else a reversal.
     WITHDRAWAL = auto()
     # Like INVERTED, unless the file writes its purchases negative.
@@ -71,7 +71,7 @@ class StatementFormat:
     # A row in a currency other than yen is unreadable.
     currency_column: str | None = None
     fee_columns: tuple[str, ...] = ()
-    # Only for ids that survive a spreadsheet, which rounds long numbers.
+    # Not for numeric ids, which a spreadsheet rounds.
     provider_id_column: str | None = None
     # Distinguishes 分割, リボ and ボーナス払い from a single payment.
     payment_type_column: str | None = None

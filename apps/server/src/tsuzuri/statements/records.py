@@ -31,6 +31,7 @@ REFUND_TITLE_PATTERN = re.compile(
     r"(?=■|.*(明細|一覧|など))[^※]{0,10}(返品|取消|キャンセル|返金).{0,12}"
 )
 LEADING_DATE_PATTERN = re.compile(r"\d{2,4}[/.年-]\d{1,2}[/.月-]\d")
+NUMERIC_CELL_PATTERN = re.compile(r"[^\w※]{0,2}\d")
 
 
 @dataclass(frozen=True, slots=True)
@@ -54,7 +55,7 @@ class Record:
     continuation: str = ""
 
 
-def name_cells(line: Line, layout: Layout) -> dict[str, str]:
+def map_cells(line: Line, layout: Layout) -> dict[str, str]:
     """Return an empty mapping if the cells of `line` do not fit the columns of `layout`."""
     if layout.columns:
         has_surplus_cells = any(line.cells[len(layout.columns) :])
@@ -96,19 +97,26 @@ def update_section(section: Section, line: Line, *, index: int) -> Section | Non
     if billing_month := read_billing_month(dict(pairwise(line.cells))):
         return replace(section, billing_month=billing_month)
     is_refund_title = any(map(REFUND_TITLE_PATTERN.fullmatch, line.cells))
-    if is_refund_title and not has_amount(name_cells(line, layout), layout):
+    if is_refund_title and not has_amount(map_cells(line, layout), layout):
         return replace(section, refund_title_index=index)
     return None
+
+
+def may_be_transaction(line: Line, layout: Layout) -> bool:
+    """Return False if `line`, whose cells do not fit the columns, is a title or a note."""
+    if layout.format.line_patterns:
+        return bool(split_date(line.cells[0])) or any(map(LEADING_DATE_PATTERN.match, line.cells))
+    # The position of the date is unknown, but every transaction has an amount or a date.
+    return any(NUMERIC_CELL_PATTERN.match(cell) for cell in line.cells)
 
 
 def find_unreadable_cause(
     line: Line, cells: dict[str, str], layout: Layout
 ) -> UnreadableCause | None:
     """Return None unless `line`, which has no readable date, is a transaction nonetheless."""
-    if not cells:
-        is_dated = split_date(line.cells[0]) or any(map(LEADING_DATE_PATTERN.match, line.cells))
-        return UnreadableCause.COLUMN_COUNT if is_dated else None
     statement_format = layout.format
+    if not cells:
+        return UnreadableCause.COLUMN_COUNT if may_be_transaction(line, layout) else None
     date_text = "".join(cells.get(column, "") for column in statement_format.date_columns)
     # A payee can contain the word for a total, so later cells count only without a date.
     summary_cells = [line.cells[0], date_text] if date_text else line.cells
@@ -128,7 +136,7 @@ def read_records(lines: Iterable[Line], layout: Layout) -> tuple[list[Record], l
     records: list[Record] = []
     unreadable_rows = []
     for index, line in enumerate(lines):
-        cells = name_cells(line, section.layout)
+        cells = map_cells(line, section.layout)
         date_cell = "/".join([cells.get(column, "") for column in statement_format.date_columns])
         if date_fields := split_cached_date(date_cell):
             if not has_total_label(cells, layout):

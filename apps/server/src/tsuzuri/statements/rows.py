@@ -19,13 +19,13 @@ from tsuzuri.transactions.models import MAX_MEMO_LENGTH, MAX_PAYEE_LENGTH, Trans
 
 MAX_NAME_LENGTH = 30
 MAX_RULE_CELL_LENGTH = 100
-# Leaves out what a spreadsheet makes of an id: `#NAME?` and `1.2E+15`.
+# Does not match an id that a spreadsheet has corrupted: `#NAME?` and `1.2E+15`.
 PROVIDER_ID_PATTERN = re.compile(r"(?!-$)[\w=/+-]{1,100}", re.ASCII)
 INSTALMENT_PATTERN = r"分割|ボ|スキップ|^([2-9]|[1-9]\d)(回|$)"
 CARRIED_BALANCE_PATTERN = re.compile(r"([前次][月回頁日期](より|から|へ)?)?お?繰越(金|額|残高)?")
 YEN_PATTERN = r"(?i)^-?$|JPY|円"
 # Card and account numbers, whole or masked.
-NUMBER_PATTERN = re.compile(r"[(（]?[\d*＊•-]{4,}[)）]?")
+ACCOUNT_NUMBER_PATTERN = re.compile(r"[(（]?[\d*＊•-]{4,}[)）]?")
 
 Cells = Mapping[str, str]
 
@@ -44,20 +44,20 @@ def matches_pattern(pattern: str, cell: str) -> bool:
 
 
 def join_cells(cells: Cells, columns: Iterable[str]) -> str:
-    """Several formats write an empty cell as a hyphen."""
+    """Join the filled cells of `columns`. Several formats write an empty cell as a hyphen."""
     return " ".join([value for column in columns if (value := cells.get(column)) and value != "-"])
 
 
 @lru_cache(maxsize=4096)
-def remove_numbers(name: str) -> str:
-    return NUMBER_PATTERN.sub("", name).strip()
+def remove_account_numbers(name: str) -> str:
+    return ACCOUNT_NUMBER_PATTERN.sub("", name).strip()
 
 
-def get_name(cells: Cells, *columns: str) -> str:
+def read_name(cells: Cells, *columns: str) -> str:
     """Return the first filled cell of `columns`, without any card or account number."""
     for column in columns:
         if (value := cells.get(column)) and value != "-":
-            return remove_numbers(value[:MAX_NAME_LENGTH])
+            return remove_account_numbers(value[:MAX_NAME_LENGTH])
     return ""
 
 
@@ -85,7 +85,7 @@ class RowBuilder:
     def read_amount(self, record: Record, rule: RowRule, *, payee: str) -> tuple[int, Sign]:
         cells = record.cells
         if (column := self.format.currency_column) and not matches_pattern(
-            YEN_PATTERN, get_name(cells, column)
+            YEN_PATTERN, read_name(cells, column)
         ):
             raise ValueError(f"Line {record.line_number} is not in yen")
         signed_amount = read_signed_amount(cells, rule.amounts or self.format.amounts)
@@ -102,7 +102,7 @@ class RowBuilder:
             return abs(signed_amount[0]), Sign.INFLOW
         return signed_amount
 
-    def read_texts(self, record: Record, rule: RowRule) -> tuple[str, str]:
+    def read_payee_and_memo(self, record: Record, rule: RowRule) -> tuple[str, str]:
         """Return the payee and the memo. A column that supplies the payee stays out of the memo."""
         columns = self.format.payee_columns if rule.payee_columns is None else rule.payee_columns
         payee = f"{rule.payee_prefix or ''} {join_cells(record.cells, columns)}"
@@ -114,7 +114,7 @@ class RowBuilder:
         """Raise ValueError if the amount of `record` is missing or invalid."""
         cells = record.cells
         rule = self.get_rule(cells)
-        payee, memo = self.read_texts(record, rule)
+        payee, memo = self.read_payee_and_memo(record, rule)
         amount_jpy, sign = self.read_amount(record, rule, payee=payee)
         row = StatementRow(
             date,
@@ -131,7 +131,7 @@ class RowBuilder:
             fee_jpy = parse_amount(join_cells(cells, self.format.fee_columns)) or 0
             row.fee_jpy = -abs(fee_jpy) if amount_jpy > 0 else fee_jpy
         if column := self.format.payment_type_column:
-            row.is_instalment = matches_pattern(INSTALMENT_PATTERN, get_name(cells, column))
+            row.is_instalment = matches_pattern(INSTALMENT_PATTERN, read_name(cells, column))
         # Several bills list an instalment purchase.
         if self.format.account_type == AccountType.CARD and not row.is_instalment:
             row.billing_month = read_billing_month(cells) or record.section.billing_month
@@ -142,10 +142,10 @@ class RowBuilder:
         ):
             row.provider_id = match[0]
         if columns := rule.account_columns or self.format.account_columns:
-            row.account_name = get_name(cells, *columns)
+            row.account_name = read_name(cells, *columns)
         if column := rule.transfer_account_column:
-            row.transfer_account_name = get_name(cells, column)
+            row.transfer_account_name = read_name(cells, column)
         if self.format.category_columns and row.kind is None:
             category, subcategory = self.format.category_columns
-            assign_category(row, get_name(cells, category), get_name(cells, subcategory))
+            assign_category(row, read_name(cells, category), read_name(cells, subcategory))
         return ParsedLine(record.line_number, row, sign)

@@ -1,4 +1,4 @@
-"""Decides the signs that a header leaves open, from the file's balances and wording."""
+"""Decides the signs that a header does not determine, from the file's balances and wording."""
 
 from collections.abc import Mapping, Sequence
 

@@ -1,4 +1,4 @@
-"""Turns the bytes of a file into lines of cells."""
+"""Decodes the bytes of a file into lines of cells."""
 
 import csv
 import io
