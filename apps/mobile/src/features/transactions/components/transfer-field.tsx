@@ -5,26 +5,22 @@ import { useAppSelector } from '@/ledger/hooks';
 import { isManualEntry } from '@/ledger/row-kinds';
 import type { Transaction } from '@/ledger/types';
 import { SwitchRow } from '@/shared/components/switch-row';
-import { showSuccessToast } from '@/shared/components/toast';
 
 import { countTransferableRows, selectPayeeRows } from '../lib/payee-rows';
 import { useTransactionEditor } from '../lib/use-transaction-editor';
 import { PayeeOffer } from './payee-offer';
 
-/** Marking a statement row teaches the payee's rule, and offers it for the payee's other rows. */
+/** Marking a statement row offers to mark the payee's other rows. */
 export function TransferField({ row }: { row: Transaction }) {
   const { t } = useTranslation();
   const saveChanges = useTransactionEditor(row.id);
   const payeeRows = useAppSelector((state) => selectPayeeRows(state, row.payeeKey));
   const [isOfferVisible, setIsOfferVisible] = useState(false);
-  const name = t('ledger.kinds.transfer');
 
   async function changeKind(isTransfer: boolean): Promise<void> {
     const countedKind = row.amountJpy < 0 ? 'expense' : 'income';
     const isSaved = await saveChanges({ kind: isTransfer ? 'transfer' : countedKind });
-    const isRuleLearned = isSaved && isTransfer && row.payee !== '' && !isManualEntry(row);
-    setIsOfferVisible(isRuleLearned);
-    if (isRuleLearned) showSuccessToast(t('transactions.ruleLearned', { name }));
+    setIsOfferVisible(isSaved && isTransfer && !isManualEntry(row));
   }
 
   return (
@@ -39,7 +35,7 @@ export function TransferField({ row }: { row: Transaction }) {
         <PayeeOffer
           transactionId={row.id}
           changes={{ kind: 'transfer' }}
-          name={name}
+          name={t('ledger.kinds.transfer')}
           count={countTransferableRows(payeeRows, row)}
           onApplied={() => setIsOfferVisible(false)}
         />

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { hasCategory, isManualEntry } from '@/ledger/row-kinds';
+import { hasCategory } from '@/ledger/row-kinds';
 import { findRows, selectIsViewable, selectMonths } from '@/ledger/selectors/transactions';
 import type { RootState } from '@/ledger/store';
 import type { Transaction } from '@/ledger/types';
@@ -25,6 +25,7 @@ export function countRecategorizableRows(payeeRows: Transaction[], row: Transact
 /** The rows that marking the payee of `row` as a transfer would change. */
 export function countTransferableRows(payeeRows: Transaction[], row: Transaction): number {
   return payeeRows.filter(
-    (other) => !isManualEntry(other) && Math.sign(other.amountJpy) === Math.sign(row.amountJpy),
+    (other) =>
+      other.accountId === row.accountId && Math.sign(other.amountJpy) === Math.sign(row.amountJpy),
   ).length;
 }
