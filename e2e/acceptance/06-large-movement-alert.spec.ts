@@ -20,7 +20,7 @@ test('a −¥150,000 transaction over a ¥100,000 threshold sends exactly one e-
   await openApp(page, user, '/notifications/settings');
 
   await page.getByRole('switch', { name: /大きな入出金/ }).click();
-  await page.getByRole('button', { name: /お知らせする金額/ }).click();
+  await page.getByRole('button', { name: /^金額/ }).click();
   await page.getByLabel('1回の入出金がこの金額以上のとき').fill('100000');
   await page.getByRole('button', { name: '完了' }).click();
   await expect(getVisibleText(page, '¥100,000 以上')).toBeVisible();

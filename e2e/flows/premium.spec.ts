@@ -29,7 +29,7 @@ test('purchase, expiry, choice of connections and restore lose no row', async ({
   await test.step('purchase', async () => {
     await openApp(page, user, '/premium');
     await page.getByRole('button', { name: '月額 ¥500 ではじめる' }).click();
-    await expect(getVisibleText(page, /^ご利用中/)).toBeVisible();
+    await expect(getVisibleText(page, /^ご利用中・/)).toBeVisible();
   });
 
   for (const institutionId of [MIZUHO_BANK_ID, ...OTHER_BANK_IDS, RAKUTEN_BANK_ID]) {
@@ -61,7 +61,7 @@ test('purchase, expiry, choice of connections and restore lose no row', async ({
     await user.http.put('/dev/billing/purchase', { status: 'active' });
     await openFromMenu(page, 'プレミアム');
     await page.getByRole('button', { name: '購入を復元する' }).click();
-    await expect(getVisibleText(page, /^ご利用中/)).toBeVisible();
+    await expect(getVisibleText(page, /^ご利用中・/)).toBeVisible();
   });
 
   await user.waitForConnections();
@@ -76,5 +76,5 @@ test('a payment made while the app was closed applies at launch', async ({ page,
 
   await openApp(page, user, '/premium');
 
-  await expect(getVisibleText(page, /^ご利用中/)).toBeVisible();
+  await expect(getVisibleText(page, /^ご利用中・/)).toBeVisible();
 });

@@ -41,7 +41,7 @@ it.each([
 it('hides an offer that has ended since it was fetched', async () => {
   await renderApp('/offers', serveOffer({ endsAt: '2027-01-24T00:00:00' }));
 
-  expect(await screen.findByText('いまはご案内がありません')).toBeVisible();
+  expect(await screen.findByText('ご案内はありません')).toBeVisible();
 });
 
 it('shows cached offers after an offline restart', async () => {
@@ -80,7 +80,7 @@ it('drops a targeted offer from Home when the consent is withdrawn', async () =>
 it('says that a linked offer has ended', async () => {
   await renderApp('/offers/offer-2', serveOffer());
 
-  expect(await screen.findByText('このご案内は終了しました')).toBeVisible();
+  expect(await screen.findByText('掲載は終了しました')).toBeVisible();
 });
 
 it('shows English where staff wrote it, and Japanese elsewhere', async () => {

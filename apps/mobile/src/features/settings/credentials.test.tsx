@@ -4,6 +4,8 @@ import { createRefusalHandler } from '@test/fake-server';
 import { fillField, pressButton, runAndSettle } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
+import { syncLedger } from '@/ledger/sync/sync-ledger';
+
 const PASSWORD = 'correct-horse-battery';
 const UNVERIFIED = { user: { isEmailVerified: false } };
 
@@ -84,6 +86,15 @@ describe('Forgotten password', () => {
 
     expect(getPathname()).toBe('/forgot-password');
     expect(screen.getByLabelText('メールアドレス')).toHaveDisplayValue('hanako@example.com');
+  });
+
+  it('is not offered offline', async () => {
+    const { server, store } = await renderApp('/settings/password');
+    server.isOffline = true;
+
+    await runAndSettle(() => store.dispatch(syncLedger()));
+
+    expect(screen.queryByText('パスワードをお忘れですか？')).toBeNull();
   });
 
   it('leads an unverified user to verification', async () => {

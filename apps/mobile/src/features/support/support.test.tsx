@@ -114,6 +114,6 @@ it('filters the FAQ by the text of the answers too', async () => {
 
   await user.paste(screen.getByLabelText('キーワードで探す'), 'ａｔｍ');
 
-  expect(screen.getByText('カードの支払いは二重になりませんか？')).toBeVisible();
+  expect(screen.getByText('カード払いは重複しませんか？')).toBeVisible();
   expect(screen.queryByText('解約するには？')).toBeNull();
 });

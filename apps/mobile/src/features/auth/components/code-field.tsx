@@ -9,6 +9,9 @@ import { BareInput } from '@/shared/components/text-field';
 
 import { CODE_LENGTH } from '../lib/field-schemas';
 
+/** At this size the text stays behind the first cell, and every touch lands after its end. */
+const INPUT_STYLE = { fontSize: 1 };
+
 interface CodeFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
@@ -21,7 +24,7 @@ function parseCode(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
-/** One cell for each digit, under a single input that receives typing, paste and autofill. */
+/** One cell for each digit, over a single input that receives typing, paste and autofill. */
 export function CodeField<Values extends FieldValues, Output>(
   props: CodeFieldProps<Values, Output>,
 ) {
@@ -47,7 +50,20 @@ export function CodeField<Values extends FieldValues, Output>(
         {t('auth.code')}
       </AppText>
       <View>
-        <View aria-hidden className="flex-row gap-2">
+        <BareInput
+          ref={ref}
+          autoFocus
+          caretHidden
+          aria-label={t('auth.code')}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          value={code}
+          onChangeText={changeCode}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[StyleSheet.absoluteFill, INPUT_STYLE]}
+        />
+        <View aria-hidden className="pointer-events-none flex-row gap-2">
           {Array.from({ length: CODE_LENGTH }, (_item, index) => (
             <View
               key={index}
@@ -60,19 +76,6 @@ export function CodeField<Values extends FieldValues, Output>(
             </View>
           ))}
         </View>
-        <BareInput
-          ref={ref}
-          autoFocus
-          caretHidden
-          aria-label={t('auth.code')}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          value={code}
-          onChangeText={changeCode}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={[StyleSheet.absoluteFill, styles.input]}
-        />
       </View>
       {fieldState.error && (
         <AppText role="alert" variant="meta" tone="danger">
@@ -82,9 +85,3 @@ export function CodeField<Values extends FieldValues, Output>(
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // iOS sends no touches to a view with an opacity of 0.01 or less. With a font size of 1, every
-  // touch puts the caret after the last digit.
-  input: { opacity: 0.02, fontSize: 1 },
-});

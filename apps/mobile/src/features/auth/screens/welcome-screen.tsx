@@ -3,7 +3,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAppDispatch } from '@/ledger/hooks';
 import { updatePreferences } from '@/ledger/preferences/preferences-slice';
@@ -17,9 +17,6 @@ import { useTheme } from '@/shared/theme/theme';
 import { BrandHeading } from '../components/brand-heading';
 import { LedgerIllustration } from '../components/ledger-illustration';
 
-/** In a shorter window the illustration would push the benefits off the screen. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
-
 const BENEFITS = [
   { name: 'linking', icon: Landmark },
   { name: 'categorization', icon: Tags },
@@ -29,7 +26,6 @@ const BENEFITS = [
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const switchLanguage = () =>
     dispatch(updatePreferences({ language: getLanguage() === 'ja' ? 'en' : 'ja' }));
@@ -53,8 +49,8 @@ export function WelcomeScreen() {
       }
     >
       <BrandHeading />
-      <View className="grow justify-evenly gap-6 pt-6">
-        {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <LedgerIllustration />}
+      <View className="grow justify-evenly gap-5 pt-3">
+        <LedgerIllustration />
         <View className="max-w-full gap-3 self-center">
           {BENEFITS.map(({ name, icon: Icon }) => (
             <View key={name} className="flex-row items-center gap-3">

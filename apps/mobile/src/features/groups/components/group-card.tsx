@@ -25,9 +25,7 @@ interface GroupCardProps {
 
 export function GroupCard({ name, accounts, subtitle, action, ...cardProps }: GroupCardProps) {
   const { t } = useTranslation();
-  const sourceNames = new Set(
-    accounts.map((account) => account.institutionName ?? getAccountLabel(account)),
-  );
+  const accountLabels = new Set(accounts.map(getAccountLabel));
   return (
     <View>
       <RadioCard
@@ -40,7 +38,7 @@ export function GroupCard({ name, accounts, subtitle, action, ...cardProps }: Gr
             {formatYen(sumBalances(accounts))}
           </AppText>
           <AppText variant="meta" tone="secondary" numberOfLines={1}>
-            {[...sourceNames].join(t('common.separator'))}
+            {[...accountLabels].join(t('common.separator'))}
           </AppText>
         </View>
       </RadioCard>

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -6,10 +8,11 @@ import { View } from 'react-native';
 
 import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
-import { getAccountFullName } from '@/ledger/names';
+import { getAccountLabel } from '@/ledger/names';
 import { selectAccounts } from '@/ledger/selectors/accounts';
 import type { GroupResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
+import { Button } from '@/shared/components/button';
 import { CheckRow } from '@/shared/components/check-row';
 import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormTextField } from '@/shared/components/form-fields';
@@ -17,11 +20,10 @@ import { IconButton } from '@/shared/components/icon-button';
 import { IconTile } from '@/shared/components/icon-tile';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
-import { formatYen } from '@/shared/lib/money';
 import { goBack } from '@/shared/lib/navigation';
 import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
-import { describeAccounts } from '../lib/group-accounts';
+import { describeAccount, describeAccounts } from '../lib/group-accounts';
 import { useGroupForm } from '../lib/use-group-form';
 import { DeleteGroupSheet } from './delete-group-sheet';
 import { NameSuggestions } from './name-suggestions';
@@ -81,7 +83,7 @@ export function GroupForm({ group }: { group?: GroupResponse }) {
       <SectionHeader
         title={t('groups.accounts')}
         right={
-          <AppText variant="label" tone="secondary">
+          <AppText variant="label" tone="secondary" className="shrink text-right">
             {describeAccounts(accounts.filter(({ id }) => selectedIds.includes(id)))}
           </AppText>
         }
@@ -89,14 +91,22 @@ export function GroupForm({ group }: { group?: GroupResponse }) {
       {accounts.map((account, index) => (
         <CheckRow
           key={account.id}
-          title={getAccountFullName(account)}
-          subtitle={formatYen(account.balanceJpy)}
+          title={getAccountLabel(account)}
+          subtitle={describeAccount(account)}
           leading={<IconTile {...ACCOUNT_TYPE_STYLES[account.type]} />}
           isChecked={selectedIds.includes(account.id)}
           onChange={(isChecked) => setSelected(account.id, isChecked)}
           isLast={index === accounts.length - 1}
         />
       ))}
+      {accounts.length === 1 && (
+        <Button
+          variant="plain"
+          icon={Plus}
+          label={t('groups.addAccount')}
+          onPress={() => router.push('/link')}
+        />
+      )}
       {group && isDeleting && (
         <DeleteGroupSheet
           group={group}

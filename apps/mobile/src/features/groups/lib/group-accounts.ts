@@ -1,3 +1,4 @@
+import { getAccountLabel } from '@/ledger/names';
 import type { Account } from '@/ledger/types';
 import { i18n } from '@/shared/i18n/i18n';
 import { formatYen } from '@/shared/lib/money';
@@ -8,6 +9,13 @@ export function listGroupAccounts(accounts: readonly Account[], groupId: string)
 
 export function sumBalances(accounts: readonly Account[]): number {
   return accounts.reduce((total, { balanceJpy }) => total + balanceJpy, 0);
+}
+
+/** The balance, after the account's name if `getAccountLabel` does not already show it. */
+export function describeAccount(account: Account): string {
+  const balance = formatYen(account.balanceJpy);
+  if (getAccountLabel(account) === account.name) return balance;
+  return `${account.name}${i18n.t('common.separator')}${balance}`;
 }
 
 /** The count and the net balance of `accounts`. */

@@ -49,20 +49,17 @@ export function NotificationRow({ notification, isNew, isLast }: NotificationRow
       <View className="pt-3.5">
         <IconTile icon={icon} color={colors[color]} />
       </View>
-      <View className={clsx('flex-1 flex-row gap-3 py-3.5', !isLast && 'border-b border-divider')}>
-        <View className="flex-1 gap-0.5">
-          <AppText variant={isNew ? 'bodyStrong' : 'body'}>{title}</AppText>
-          <AppText variant="label" tone={isNew ? 'text' : 'secondary'} numberOfLines={3}>
-            {body}
-          </AppText>
-          <AppText variant="meta" tone="secondary" className="pt-0.5">
+      <View className={clsx('flex-1 gap-0.5 py-3.5', !isLast && 'border-b border-divider')}>
+        <AppText variant={isNew ? 'bodyStrong' : 'body'}>{title}</AppText>
+        <AppText variant="label" tone={isNew ? 'text' : 'secondary'} numberOfLines={3}>
+          {body}
+        </AppText>
+        <View className="flex-row items-center gap-1.5 pt-0.5">
+          {isNew && <View className="h-2 w-2 rounded-full bg-primary" />}
+          <AppText variant="meta" tone="secondary">
             {time}
           </AppText>
         </View>
-        <View
-          collapsable={false}
-          className={clsx('mt-[7px] h-2 w-2 rounded-full', isNew && 'bg-primary')}
-        />
       </View>
     </Touchable>
   );

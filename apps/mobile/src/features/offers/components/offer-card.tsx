@@ -27,7 +27,7 @@ export function OfferCard({ offer }: { offer: OfferResponse }) {
             <AppText variant="meta" tone="secondary">
               {t(`offers.kinds.${offer.kind}`)}
             </AppText>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={3}>
               {title}
             </AppText>
           </View>

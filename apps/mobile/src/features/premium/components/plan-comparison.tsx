@@ -7,7 +7,8 @@ import { useTheme } from '@/shared/theme/theme';
 
 const EXTENDED_BENEFITS = ['connections', 'history', 'groups', 'charts'] as const;
 const EXCLUSIVE_BENEFITS = ['alerts', 'reports', 'support', 'backup'] as const;
-const CELL_CLASSES = 'w-[24%] items-center text-center';
+const FREE_CELL_CLASSES = 'w-[22%] text-center';
+const PREMIUM_CELL_CLASSES = 'w-[31%] items-center text-center';
 
 interface BenefitRowProps {
   name: string;
@@ -31,10 +32,10 @@ function BenefitRow({ name, values }: BenefitRowProps) {
       <AppText variant="labelStrong" className="flex-1">
         {name}
       </AppText>
-      <AppText variant="label" tone="secondary" className={CELL_CLASSES}>
+      <AppText variant="label" tone="secondary" className={FREE_CELL_CLASSES}>
         {values?.free ?? '—'}
       </AppText>
-      <View className={CELL_CLASSES}>
+      <View className={PREMIUM_CELL_CLASSES}>
         {values ? (
           <AppText variant="labelStrong" tone="primary">
             {values.premium}
@@ -51,12 +52,12 @@ export function PlanComparison() {
   const { t } = useTranslation();
   return (
     <View role="list" className="mt-4">
-      <View className="absolute bottom-0 right-0 top-0 w-[24%] rounded-chip bg-primaryTint" />
+      <View className="absolute bottom-0 right-0 top-0 w-[31%] rounded-chip bg-primaryTint" />
       <View aria-hidden className="flex-row justify-end py-2.5">
-        <AppText variant="meta" tone="secondary" className={CELL_CLASSES}>
+        <AppText variant="meta" tone="secondary" className={FREE_CELL_CLASSES}>
           {t('premium.free')}
         </AppText>
-        <AppText variant="metaStrong" tone="primary" className={CELL_CLASSES}>
+        <AppText variant="metaStrong" tone="primary" className={PREMIUM_CELL_CLASSES}>
           {t('common.premium')}
         </AppText>
       </View>

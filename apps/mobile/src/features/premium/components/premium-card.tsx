@@ -10,10 +10,10 @@ export function PremiumCard({ title, subtitle }: { title: string; subtitle: stri
   return (
     <GradientCard colors={GRADIENT}>
       <Crown size={30} color={GOLD} />
-      <AppText role="heading" variant="title" tone="white" className="mt-5">
+      <AppText role="heading" variant="amount" tone="white" className="mt-3">
         {title}
       </AppText>
-      <AppText tone="white" className="mt-1">
+      <AppText variant="label" tone="white" className="mt-1">
         {subtitle}
       </AppText>
     </GradientCard>

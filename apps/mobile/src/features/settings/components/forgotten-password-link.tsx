@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
 import { selectUser } from '@/ledger/selectors/snapshot';
 import { signOut } from '@/ledger/session/session-actions';
+import { selectIsOffline } from '@/ledger/status-slice';
 import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { TextButton } from '@/shared/components/text-button';
 
@@ -15,6 +16,9 @@ export function ForgottenPasswordLink() {
   const dispatch = useAppDispatch();
   const { email, isEmailVerified } = useAppSelector(selectUser);
   const [isOpen, setIsOpen] = useState(false);
+  const isOffline = useAppSelector(selectIsOffline);
+  // Signing out erases the cache, and an offline user could neither reset nor sign in again.
+  if (isOffline) return null;
   const step = isEmailVerified ? 'reset' : 'verify';
 
   async function startStep(): Promise<void> {

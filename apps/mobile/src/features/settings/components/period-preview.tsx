@@ -21,14 +21,14 @@ export function PeriodPreview({ day, shift }: { day: number; shift: BusinessDayS
       end: formatDate(endDate, 'day'),
     });
   return (
-    <Card aria-live="polite" className="mt-1 gap-1">
+    <Card aria-live="polite" className="mt-1 gap-1 px-2">
       <AppText variant="label" tone="secondary" className="text-center">
         {t('settings.monthStart.currentPeriod', { month: formatDate(period.month, 'month') })}
       </AppText>
-      <AppText variant="header" className="text-center">
+      <AppText variant="section" className="text-center">
         {formatRange(period)}
       </AppText>
-      <View className="mt-2 flex-row flex-wrap justify-center gap-x-2 border-t border-divider pt-3">
+      <View className="mt-2 flex-row flex-wrap justify-center gap-x-2 border-t border-divider mx-2 pt-3">
         <AppText variant="meta" tone="secondary">
           {t('settings.monthStart.nextPeriod')}
         </AppText>

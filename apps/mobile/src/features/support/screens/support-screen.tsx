@@ -9,9 +9,9 @@ import { selectIsPremium } from '@/ledger/selectors/snapshot';
 import { Badge } from '@/shared/components/badge';
 import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
-import { QueryFallback } from '@/shared/components/query-fallback';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
+import { ListSkeleton } from '@/shared/components/skeleton';
 import { TextButton } from '@/shared/components/text-button';
 
 import { FaqList } from '../components/faq-list';
@@ -31,7 +31,11 @@ export function SupportScreen() {
   const { tickets, error, refetch } = useTickets();
 
   function renderTickets() {
-    if (!tickets) return <QueryFallback error={error} onRetry={refetch} rowCount={1} />;
+    if (error) {
+      const action = { label: t('support.reload'), onPress: refetch };
+      return <Banner tone="warning" message={t('common.loadFailed')} action={action} />;
+    }
+    if (!tickets) return <ListSkeleton rowCount={1} />;
     if (tickets.length === 0) {
       return <Banner tone="secondary" icon={MessageCircle} message={t('support.empty')} />;
     }

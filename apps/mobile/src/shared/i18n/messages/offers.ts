@@ -11,14 +11,14 @@ export const offers = defineMessages({
     endsToday: '本日まで',
     startDate: '開始日',
     endDate: '終了日',
-    openLink: '提携銀行のサイトで見る',
+    openLink: '銀行のサイトで見る',
     source: '提携銀行からの広告です。',
     targetedSource:
       '提携銀行からの広告です。年代や資産の範囲などをもとに表示しています。情報の提供は設定から停止できます。',
-    emptyTitle: 'いまはご案内がありません',
+    emptyTitle: 'ご案内はありません',
     emptyMessage: '提携銀行のキャンペーンなどが届きます。',
     refresh: '更新する',
-    ended: 'このご案内は終了しました',
+    ended: '掲載は終了しました',
   },
   en: {
     title: 'Offers',

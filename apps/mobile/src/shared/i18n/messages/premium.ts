@@ -4,15 +4,15 @@ export const premium = defineMessages({
   ja: {
     title: 'つづり プレミアム',
     tagline: '口座も履歴も、上限なしで。',
-    activeUntil: 'ご利用中・{{date}}まで有効',
+    activeUntil: 'ご利用中・{{date}}まで',
     free: '無料',
     benefits: {
       connections: { name: '連携できる数', free: '10件', premium: '無制限' },
       history: { name: '見られる期間', free: '1年', premium: '無制限' },
       groups: { name: 'グループ', free: '1つ', premium: '無制限' },
       charts: { name: 'グラフ', free: '総資産', premium: 'すべて' },
-      alerts: '大きな入出金のメール',
-      reports: '予算の通知、月のまとめ',
+      alerts: '大きな入出金メール',
+      reports: '予算通知とまとめ',
       support: '優先サポート',
       backup: 'バックアップ保証',
     },
@@ -28,7 +28,7 @@ export const premium = defineMessages({
     },
     extendedBenefit: '{{name}}。無料は{{free}}、プレミアムは{{premium}}',
     exclusiveBenefit: '{{name}}。プレミアムのみ',
-    renewalTerms: '毎月自動更新。ストアからいつでも解約できます。',
+    renewalTerms: '毎月自動更新。\nいつでもストアで解約できます。',
     legal: { terms: '利用規約', privacy: 'プライバシーポリシー' },
     purchase: {
       start: '月額 {{price}} ではじめる',
@@ -60,7 +60,7 @@ export const premium = defineMessages({
         limit: '無料プランで連携できるのは10件までです。',
       },
       groups: {
-        title: 'グループを無制限に',
+        title: 'グループを増やす',
         benefit: '家計も事業も、分けて管理。',
         limit: '無料プランで使えるグループは1つです。',
       },
@@ -75,7 +75,7 @@ export const premium = defineMessages({
         limit: '無料プランで見られるのは総資産のグラフです。',
       },
       notifications: {
-        title: '大事な動きを逃さない',
+        title: '見逃しを防ぐ通知',
         benefit: '大きな入出金や使いすぎを通知。',
         limit: 'この通知はプレミアムでご利用いただけます。',
       },
@@ -86,9 +86,9 @@ export const premium = defineMessages({
       },
     },
     banner: {
-      paused: 'プレミアムが終了しました。\n{{count}}件の連携が停止中です。',
+      paused: 'プレミアム終了のため、連携{{count}}件を停止中です。',
       choose: '連携を選ぶ',
-      grace: 'プレミアムのお支払いが確認できていません。',
+      grace: 'プレミアムのお支払いが未完了です。',
       review: '確認する',
     },
     choice: {
@@ -100,8 +100,8 @@ export const premium = defineMessages({
       save: 'この連携で続ける',
       saved: '更新を続ける連携を保存しました',
       keepAll: 'プレミアムですべて続ける',
-      nothingPaused: '停止中の連携はありません',
-      nothingPausedMessage: '選び直す必要はありません。',
+      nothingPaused: '選択は不要です',
+      nothingPausedMessage: '停止中の連携はありません。',
     },
     errors: {
       invalid_purchase: 'この購入をストアで確認できませんでした。サポートにお問い合わせください。',

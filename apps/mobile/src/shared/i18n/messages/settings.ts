@@ -30,7 +30,7 @@ export const settings = defineMessages({
     monthStart: {
       title: '月の開始日',
       day: '{{day}}日',
-      description: '給料日に合わせて、収支と予算を集計できます。',
+      description: '給料日などに合わせて集計できます。',
       currentPeriod: '{{month}}の集計期間',
       nextPeriod: '翌月',
       range: '{{start}} 〜 {{end}}',
@@ -43,7 +43,7 @@ export const settings = defineMessages({
     display: {
       language: '言語',
       theme: 'テーマ',
-      system: '端末に合わせる',
+      system: '端末と同じ',
       light: 'ライト',
       dark: 'ダーク',
     },
@@ -58,38 +58,38 @@ export const settings = defineMessages({
       banner: 'もしもに備えて、メールアドレスを確認しましょう。',
       bannerAction: '確認する',
       unverified: '未確認',
-      verifyTitle: 'メールアドレスの確認',
+      verifyTitle: 'メールアドレス確認',
       verifyIntroduction: '6桁の確認コードをお送りします。',
       benefits: {
         reset: {
           title: 'パスワードを忘れても安心',
-          description: 'メールで再設定できるようになります',
+          description: 'メールで再設定できます',
         },
         security: {
           title: '不正な変更に気づける',
-          description: 'ログイン情報の変更をお知らせします',
+          description: '変更があればお知らせします',
         },
         alerts: {
-          title: '入出金のメールがくわしく',
-          description: '金額と口座も載ります（プレミアム）',
+          title: 'プレミアムのメール通知に',
+          description: '金額と口座も記載されます',
         },
       },
       wrongAddress: 'メールアドレスが違う場合',
       verified: 'メールアドレスを確認しました',
       alreadyVerified: 'このアドレスは確認済みです。',
-      changeTitle: 'メールアドレスの変更',
+      changeTitle: 'メールアドレス変更',
       currentAddress: '現在のメールアドレス',
       newAddress: '新しいメールアドレス',
-      newAddressHint: '新しいアドレスに確認コードをお送りします。',
+      newAddressHint: '確認コードの送り先になります。',
       changed: 'メールアドレスを変更しました',
       codeSent: '確認コードをお送りしました。\n有効期限は15分です。',
       confirm: '確認する',
     },
     password: {
-      title: 'パスワードの変更',
+      title: 'パスワード変更',
       heading: '新しいパスワードを設定',
       introduction: 'ほかの端末はログアウトされます。',
-      hint: 'ほかのサービスと同じものは避けましょう。',
+      hint: '使い回しは避けましょう。',
       forgotten: {
         reset: {
           message:
@@ -117,7 +117,6 @@ export const settings = defineMessages({
           payee: '内容',
           amount: '金額',
           category: 'カテゴリ',
-          account: '口座',
         },
       },
       json: {
@@ -127,11 +126,10 @@ export const settings = defineMessages({
           transactions: '明細',
           accounts: '口座',
           budgets: '予算',
-          goals: '目標',
           rules: 'ルール',
         },
       },
-      securityNote: 'パスワードなどのログイン情報は含まれません。',
+      securityNote: 'ログイン情報は含まれません。',
       unsent: '未送信の記録{{count}}件は、送信されるまで含まれません。',
       submit: '書き出す',
     },
@@ -140,10 +138,10 @@ export const settings = defineMessages({
     signOut: {
       label: 'ログアウト',
       title: 'ログアウトしますか？',
-      message: '家計簿はサーバーに保存されています。次にログインすると元どおり表示されます。',
+      message: '家計簿のデータは消えません。次のログインで元どおりになります。',
       unsent:
         '未送信の記録が{{count}}件あります。この端末でもう一度ログインするまで送信されず、アプリを削除すると失われます。',
-      unverified: 'メールアドレスが未確認のため、パスワードを忘れると再設定できません。',
+      unverified: 'アドレスが未確認のため、パスワードを忘れると再設定できません。',
       confirm: 'ログアウトする',
     },
     deletion: {
@@ -191,7 +189,7 @@ export const settings = defineMessages({
     monthStart: {
       title: 'Month start day',
       day: 'Day {{day}}',
-      description: 'Pick your payday, and totals and budgets will run from that day.',
+      description: 'Totals and budgets can run from your payday.',
       currentPeriod: '{{month}} covers',
       nextPeriod: 'Next month',
       range: '{{start}} – {{end}}',
@@ -269,13 +267,12 @@ export const settings = defineMessages({
       introduction: 'History older than a year is included.',
       csv: {
         title: 'Transactions (CSV)',
-        description: 'Opens in a spreadsheet',
+        description: 'Opens in Excel',
         contents: {
           date: 'Date',
           payee: 'Payee',
           amount: 'Amount',
           category: 'Category',
-          account: 'Account',
         },
       },
       json: {
@@ -285,11 +282,10 @@ export const settings = defineMessages({
           transactions: 'Transactions',
           accounts: 'Accounts',
           budgets: 'Budgets',
-          goals: 'Goals',
           rules: 'Rules',
         },
       },
-      securityNote: 'No password or institution login is included.',
+      securityNote: 'No logins or passwords are included.',
       unsent: '{{count}} unsent entries are left out until they upload.',
       unsent_one: '1 unsent entry is left out until it uploads.',
       submit: 'Export',
