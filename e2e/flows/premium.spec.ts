@@ -22,7 +22,7 @@ async function listRowIds(user: ApiUser): Promise<string[]> {
 
 async function openFromMenu(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'メニュー' }).click();
-  await page.getByRole('button', { name, exact: true }).click();
+  await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
 }
 
 test('purchase, expiry, choice of connections and restore lose no row', async ({ page, user }) => {

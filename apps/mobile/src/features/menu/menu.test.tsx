@@ -16,7 +16,7 @@ describe('Menu', () => {
   ])('opens %s', async (name, expectedPath) => {
     const { user, getPathname } = await renderApp('/menu');
 
-    await user.press(screen.getByRole('button', { name }));
+    await user.press(screen.getByRole('button', { name: new RegExp(`^${name}`) }));
 
     expect(getPathname()).toBe(expectedPath);
   });
@@ -29,6 +29,6 @@ describe('Menu', () => {
 
     await renderApp('/menu', { snapshot: { budgets } });
 
-    expect(screen.getByRole('button', { name: '予算' })).toHaveTextContent('予算¥68,000');
+    expect(screen.getByRole('button', { name: /^予算/ })).toHaveTextContent('予算¥68,000');
   });
 });

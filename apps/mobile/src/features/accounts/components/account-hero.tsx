@@ -8,15 +8,16 @@ import { useAppSelector } from '@/ledger/hooks';
 import { MIN_DATE } from '@/ledger/limits';
 import { selectIsOffline } from '@/ledger/status-slice';
 import type { Account } from '@/ledger/types';
+import { AmountCard } from '@/shared/components/amount-card';
 import { Banner } from '@/shared/components/banner';
 import { Touchable } from '@/shared/components/touchable';
+import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
 import { openRelink } from '../lib/account-navigation';
 import { selectConnection } from '../lib/account-selectors';
 import { getSyncSummary, getUnlinkedSummary } from '../lib/sync-summary';
 import { useCurrentTime } from '../lib/use-current-time';
 import { AccountActions } from './account-actions';
-import { AccountCard } from './account-card';
 import { ConnectionBanner } from './connection-banner';
 
 function RenameButton({ onPress }: { onPress: () => void }) {
@@ -51,10 +52,10 @@ export function AccountHero({ account, onRename, onSetBalance }: AccountHeroProp
   const isSumOfRows = account.balanceDate === MIN_DATE && account.balanceJpy !== 0;
   return (
     <View className="gap-4 border-b border-divider pb-4 pt-1">
-      <AccountCard
-        type={account.type}
+      <AmountCard
+        {...ACCOUNT_TYPE_STYLES[account.type]}
         name={account.name}
-        balanceJpy={account.balanceJpy}
+        amountJpy={account.balanceJpy}
         caption={connection ? getSyncSummary(connection, now) : getUnlinkedSummary(account.type)}
         button={<RenameButton onPress={onRename} />}
       />

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SubmitButton } from '@/ledger/components/submit-button';
+import { AmountCard } from '@/shared/components/amount-card';
 import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormAmountField, FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
+import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
-import { AccountCard } from '../components/account-card';
 import { AccountTypeField } from '../components/account-type-field';
 import { getBalanceLabel, MAX_ACCOUNT_NAME_LENGTH, toBalance } from '../lib/account-input';
 import { type NewAccountParams, useNewAccountForm } from '../lib/use-new-account-form';
@@ -29,10 +30,10 @@ export function NewAccountScreen() {
       <View className="gap-4 pt-1">
         {/* A preview of the fields below, which a screen reader would only repeat. */}
         <View aria-hidden>
-          <AccountCard
-            type={type}
+          <AmountCard
+            {...ACCOUNT_TYPE_STYLES[type]}
             name={name.trim() || t('accounts.form.unnamed')}
-            balanceJpy={toBalance(type, amountJpy ?? 0)}
+            amountJpy={toBalance(type, amountJpy ?? 0)}
             caption={t(`accounts.types.${type}`)}
           />
         </View>

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,17 +8,16 @@ import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectAccounts } from '@/ledger/selectors/accounts';
 import { selectCurrentPeriod } from '@/ledger/selectors/snapshot';
-import { Chip, ChipRow } from '@/shared/components/chip';
+import { AmountCard } from '@/shared/components/amount-card';
 import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormAmountField, FormTextField } from '@/shared/components/form-fields';
 import { Screen } from '@/shared/components/screen';
+import { SuggestionChips } from '@/shared/components/suggestion-chips';
+import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
-import { GoalPreview } from '../components/goal-preview';
 import { ProgressSourceField } from '../components/progress-source-field';
-import { getForecast, getSavedAmount, selectGoal } from '../lib/goal-progress';
+import { formatForecast, getForecast, getSavedAmount, selectGoal } from '../lib/goal-progress';
 import { MAX_NAME_LENGTH, useGoalForm } from '../lib/use-goal-form';
-
-const NAME_EXAMPLES = ['trip', 'emergency', 'home', 'education', 'car'] as const;
 
 /** Edits the goal of the `id` parameter, or creates a goal without it. */
 export function GoalFormScreen() {
@@ -43,7 +43,13 @@ export function GoalFormScreen() {
       footer={<SubmitButton action={form} label={t('common.save')} onPress={form.submit} />}
     >
       <View className="gap-4 pt-2">
-        <GoalPreview name={name.trim()} targetJpy={targetJpy ?? 0} forecast={forecast} />
+        <AmountCard
+          icon={PiggyBank}
+          gradient={ACCOUNT_TYPE_STYLES.deposit.gradient}
+          name={name.trim() || t('goals.newGoal')}
+          amountJpy={targetJpy ?? 0}
+          caption={forecast ? formatForecast(forecast) : t('goals.forecastPrompt')}
+        />
         <View className="gap-1">
           <FormTextField
             control={control}
@@ -54,16 +60,11 @@ export function GoalFormScreen() {
             {...form.getNextFieldProps('targetJpy')}
           />
           {!goal && (
-            <ChipRow>
-              {NAME_EXAMPLES.map((key) => t(`goals.nameExamples.${key}`)).map((example) => (
-                <Chip
-                  key={example}
-                  label={example}
-                  isSelected={example === name}
-                  onPress={() => fillName(example)}
-                />
-              ))}
-            </ChipRow>
+            <SuggestionChips
+              suggestions={Object.values(t('goals.suggestedNames', { returnObjects: true }))}
+              value={name}
+              onSelect={fillName}
+            />
           )}
         </View>
         <FormAmountField control={control} name="targetJpy" label={t('goals.target')} />

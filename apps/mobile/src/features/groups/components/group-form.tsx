@@ -20,13 +20,13 @@ import { IconButton } from '@/shared/components/icon-button';
 import { IconTile } from '@/shared/components/icon-tile';
 import { Screen } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
+import { SuggestionChips } from '@/shared/components/suggestion-chips';
 import { goBack } from '@/shared/lib/navigation';
 import { ACCOUNT_TYPE_STYLES } from '@/shared/theme/account-styles';
 
 import { describeAccount, describeAccounts } from '../lib/group-accounts';
 import { useGroupForm } from '../lib/use-group-form';
 import { DeleteGroupSheet } from './delete-group-sheet';
-import { NameSuggestions } from './name-suggestions';
 
 export function GroupForm({ group }: { group?: GroupResponse }) {
   const { t } = useTranslation();
@@ -78,7 +78,13 @@ export function GroupForm({ group }: { group?: GroupResponse }) {
           placeholder={t('groups.namePlaceholder')}
           enterKeyHint="done"
         />
-        {!group && <NameSuggestions value={groupName} onSelect={selectName} />}
+        {!group && (
+          <SuggestionChips
+            suggestions={Object.values(t('groups.suggestedNames', { returnObjects: true }))}
+            value={groupName}
+            onSelect={selectName}
+          />
+        )}
       </View>
       <SectionHeader
         title={t('groups.accounts')}

@@ -16,7 +16,7 @@ export function ProfileHeader() {
   const { email } = useAppSelector(selectUser);
   const isPremium = useAppSelector(selectIsPremium);
   return (
-    <View className="mb-4 mt-1 flex-row items-center gap-3">
+    <View className="mt-1 flex-row items-center gap-3 border-b border-divider pb-5">
       <IconTile icon={UserRound} color={colors.primary} size={52} />
       <View className="flex-1 items-start gap-1.5">
         <AppText variant="bodyStrong" numberOfLines={1} className="max-w-full">

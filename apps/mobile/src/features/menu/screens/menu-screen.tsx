@@ -1,9 +1,13 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import Crown from 'lucide-react-native/icons/crown';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Gift from 'lucide-react-native/icons/gift';
+import Layers from 'lucide-react-native/icons/layers';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
+import Target from 'lucide-react-native/icons/target';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,9 +18,15 @@ import { Screen } from '@/shared/components/screen';
 import { useGateways } from '@/shared/gateways/gateways';
 
 import { ProfileHeader } from '../components/profile-header';
-import { ShortcutGrid } from '../components/shortcut-grid';
+import { useMenuValues } from '../lib/use-menu-values';
 
 const SECTIONS = [
+  [
+    { name: 'budget', icon: Target, path: '/budget' },
+    { name: 'groups', icon: Layers, path: '/groups' },
+    { name: 'offers', icon: Gift, path: '/offers' },
+    { name: 'premium', icon: Crown, path: '/premium' },
+  ],
   [
     { name: 'categories', icon: Tags, path: '/categories' },
     { name: 'rules', icon: WandSparkles, path: '/rules' },
@@ -32,10 +42,10 @@ const SECTIONS = [
 export function MenuScreen() {
   const { t } = useTranslation();
   const { MenuExtension } = useGateways();
+  const values = useMenuValues();
   return (
     <Screen title={t('menu.title')} left={<CloseButton />}>
       <ProfileHeader />
-      <ShortcutGrid />
       {SECTIONS.map((items) => (
         <View key={items[0].name} className="border-b border-divider py-2">
           {items.map(({ name, icon, path }) => (
@@ -43,6 +53,7 @@ export function MenuScreen() {
               key={name}
               icon={icon}
               title={t(`menu.${name}`)}
+              value={values[name]}
               onPress={() => router.push(path)}
               isLast
             />

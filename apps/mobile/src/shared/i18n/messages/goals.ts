@@ -10,7 +10,7 @@ export const goals = defineMessages({
     emptyMessage: '毎月の積立額から、達成する月がわかります',
     name: '目標の名前',
     namePlaceholder: '例：家族旅行',
-    nameExamples: {
+    suggestedNames: {
       trip: '旅行',
       emergency: 'もしもの備え',
       home: 'マイホーム',
@@ -54,7 +54,7 @@ export const goals = defineMessages({
     emptyMessage: 'See when your monthly savings will reach it',
     name: 'Name',
     namePlaceholder: 'e.g. Family trip',
-    nameExamples: {
+    suggestedNames: {
       trip: 'Trip',
       emergency: 'Emergency fund',
       home: 'Home',
