@@ -8,7 +8,5 @@ test('a quick entry of 580 shows as −¥580 today under food', async ({ page, u
   await page.getByRole('tab', { name: '入出金' }).click();
 
   await expect(page.getByRole('heading', { name: /^今日/ })).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: '食費 食費・財布 −¥580', exact: true }),
-  ).toBeVisible();
+  await expect(page.getByRole('button', { name: '食費 財布 −¥580', exact: true })).toBeVisible();
 });

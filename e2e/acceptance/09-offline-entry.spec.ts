@@ -8,7 +8,7 @@ test('an offline entry is pending, then uploads on reconnect', async ({ page, co
 
   await addExpense(page, '580', '食費');
 
-  const row = page.getByRole('button', { name: /食費・財布 −¥580/ });
+  const row = page.getByRole('button', { name: /食費 財布 −¥580/ });
   await expect(row).toContainText('送信待ち');
   await expect(getVisibleText(page, /^オフライン・最終更新/).last()).toBeVisible();
 

@@ -11,7 +11,7 @@ test('a new group is listed with its balance', async ({ page, user }) => {
   await user.addEntry({ amountJpy: -580 });
   await openApp(page, user, '/groups');
 
-  await page.getByRole('button', { name: 'グループを作る' }).click();
+  await page.getByRole('button', { name: 'グループをつくる' }).click();
   await page.getByRole('textbox', { name: 'グループ名' }).fill('現金');
   await page.getByRole('checkbox', { name: /財布/ }).click();
   await page.getByRole('button', { name: '保存する' }).click();
@@ -57,7 +57,7 @@ test('deleting the last group returns to the empty list', async ({ page, user })
   await page.getByRole('button', { name: '現金を削除' }).click();
   await page.getByRole('button', { name: '削除する' }).click();
 
-  await expect(page.getByRole('button', { name: 'グループを作る' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'グループをつくる' })).toBeVisible();
 });
 
 test('the server refuses a second free group, which opens the prompt', async ({ page, user }) => {

@@ -25,10 +25,11 @@ export function getAccountLabel(account: Account | undefined): string {
   return account.connectionId && account.institutionName ? account.institutionName : account.name;
 }
 
-/** The name that tells apart the accounts of one institution. */
+/** The institution and the account's name, which stay distinct after an account is unlinked. */
 export function getAccountFullName(account: Account | undefined): string {
-  const label = getAccountLabel(account);
-  return account && label !== account.name ? `${label} ${account.name}` : label;
+  if (!account) return i18n.t('ledger.deletedAccount');
+  const { institutionName, name } = account;
+  return institutionName && !name.includes(institutionName) ? `${institutionName} ${name}` : name;
 }
 
 export function getRowTitle(row: Transaction, category: Category | undefined): string {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildConnection, TODAY } from '@test/builders';
+import { ACTIVE_GROUP_OPTIONS } from '@test/groups';
 import { getButton, goOffline, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { renderAccounts } from '@test/accounts';
@@ -117,6 +118,14 @@ describe('new manual account', () => {
     expect(server.listBodies('POST /accounts')).toEqual([
       { name: '家族カード', type: 'card', balanceJpy: -12_000, date: TODAY },
     ]);
+  });
+
+  it('leaves the active group, which lacks the new account', async () => {
+    const { user } = await renderAccounts('/accounts/new?name=へそくり', ACTIVE_GROUP_OPTIONS);
+
+    await pressButton(user, '口座をつくる');
+
+    expect(screen.getByRole('heading', { name: '口座' })).toBeVisible();
   });
 
   it('requires a name', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildAccount, buildTransaction } from '@test/builders';
 import { Refusal } from '@test/fake-server';
+import { goOffline } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const BUDGETS = [
@@ -54,6 +55,12 @@ describe('Home', () => {
 
     expect(screen.getByText('¥54,180 / ¥70,000')).toBeVisible();
     expect(screen.getByText('ほかに、予算のないカテゴリで ¥82,000')).toBeVisible();
+  });
+
+  it('shows the whole month’s spending in the title when some has no limit', async () => {
+    await renderBudget('/');
+
+    expect(screen.getByRole('heading', { name: '今月の支出 ¥136,180' })).toBeVisible();
   });
 
   it('shows the daily allowance for the days left, today included', async () => {
@@ -129,7 +136,7 @@ describe('Budget', () => {
     const { user, server } = await renderBudget('/budget');
     await user.press(getButton(/食費/));
 
-    await user.press(getButton('予算をなくす'));
+    await user.press(getButton('予算を解除する'));
 
     expect(server.listBodies('PUT /budgets/2027-01')).toEqual([
       { limits: [{ categoryId: 'food', limitJpy: 0 }] },
@@ -184,8 +191,25 @@ describe('suggestions', () => {
 
     await user.press(screen.getByRole('radio', { name: '3人' }));
     await user.press(screen.getByRole('radio', { name: '40代' }));
-    await user.press(getButton('おすすめを見る'));
 
     expect(server.listBodies('PATCH /me')).toEqual([{ householdSize: 3, ageBand: '40s' }]);
   });
+});
+
+it('says why a limit cannot be saved offline', async () => {
+  const { user, server } = await renderBudget('/budget');
+  await goOffline(server);
+
+  await user.press(getButton(/^食費/));
+
+  expect(screen.getByText('この操作には通信が必要です。')).toBeVisible();
+});
+
+it('names the active group that filters a category’s transactions', async () => {
+  const { user } = await renderBudget('/budget', GROUP_OPTIONS);
+
+  await user.press(getButton(/^食費/));
+  await user.press(getButton('明細を見る'));
+
+  expect(getButton('グループを切り替える。表示中：現金')).toBeVisible();
 });

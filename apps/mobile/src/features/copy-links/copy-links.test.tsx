@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildConnection } from '@test/builders';
 import { Refusal } from '@test/fake-server';
+import { ACTIVE_GROUP_OPTIONS } from '@test/groups';
 import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
@@ -15,9 +16,9 @@ const LINKS = [
   { id: 'card', institutionId: 'jcb-card', institutionName: 'JCBカード', accounts: [] },
 ];
 
-async function signIn({ handlers, snapshot } = {}) {
+async function signIn({ handlers, ...options } = {}) {
   const app = await renderApp('/copy-links', {
-    snapshot,
+    ...options,
     handlers: {
       'POST /general-ledger/links': () => LINKS,
       'POST /general-ledger/copies': () => [],
@@ -77,4 +78,13 @@ it.each([
   await pressButton(user, '2件をコピーする');
 
   expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it('leaves the active group, which lacks the copied accounts', async () => {
+  const { user } = await signIn(ACTIVE_GROUP_OPTIONS);
+
+  await pressButton(user, '2件をコピーする');
+  await pressButton(user, '口座を見る');
+
+  expect(screen.getByRole('heading', { name: '口座' })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildTransaction } from '@test/builders';
 import { Refusal } from '@test/fake-server';
+import { ACTIVE_GROUP_OPTIONS } from '@test/groups';
 import { buildImport, IMPORTED_BANK } from '@test/imports';
 import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
@@ -28,6 +29,27 @@ describe('an import', () => {
     await user.press(await screen.findByRole('button', { name: '入出金を見る' }));
 
     expect(await screen.findByText('水道料')).toBeVisible();
+  });
+
+  it('leads to its rows although they are outside the active group', async () => {
+    const { user } = await renderApp('/imports/import-1', {
+      ...ACTIVE_GROUP_OPTIONS,
+      transactions: [buildTransaction({ date: '2026-12-27', payee: '水道料' })],
+      handlers: { 'GET /imports/:id': () => buildImport() },
+    });
+
+    await user.press(await screen.findByRole('button', { name: '入出金を見る' }));
+
+    expect(await screen.findByText('水道料')).toBeVisible();
+  });
+
+  it('says that a row may duplicate an entry', async () => {
+    await renderApp('/imports/import-1', {
+      transactions: [buildTransaction({ source: 'import', mergeCandidateId: 'entry' })],
+      handlers: { 'GET /imports/:id': () => buildImport() },
+    });
+
+    expect(await screen.findByText('重複の可能性が1件あります')).toBeVisible();
   });
 
   it('leads to the rows that need a category', async () => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildConnection } from '@test/builders';
 import { Refusal } from '@test/fake-server';
+import { ACTIVE_GROUP_OPTIONS } from '@test/groups';
 import { getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
@@ -172,5 +173,29 @@ describe('credentials form', () => {
     const storedText = JSON.stringify([...storage.entries]);
     expect(storedText).toContain('三菱UFJ銀行');
     expect(storedText).not.toContain('canary-7f3a');
+  });
+});
+
+describe('after linking', () => {
+  it('starts the next link with an empty search', async () => {
+    const { user } = await renderLinking('/link');
+    await user.paste(screen.getByRole('searchbox'), '三菱');
+    await user.press(await screen.findByRole('button', { name: /三菱UFJ銀行/ }));
+    await screen.findByLabelText('ログインID');
+    await submitLogin(user);
+
+    await pressButton(user, '続けて連携する');
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  });
+
+  it('lists the new connection although a group was active', async () => {
+    const { user, server } = await renderLinking('/link/0005', ACTIVE_GROUP_OPTIONS);
+    await submitLogin(user);
+    await finishSync(server, 'ok');
+
+    await pressButton(user, '口座を見る');
+
+    expect(screen.getByText('三菱UFJ銀行')).toBeVisible();
   });
 });

@@ -74,3 +74,27 @@ it('disables merging while offline', async () => {
 
   expect(screen.getByRole('button', { name: '1件にまとめる' })).toBeDisabled();
 });
+
+describe('Home', () => {
+  it('leads to a suggestion in an earlier month', async () => {
+    const { user, getPathname } = await renderApp('/', {
+      transactions: [ENTRY, CARD_ROW],
+      now: '2027-03-10T12:00:00',
+    });
+
+    await pressButton(user, '確認する');
+
+    expect(getPathname()).toBe('/transactions/card-row');
+  });
+
+  it('counts only the suggestions in the viewable period', async () => {
+    const hiddenRow = { ...CARD_ROW, id: 'hidden-row', date: '2025-06-01' };
+
+    await renderApp('/', {
+      transactions: [ENTRY, CARD_ROW, hiddenRow],
+      historyStartDate: '2026-01-24',
+    });
+
+    expect(screen.getByText('重複の可能性が1件あります')).toBeVisible();
+  });
+});

@@ -34,6 +34,19 @@ describe('inbox', () => {
   });
 
   it.each([
+    ['monthly_summary', '2026年11月'],
+    ['budget_reached', '2026年12月'],
+  ])('opens a %s sent in December at %s', async (kind, expectedMonth) => {
+    const { user } = await renderWithNotifications('/notifications', {
+      notifications: [buildNotification({ kind, createdAt: '2026-12-15T03:00:00Z' })],
+    });
+
+    await user.press(screen.getByText('こもれび銀行に新しい明細'));
+
+    expect(screen.getByRole('button', { name: expectedMonth })).toBeVisible();
+  });
+
+  it.each([
     [{ transactionId: 'lawson' }, '/transactions/lawson'],
     [{ kind: 'new_transactions' }, '/transactions'],
     [{ kind: 'login_error' }, '/accounts'],

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAccount, buildTransaction } from '@test/builders';
+import { ACTIVE_GROUP_OPTIONS } from '@test/groups';
 import { renderApp } from '@test/render-app';
 
 const getButton = (name) => screen.getByRole('button', { name });
@@ -155,7 +156,7 @@ it('asks before discarding a typed amount', async () => {
 
   await pressButtons('5', '閉じる');
 
-  expect(screen.getByText('入力した内容を破棄しますか？')).toBeVisible();
+  expect(screen.getByText('入力を破棄しますか？')).toBeVisible();
 });
 
 it('dates an entry after midnight with the new day', async () => {
@@ -165,4 +166,39 @@ it('dates an entry after midnight with the new day', async () => {
   for (const name of ['記録する', '5', '保存する']) await user.press(getButton(name));
 
   expect(server.listBodies('POST /transactions')).toMatchObject([{ date: '2027-01-25' }]);
+});
+
+it.each([
+  ['2027-01-24', '¥5を記録しました'],
+  ['2027-01-20', '1月20日に¥5を記録しました'],
+  ['2026-03-01', '2026年3月1日に¥5を記録しました'],
+])('confirms an entry dated %s with %s', async (date, expectedMessage) => {
+  const { pressButtons } = await openQuickAdd({ path: `/quick-add?date=${date}` });
+
+  await pressButtons('5', '保存する');
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('says when the active group hides the saved entry', async () => {
+  const { pressButtons } = await openQuickAdd(ACTIVE_GROUP_OPTIONS);
+
+  await pressButtons('5', '保存する');
+
+  expect(screen.getByText('¥5を記録しました（「事業」の対象外）')).toBeOnTheScreen();
+});
+
+it('names the institution of an unlinked account in the account list', async () => {
+  const unlinkedAccount = buildAccount({
+    id: 'bank',
+    institutionName: '三菱UFJ銀行',
+    name: '普通預金',
+  });
+  const { pressButtons } = await openQuickAdd({
+    snapshot: { accounts: [buildAccount(), unlinkedAccount] },
+  });
+
+  await pressButtons('財布');
+
+  expect(screen.getByRole('radio', { name: /三菱UFJ銀行 普通預金/ })).toBeVisible();
 });

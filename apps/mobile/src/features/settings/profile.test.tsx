@@ -96,7 +96,7 @@ describe('Month start day', () => {
 
     await selectDayAndShift(user);
 
-    expect(screen.getByText('1月20日(水) 〜 2月18日(木)')).toBeVisible();
+    expect(screen.getByText('1月20日(水)〜2月18日(木)')).toBeVisible();
   });
 
   it('previews the next period', async () => {
@@ -104,7 +104,7 @@ describe('Month start day', () => {
 
     await selectDayAndShift(user);
 
-    expect(screen.getByText('2月19日(金) 〜 3月18日(木)')).toBeVisible();
+    expect(screen.getByText('2月19日(金)〜3月18日(木)')).toBeVisible();
   });
 
   it('saves the day and the shift', async () => {

@@ -53,6 +53,64 @@ describe('the list', () => {
     expect(screen.getByLabelText('支出 ¥418')).toBeVisible();
   });
 
+  describe('with a filter', () => {
+    async function filterByTransport() {
+      const app = await renderLedger('/transactions');
+      await app.user.press(getButton('カテゴリ'));
+      await app.user.press(screen.getByRole('radio', { name: '交通費' }));
+      return app;
+    }
+
+    it('keeps it across a visit to another tab', async () => {
+      const { user } = await filterByTransport();
+
+      await user.press(screen.getByRole('tab', { name: 'ホーム' }));
+      await user.press(screen.getByRole('tab', { name: '入出金' }));
+
+      expect(screen.getByLabelText('支出 ¥418')).toBeVisible();
+    });
+
+    it('clears it when Home opens all transactions', async () => {
+      const { user } = await filterByTransport();
+
+      await user.press(screen.getByRole('tab', { name: 'ホーム' }));
+      await user.press(getButton('すべて見る'));
+
+      expect(screen.getByLabelText('支出 ¥1,318')).toBeVisible();
+    });
+
+    it('clears it when its own tab is pressed', async () => {
+      const { user } = await filterByTransport();
+
+      await user.press(screen.getByRole('tab', { name: '入出金' }));
+
+      expect(screen.getByLabelText('支出 ¥1,318')).toBeVisible();
+    });
+  });
+
+  it('names the category once in a row without a payee', async () => {
+    await renderApp('/transactions', { transactions: [buildTransaction()] });
+
+    expect(getButton(/−¥580/)).toHaveTextContent('食費財布−¥580');
+  });
+
+  it('marks each calendar month in a period that spans two', async () => {
+    const { user } = await renderApp('/transactions', {
+      snapshot: { user: { monthStartDay: 25 } },
+    });
+
+    await user.press(getButton('カレンダーで見る'));
+
+    const labels = screen.getAllByText(/^\d+\/\d+$/).map((text) => text.props.children);
+    expect(labels).toEqual(['12/25', '1/1']);
+  });
+
+  it('shows the dates of a period that starts on payday', async () => {
+    await renderApp('/transactions', { snapshot: { user: { monthStartDay: 25 } } });
+
+    expect(screen.getByText('12月25日〜1月24日')).toBeVisible();
+  });
+
   it('opens the premium prompt for a month before the viewable period', async () => {
     const { user, store } = await renderLedger('/transactions', { historyStartDate: '2027-01-01' });
 
@@ -129,6 +187,14 @@ describe('search', () => {
 });
 
 describe('the detail', () => {
+  it('says that marking a statement row as a transfer teaches a rule', async () => {
+    const { user } = await renderLedger('/transactions/train');
+
+    await user.press(screen.getByRole('switch', { name: /振替にする/ }));
+
+    expect(screen.getByText('次から同じ相手の明細は振替にします')).toBeOnTheScreen();
+  });
+
   const listEdits = (server) => server.listBodies('PATCH /transactions/:id');
 
   async function chooseCategory(user, name) {

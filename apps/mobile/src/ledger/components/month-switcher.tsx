@@ -66,7 +66,10 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps) {
         </AppText>
         {!isCalendarMonth && (
           <AppText variant="caption" tone="secondary" numberOfLines={1}>
-            {formatDate(startDate, 'shortDay')} – {formatDate(endDate, 'shortDay')}
+            {t('common.dateRange', {
+              start: formatDate(startDate, 'shortDay'),
+              end: formatDate(endDate, 'shortDay'),
+            })}
           </AppText>
         )}
       </Touchable>

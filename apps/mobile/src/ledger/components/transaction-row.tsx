@@ -55,10 +55,12 @@ export const TransactionRow = memo(function TransactionRow(props: TransactionRow
     const labels = accountIds.map((id) => getAccountLabel(selectAccount(state, id)));
     return (row.amountJpy < 0 ? labels : labels.reverse()).join(' → ');
   });
+  const rowTitle = title ?? getRowTitle(row, categories.get(row.categoryId));
+  const categoryLabel = hasCategory(row)
+    ? getCategoryName(categories.get(getTopLevelId(row.categoryId, categories)))
+    : t(`ledger.kinds.${row.kind}`);
   const details = [
-    hasCategory(row)
-      ? getCategoryName(categories.get(getTopLevelId(row.categoryId, categories)))
-      : t(`ledger.kinds.${row.kind}`),
+    categoryLabel !== rowTitle && categoryLabel,
     row.excluded && t('ledger.excluded'),
     accountLabel,
   ];
@@ -76,7 +78,7 @@ export const TransactionRow = memo(function TransactionRow(props: TransactionRow
       >
         <View className="flex-1 gap-0.5">
           <AppText variant="bodyStrong" numberOfLines={1}>
-            {title ?? getRowTitle(row, categories.get(row.categoryId))}
+            {rowTitle}
           </AppText>
           <AppText variant="meta" tone="secondary" numberOfLines={1}>
             {details.filter(Boolean).join(t('common.separator'))}

@@ -53,3 +53,8 @@ export function updatePreferences(changes: Partial<Preferences>): AppThunk {
     }
   };
 }
+
+/** Shows all accounts. A new account belongs to no group, so an active group would hide it. */
+export function clearActiveGroup(): AppThunk {
+  return updatePreferences({ groupId: null });
+}

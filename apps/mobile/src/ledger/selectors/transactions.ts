@@ -35,11 +35,20 @@ export const selectIsViewable = createSelector(
       startDate === null || row.date >= startDate,
 );
 
+/** Accepts the rows of the active group, of any date. */
+export const selectIsInGroup = createSelector(
+  selectGroupAccountIds,
+  (accountIds): RowPredicate =>
+    (row) =>
+      accountIds === null || involvesAccount(row, accountIds),
+);
+
 /** Accepts the rows of the viewable period that belong to the active group. */
 export const selectIsVisible = createSelector(
-  [selectIsViewable, selectGroupAccountIds],
-  (isViewable, accountIds): RowPredicate =>
-    accountIds ? (row) => isViewable(row) && involvesAccount(row, accountIds) : isViewable,
+  [selectIsViewable, selectIsInGroup],
+  (isViewable, isInGroup): RowPredicate =>
+    (row) =>
+      isViewable(row) && isInGroup(row),
 );
 
 /** Returns up to `limit` matching rows, newest first, and stops reading at `limit`. */

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useAppSelector } from '@/ledger/hooks';
+import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
+import { clearActiveGroup } from '@/ledger/preferences/preferences-slice';
 import { selectToday } from '@/ledger/status-slice';
 import { useServerForm } from '@/ledger/use-server-form';
 import { useCreateAccountMutation } from '@/shared/api/generated';
@@ -26,6 +27,7 @@ export type NewAccountParams = { institutionId?: string; name?: string; type?: s
 
 export function useNewAccountForm({ institutionId, ...defaults }: NewAccountParams) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [createAccount] = useCreateAccountMutation();
   const today = useAppSelector(selectToday);
   return useServerForm({
@@ -42,6 +44,7 @@ export function useNewAccountForm({ institutionId, ...defaults }: NewAccountPara
     },
     onSuccess: () => {
       showSuccessToast(t('accounts.form.created'));
+      void dispatch(clearActiveGroup());
       showAccountsTab();
     },
   });

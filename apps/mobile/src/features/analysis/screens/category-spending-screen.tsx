@@ -4,12 +4,17 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GroupSwitcher } from '@/features/groups/components/group-switcher';
 import { CategoryIcon } from '@/ledger/components/category-icon';
 import { MonthSwitcher } from '@/ledger/components/month-switcher';
 import { TransactionList } from '@/ledger/components/transaction-list';
 import { useAppSelector } from '@/ledger/hooks';
 import { getCategoryName } from '@/ledger/names';
-import { selectCategoriesById, selectIsPremium } from '@/ledger/selectors/snapshot';
+import {
+  selectActiveGroup,
+  selectCategoriesById,
+  selectIsPremium,
+} from '@/ledger/selectors/snapshot';
 import { sumTotals } from '@/ledger/totals';
 import { useMonthParam } from '@/ledger/use-month-param';
 import { AppText } from '@/shared/components/app-text';
@@ -29,6 +34,7 @@ export function CategorySpendingScreen() {
   const [month, setMonth] = useMonthParam();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const isPremium = useAppSelector(selectIsPremium);
+  const activeGroup = useAppSelector(selectActiveGroup);
   const categories = useAppSelector(selectCategoriesById);
   const categoryRows = useAppSelector((state) => selectCategoryRows(state, month, categoryId));
   const subcategories = sumBySubcategory(categoryRows);
@@ -46,6 +52,7 @@ export function CategorySpendingScreen() {
   const header = (
     <View className="gap-3">
       <View className="items-center gap-1">
+        {activeGroup && <GroupSwitcher />}
         <CategoryIcon categoryId={categoryId} size={52} />
         <AppText role="heading" variant="bodyStrong" className="text-center">
           {getCategoryName(categories.get(categoryId))}

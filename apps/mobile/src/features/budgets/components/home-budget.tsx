@@ -20,10 +20,15 @@ export function HomeBudget() {
   const { spendingJpy } = useAppSelector((state) => selectPeriodTotals(state, month));
   const group = useAppSelector(selectActiveGroup);
   const hasLimit = budget.limitJpy > 0;
+  const showsBudget = hasLimit && !group;
+  // The summary's amount omits categories without a limit, so the title carries the month's total.
+  const hasTotalInTitle = showsBudget && budget.unbudgetedJpy !== 0;
   return (
     <View>
       <SectionHeader
-        title={t('budgets.thisMonthSpending')}
+        title={t(hasTotalInTitle ? 'budgets.thisMonthTotal' : 'budgets.thisMonthSpending', {
+          amount: formatYen(spendingJpy),
+        })}
         right={
           <TextButton
             label={t(hasLimit ? 'budgets.title' : 'budgets.setBudget')}
@@ -31,7 +36,7 @@ export function HomeBudget() {
           />
         }
       />
-      {hasLimit && !group ? (
+      {showsBudget ? (
         <BudgetSummary month={month} spending={budget} />
       ) : (
         <AppText variant="amount">{formatYen(spendingJpy)}</AppText>

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SubmitButton } from '@/ledger/components/submit-button';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectUser } from '@/ledger/selectors/snapshot';
 import { useServerAction } from '@/ledger/use-server-action';
@@ -19,15 +18,26 @@ import {
   HOUSEHOLD_SIZES,
 } from '@/shared/i18n/household';
 
+interface Household {
+  householdSize: number | null;
+  ageBand: AgeBand | null;
+}
+
+/** Saves as soon as both fields have a value. */
 function HouseholdForm({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation();
   const user = useAppSelector(selectUser);
-  const [householdSize, setHouseholdSize] = useState(user.householdSize);
-  const [ageBand, setAgeBand] = useState<AgeBand | null>(user.ageBand);
+  const [household, setHousehold] = useState<Household>({
+    householdSize: user.householdSize,
+    ageBand: user.ageBand,
+  });
   const [updateProfile] = useUpdateProfileMutation();
-  const action = useServerAction();
-  const saveProfile = async () => {
-    const profileUpdate = { householdSize, ageBand };
+  const action = useServerAction({ showsErrorToast: true });
+  const changeHousehold = async (changes: Partial<Household>) => {
+    if (action.isPending) return;
+    const profileUpdate = { ...household, ...changes };
+    setHousehold(profileUpdate);
+    if (profileUpdate.householdSize === null || profileUpdate.ageBand === null) return;
     if (await action.run(() => updateProfile({ profileUpdate }).unwrap())) onSaved();
   };
   return (
@@ -44,8 +54,8 @@ function HouseholdForm({ onSaved }: { onSaved: () => void }) {
         label={t('settings.profile.householdSize')}
         columnCount={3}
         options={HOUSEHOLD_SIZES.map((value) => ({ value, label: formatHouseholdSize(value) }))}
-        value={householdSize}
-        onSelect={setHouseholdSize}
+        value={household.householdSize}
+        onSelect={(householdSize) => changeHousehold({ householdSize })}
       />
       <AppText variant="label" tone="secondary" className="mt-4">
         {t('settings.profile.ageBand')}
@@ -54,18 +64,9 @@ function HouseholdForm({ onSaved }: { onSaved: () => void }) {
         label={t('settings.profile.ageBand')}
         columnCount={3}
         options={AGE_BANDS.map((value) => ({ value, label: formatAgeBand(value) }))}
-        value={ageBand}
-        onSelect={setAgeBand}
+        value={household.ageBand}
+        onSelect={(ageBand) => changeHousehold({ ageBand })}
       />
-      <View className="mt-5 gap-2">
-        <SubmitButton
-          action={action}
-          variant="secondary"
-          label={t('budgets.showSuggestions')}
-          isDisabled={householdSize === null || ageBand === null}
-          onPress={saveProfile}
-        />
-      </View>
     </View>
   );
 }

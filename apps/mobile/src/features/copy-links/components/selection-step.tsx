@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { InstitutionAvatar } from '@/features/accounts/components/institution-avatar';
 import { SubmitButton } from '@/ledger/components/submit-button';
+import { useAppDispatch } from '@/ledger/hooks';
+import { clearActiveGroup } from '@/ledger/preferences/preferences-slice';
 import { useServerAction } from '@/ledger/use-server-action';
 import { type LinkCopyResult, useCopyGeneralLedgerLinksMutation } from '@/shared/api/generated';
 import { CheckRow } from '@/shared/components/check-row';
@@ -21,6 +23,7 @@ interface SelectionStepProps extends GeneralLedgerSession {
 
 export function SelectionStep({ login, links, onCopied }: SelectionStepProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [copyLinks] = useCopyGeneralLedgerLinksMutation();
   const action = useServerAction();
   const allIds = links.map(({ id }) => id);
@@ -32,7 +35,9 @@ export function SelectionStep({ login, links, onCopied }: SelectionStepProps) {
   const copySelectedLinks = async () => {
     const linkCopyRequest = { ...login, linkIds: selectedIds };
     const result = await action.run(() => copyLinks({ linkCopyRequest }).unwrap());
-    if (result) onCopied(result.value);
+    if (!result) return;
+    void dispatch(clearActiveGroup());
+    onCopied(result.value);
   };
 
   return (

@@ -7,6 +7,7 @@ import { RelinkBanner } from '@/features/accounts/components/relink-banner';
 import { HomeAssets } from '@/features/analysis/components/home-assets';
 import { HomeBudget } from '@/features/budgets/components/home-budget';
 import { GroupSwitcher } from '@/features/groups/components/group-switcher';
+import { MergeBanner } from '@/features/merges/components/merge-banner';
 import { InboxButton } from '@/features/notifications/components/inbox-button';
 import { HomeOffer } from '@/features/offers/components/home-offer';
 import { DowngradeBanner } from '@/features/premium/components/downgrade-banner';
@@ -55,6 +56,7 @@ export function HomeScreen() {
           <RefusalBanner />
           <RelinkBanner />
           <DowngradeBanner />
+          <MergeBanner />
           <HomeBudget />
           <AccountCarousel />
           <LatestTransactions />

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '@/ledger/components/submit-button';
-import { useAppSelector } from '@/ledger/hooks';
+import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
+import { clearActiveGroup } from '@/ledger/preferences/preferences-slice';
 import { selectPeriodContaining } from '@/ledger/selectors/snapshot';
 import { selectToday } from '@/ledger/status-slice';
 import { useServerAction } from '@/ledger/use-server-action';
@@ -30,10 +31,14 @@ function RetryButton({ record, onChange }: ActionProps) {
 
 function ViewRowsButton({ record }: { record: ImportResponse }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const month = useAppSelector(
     (state) => selectPeriodContaining(state, record.endDate ?? selectToday(state)).month,
   );
-  const openRows = () => openTab({ pathname: '/transactions', params: { month } });
+  const openRows = () => {
+    void dispatch(clearActiveGroup());
+    openTab({ pathname: '/transactions', params: { month } });
+  };
   return <Button label={t('imports.viewRows')} onPress={openRows} />;
 }
 

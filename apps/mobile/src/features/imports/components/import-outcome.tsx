@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountList } from '@/features/accounts/components/account-list';
 import { UncategorizedRow } from '@/features/categories/components/uncategorized-row';
 import { selectUncategorizedCount } from '@/features/categories/lib/payee-groups';
+import { MergeBanner } from '@/features/merges/components/merge-banner';
 import { useAppSelector } from '@/ledger/hooks';
 import { selectAccounts } from '@/ledger/selectors/accounts';
 import type { ImportResponse } from '@/shared/api/generated';
@@ -10,7 +11,7 @@ import { SectionHeader } from '@/shared/components/section-header';
 
 import { HiddenRowsBanner } from './hidden-rows-banner';
 
-/** Leads from a completed import to its accounts and to the rows that need a category. */
+/** Leads from a completed import to its accounts and to the rows that need a decision. */
 export function ImportOutcome({ record }: { record: ImportResponse }) {
   const { t } = useTranslation();
   const hasUncategorizedRows = useAppSelector(selectUncategorizedCount) > 0;
@@ -20,6 +21,7 @@ export function ImportOutcome({ record }: { record: ImportResponse }) {
   return (
     <>
       <HiddenRowsBanner hiddenCount={record.hiddenCount} />
+      <MergeBanner />
       {hasUncategorizedRows && <UncategorizedRow />}
       {accounts.length > 0 && <SectionHeader title={t('imports.importedInto')} />}
       <AccountList hasFullNames accounts={accounts} />

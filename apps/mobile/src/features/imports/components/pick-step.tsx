@@ -1,14 +1,10 @@
 import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAppSelector } from '@/ledger/hooks';
 import { getAccountFullName } from '@/ledger/names';
-import { selectIsOffline } from '@/ledger/status-slice';
 import type { Account } from '@/ledger/types';
-import { Banner } from '@/shared/components/banner';
 import { IconButton } from '@/shared/components/icon-button';
 import { IconTile } from '@/shared/components/icon-tile';
 import { ListRow } from '@/shared/components/list-row';
@@ -39,15 +35,6 @@ interface PickStepProps {
 
 export function PickStep({ draft, account }: PickStepProps) {
   const { t } = useTranslation();
-  const isOffline = useAppSelector(selectIsOffline);
-  const footer = (
-    <>
-      {isOffline && !draft.errorMessage && (
-        <Banner tone="secondary" icon={CloudOff} message={t('imports.needsConnection')} />
-      )}
-      <PickFileButton draft={draft} />
-    </>
-  );
   const historyButton = (
     <IconButton
       icon={RotateCcwClock}
@@ -56,7 +43,11 @@ export function PickStep({ draft, account }: PickStepProps) {
     />
   );
   return (
-    <Screen title={t('imports.title')} right={historyButton} footer={footer}>
+    <Screen
+      title={t('imports.title')}
+      right={historyButton}
+      footer={<PickFileButton draft={draft} />}
+    >
       <ScreenHero
         image={<StatementIllustration />}
         title={account ? getAccountFullName(account) : t('imports.pickTitle')}

@@ -18,7 +18,7 @@ export function formatPeriod({ startDate, endDate }: ImportResponse): string {
   if (!startDate || !endDate) return '';
   if (startDate === endDate) return formatDate(startDate, 'date');
   const isOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-  return i18n.t('imports.period', {
+  return i18n.t('common.dateRange', {
     start: formatDate(startDate, 'date'),
     end: formatDate(endDate, isOneYear && i18n.language === 'ja' ? 'shortDay' : 'date'),
   });

@@ -24,6 +24,12 @@ interface LinkProgressProps {
   status: 'syncing' | 'ok' | 'maintenance';
 }
 
+/** Replaces the previous list, which still holds the last search. */
+function openNewInstitutionList(): void {
+  showAccountsTab();
+  router.push('/link');
+}
+
 export function LinkProgress({ title, connection, status }: LinkProgressProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -44,7 +50,7 @@ export function LinkProgress({ title, connection, status }: LinkProgressProps) {
           <Button
             variant="plain"
             label={t('linking.linkAnother')}
-            onPress={() => router.dismissTo('/link')}
+            onPress={openNewInstitutionList}
           />
         </>
       }

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { selectConnection } from '@/features/accounts/lib/account-selectors';
-import { useAppSelector } from '@/ledger/hooks';
+import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
+import { clearActiveGroup } from '@/ledger/preferences/preferences-slice';
 import { useServerForm } from '@/ledger/use-server-form';
 import {
   type ConnectionResponse,
@@ -23,6 +24,7 @@ const schema = z.object({
 
 /** Links `institutionId`, or relinks `connectionId`. A retry after a login error is a relink. */
 export function useLoginForm(institutionId: string, connectionId?: string) {
+  const dispatch = useAppDispatch();
   const [createConnection] = useCreateConnectionMutation();
   const [relinkConnection] = useRelinkConnectionMutation();
   const [response, setResponse] = useState<ConnectionResponse | null>(null);
@@ -36,6 +38,7 @@ export function useLoginForm(institutionId: string, connectionId?: string) {
         ? relinkConnection({ connectionId: existingId, credentials }).unwrap()
         : createConnection({ connectionCreate: { institutionId, ...credentials } }).unwrap(),
     onSuccess: ({ loginId }, connection) => {
+      if (!connectionId) void dispatch(clearActiveGroup());
       setResponse(connection);
       form.reset({ loginId, password: '' });
     },

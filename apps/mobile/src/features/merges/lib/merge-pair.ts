@@ -1,7 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { listMonthsNewestFirst } from '@/ledger/cache/partitions';
 import { isManualEntry } from '@/ledger/row-kinds';
-import { listPeriodRows, selectMonths } from '@/ledger/selectors/transactions';
+import { listPeriodRows, selectIsViewable, selectMonths } from '@/ledger/selectors/transactions';
 import type { RootState } from '@/ledger/store';
 import type { Transaction } from '@/ledger/types';
 import { addDays } from '@/shared/lib/dates';
@@ -32,4 +33,18 @@ export const selectMergePair = createSelector(
       ? { statementRow: otherRow, entry: row }
       : { statementRow: row, entry: otherRow };
   },
+);
+
+// Memoized by partition, so that a change scans only its own month.
+const listSuggestedRows = weakMapMemoize((rows: readonly Transaction[] = []) =>
+  rows.filter(({ mergeCandidateId }) => mergeCandidateId !== null),
+);
+
+/** The viewable statement rows that have a merge suggestion, newest first. */
+export const selectSuggestedRows = createSelector(
+  [selectMonths, selectIsViewable],
+  (months, isViewable) =>
+    listMonthsNewestFirst(months)
+      .flatMap((month) => listSuggestedRows(months[month]))
+      .filter(isViewable),
 );

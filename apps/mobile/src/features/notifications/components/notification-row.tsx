@@ -8,6 +8,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppDispatch } from '@/ledger/hooks';
 import type { NotificationKind, NotificationResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { IconTile } from '@/shared/components/icon-tile';
@@ -34,6 +35,7 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, isNew, isLast }: NotificationRowProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const { kind, title, body, createdAt } = notification;
   // A newer server can send a kind that this release does not know.
@@ -43,7 +45,7 @@ export function NotificationRow({ notification, isNew, isLast }: NotificationRow
   return (
     <Touchable
       aria-label={labelParts.join(', ')}
-      onPress={() => openNotification(notification)}
+      onPress={() => dispatch(openNotification(notification))}
       className="flex-row gap-3"
     >
       <View className="pt-3.5">

@@ -45,7 +45,7 @@ export function usePushHandlers(): void {
       const sync = dispatch(syncLedger());
       // The push arrives before the transaction that it announces is in the cache.
       if (typeof data.transactionId === 'string') await sync;
-      openNotification(data);
+      dispatch(openNotification(data));
     }
     return push.onOpen((data) => void openPush(data));
   }, [push, dispatch]);

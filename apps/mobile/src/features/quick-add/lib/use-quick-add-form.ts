@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useAppDispatch, useAppStore } from '@/ledger/hooks';
@@ -10,12 +9,13 @@ import { UNCATEGORIZED } from '@/ledger/names';
 import { addEntry } from '@/ledger/outbox/outbox-actions';
 import type { NewEntry } from '@/ledger/outbox/outbox-item';
 import { updatePreferences } from '@/ledger/preferences/preferences-slice';
+import { showSavedEntryToast } from '@/ledger/saved-entry-toast';
 import { selectAccount, selectWallet } from '@/ledger/selectors/accounts';
 import { selectCategoriesById } from '@/ledger/selectors/snapshot';
 import type { RootState } from '@/ledger/store';
-import { showErrorToast, showSuccessToast } from '@/shared/components/toast';
+import { showErrorToast } from '@/shared/components/toast';
 import { playWarningHaptic } from '@/shared/lib/haptics';
-import { formatYen, isValidManualAmount } from '@/shared/lib/money';
+import { isValidManualAmount } from '@/shared/lib/money';
 import { goBack } from '@/shared/lib/navigation';
 
 import { evaluateExpression } from './calculator';
@@ -77,7 +77,6 @@ function toEntry({ expression, toAccountId, ...values }: QuickAddValues): NewEnt
 
 /** The route's `date` and `accountId` parameters replace today and the wallet. */
 export function useQuickAddForm() {
-  const { t } = useTranslation();
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const params = useLocalSearchParams<RouteParams>();
@@ -102,7 +101,8 @@ export function useQuickAddForm() {
     isSubmitted.current = true;
     const entry = toEntry(validValues);
     try {
-      await dispatch(addEntry(entry));
+      const transactionId = await dispatch(addEntry(entry));
+      dispatch(showSavedEntryToast(transactionId));
     } catch (error) {
       isSubmitted.current = false;
       showErrorToast(error);
@@ -111,7 +111,6 @@ export function useQuickAddForm() {
     if (entry.kind !== 'transfer') {
       void dispatch(updatePreferences({ [LAST_CATEGORY_KEYS[entry.kind]]: entry.categoryId }));
     }
-    showSuccessToast(t('quickAdd.saved', { amount: formatYen(Math.abs(entry.amountJpy)) }));
     goBack();
   }
 

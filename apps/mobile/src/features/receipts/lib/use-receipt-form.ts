@@ -2,18 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useAppDispatch, useAppSelector } from '@/ledger/hooks';
 import { UNCATEGORIZED } from '@/ledger/names';
 import { addEntry } from '@/ledger/outbox/outbox-actions';
+import { showSavedEntryToast } from '@/ledger/saved-entry-toast';
 import { selectWallet } from '@/ledger/selectors/accounts';
 import type { ReceiptResponse } from '@/shared/api/generated';
-import { showErrorToast, showSuccessToast } from '@/shared/components/toast';
-import { formatDate } from '@/shared/i18n/date-format';
+import { showErrorToast } from '@/shared/components/toast';
 import { playWarningHaptic } from '@/shared/lib/haptics';
-import { formatYen } from '@/shared/lib/money';
 
 const receiptSchema = z.object({
   totalJpy: z.number().nullable().pipe(z.number()),
@@ -27,7 +25,6 @@ type ReceiptValues = z.input<typeof receiptSchema>;
 export type ReceiptForm = ReturnType<typeof useReceiptForm>;
 
 export function useReceiptForm(receipt: ReceiptResponse) {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const walletId = useAppSelector((state) => selectWallet(state).id);
   // Set before the write, so that a second tap cannot save a second entry.
@@ -48,7 +45,7 @@ export function useReceiptForm(receipt: ReceiptResponse) {
     if (isSaved.current) return;
     isSaved.current = true;
     try {
-      await dispatch(
+      const transactionId = await dispatch(
         addEntry({
           ...fields,
           amountJpy: -totalJpy,
@@ -57,13 +54,12 @@ export function useReceiptForm(receipt: ReceiptResponse) {
           source: 'receipt',
         }),
       );
+      dispatch(showSavedEntryToast(transactionId));
     } catch (error) {
       isSaved.current = false;
       showErrorToast(error);
       return;
     }
-    const date = formatDate(fields.date, 'shortDay');
-    showSuccessToast(t('receipts.saved', { date, amount: formatYen(totalJpy) }));
     // Quick Add may refuse to close over typed input, which must not keep this screen open.
     router.dismissTo('/quick-add');
     router.dismissAll();

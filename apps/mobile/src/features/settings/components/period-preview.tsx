@@ -16,7 +16,7 @@ export function PeriodPreview({ day, shift }: { day: number; shift: BusinessDayS
   const period = getPeriodContaining(useAppSelector(selectToday), day, shift);
   const nextPeriod = getPeriod(addMonths(period.month, 1), day, shift);
   const formatRange = ({ startDate, endDate }: Period) =>
-    t('settings.monthStart.range', {
+    t('common.dateRange', {
       start: formatDate(startDate, 'day'),
       end: formatDate(endDate, 'day'),
     });

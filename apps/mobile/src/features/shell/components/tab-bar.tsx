@@ -37,7 +37,9 @@ function Tab({ name, state, navigation }: TabBarProps & { name: keyof typeof TAB
   const tone = isSelected ? 'primary' : 'secondary';
   const openTab = () => {
     playSelectionHaptic();
-    navigation.navigate(name);
+    // A tab keeps its month and filters in its parameters. Pressing the selected tab resets them.
+    const params = state.routes.find((route) => route.name === name)?.params;
+    navigation.navigate(name, isSelected ? undefined : params);
   };
   return (
     <Touchable

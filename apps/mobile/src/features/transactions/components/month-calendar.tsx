@@ -12,7 +12,7 @@ import { AppText } from '@/shared/components/app-text';
 import { Touchable } from '@/shared/components/touchable';
 import { formatDate } from '@/shared/i18n/date-format';
 import { i18n } from '@/shared/i18n/i18n';
-import { parseDate, toDateString } from '@/shared/lib/dates';
+import { getCalendarMonth, parseDate, toDateString } from '@/shared/lib/dates';
 import { playSelectionHaptic } from '@/shared/lib/haptics';
 import { formatDigits, formatYen, MINUS_SIGN } from '@/shared/lib/money';
 
@@ -38,14 +38,23 @@ function listWeeks({ startDate, endDate }: Period): string[][] {
   );
 }
 
+/** The day's number. In a period that spans two months, the first day of each has its month: `2/1`. */
+function formatCellDate(date: string, { startDate, endDate }: Period): string {
+  const day = Number(date.slice(8));
+  const spansMonths = getCalendarMonth(startDate) !== getCalendarMonth(endDate);
+  const hasMonth = spansMonths && (date === startDate || day === 1);
+  return hasMonth ? `${Number(date.slice(5, 7))}/${day}` : String(day);
+}
+
 interface DayCellProps {
   date: string;
+  period: Period;
   rows: readonly Transaction[];
   isSelected: boolean;
   onSelect: (date: string) => void;
 }
 
-function DayCell({ date, rows, isSelected, onSelect }: DayCellProps) {
+function DayCell({ date, period, rows, isSelected, onSelect }: DayCellProps) {
   const { t } = useTranslation();
   const { incomeJpy, spendingJpy } = sumTotals(rows);
   const label = [
@@ -68,8 +77,8 @@ function DayCell({ date, rows, isSelected, onSelect }: DayCellProps) {
         isSelected ? 'bg-primary' : unselectedClass,
       )}
     >
-      <AppText variant="labelStrong" tone={tone}>
-        {Number(date.slice(8))}
+      <AppText adjustsFontSizeToFit numberOfLines={1} variant="labelStrong" tone={tone}>
+        {formatCellDate(date, period)}
       </AppText>
       {spendingJpy !== 0 && (
         <AppText {...amountProps} tone={tone}>
@@ -117,6 +126,7 @@ export function MonthCalendar({ period, rows, selectedDate, onSelect }: MonthCal
               <DayCell
                 key={date}
                 date={date}
+                period={period}
                 rows={rowsByDate.get(date) ?? []}
                 isSelected={date === selectedDate}
                 onSelect={selectDate}

@@ -5,12 +5,13 @@ import { useAppSelector } from '@/ledger/hooks';
 import { isManualEntry } from '@/ledger/row-kinds';
 import type { Transaction } from '@/ledger/types';
 import { SwitchRow } from '@/shared/components/switch-row';
+import { showSuccessToast } from '@/shared/components/toast';
 
 import { countTransferableRows, selectPayeeRows } from '../lib/payee-rows';
 import { useTransactionEditor } from '../lib/use-transaction-editor';
 import { PayeeOffer } from './payee-offer';
 
-/** Marking a statement row offers to mark the payee's other rows. */
+/** Marking a statement row teaches the payee's rule, and offers it for the payee's other rows. */
 export function TransferField({ row }: { row: Transaction }) {
   const { t } = useTranslation();
   const saveChanges = useTransactionEditor(row.id);
@@ -20,7 +21,9 @@ export function TransferField({ row }: { row: Transaction }) {
   async function changeKind(isTransfer: boolean): Promise<void> {
     const countedKind = row.amountJpy < 0 ? 'expense' : 'income';
     const isSaved = await saveChanges({ kind: isTransfer ? 'transfer' : countedKind });
-    setIsOfferVisible(isSaved && isTransfer && !isManualEntry(row));
+    const isRuleLearned = isSaved && isTransfer && !isManualEntry(row) && row.payee !== '';
+    setIsOfferVisible(isRuleLearned);
+    if (isRuleLearned) showSuccessToast(t('transactions.transferLearned'));
   }
 
   return (

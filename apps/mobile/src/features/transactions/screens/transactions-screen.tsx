@@ -29,11 +29,12 @@ import { CalendarView } from '../components/calendar-view';
 import { FilterChips } from '../components/filter-chips';
 import { TotalsSummary } from '../components/totals-summary';
 import { filterRows, hasFilters, NO_FILTERS } from '../lib/filters';
+import { useFilterParams } from '../lib/use-filter-params';
 
 export function TransactionsScreen() {
   const { t } = useTranslation();
   const [month, setMonth] = useMonthParam();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useFilterParams();
   const [isCalendar, setIsCalendar] = useState(false);
   const activeGroup = useAppSelector(selectActiveGroup);
   const categories = useAppSelector(selectCategoriesById);

@@ -9,7 +9,7 @@ export const groups = defineMessages({
     scope: '選んだグループだけを表示します。',
     locked: 'プレミアムで使えます',
     add: 'グループを追加',
-    create: 'グループを作る',
+    create: 'グループをつくる',
     emptyTitle: '口座を目的別にまとめる',
     emptyMessage: '家計と事業などを、分けて見られます。',
     switchTitle: '表示する口座',

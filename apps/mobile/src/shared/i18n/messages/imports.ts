@@ -15,7 +15,6 @@ export const imports = defineMessages({
     pickFile: 'ファイルを選ぶ',
     pickAnotherFile: '別のファイルを選ぶ',
     reading: '読み取っています',
-    needsConnection: '取り込みには通信が必要です。',
     privacy: '名義・口座番号・カード番号や、ファイルそのものは保存しません。',
     sources: {
       title: '対応している明細',
@@ -31,7 +30,6 @@ export const imports = defineMessages({
     previewTitle: '内容の確認',
     unlistedBank: '入出金明細',
     unlistedCard: 'カード利用明細',
-    period: '{{start}}〜{{end}}',
     rowCount: '{{number}}件',
     newRows: '新規',
     addedRows: '追加',
@@ -127,7 +125,6 @@ export const imports = defineMessages({
     pickFile: 'Choose a file',
     pickAnotherFile: 'Choose another file',
     reading: 'Reading the file',
-    needsConnection: 'Importing needs a connection.',
     privacy: 'We don’t keep the file, or its holder name, account number or card number.',
     sources: {
       title: 'Supported statements',
@@ -143,7 +140,6 @@ export const imports = defineMessages({
     previewTitle: 'Review',
     unlistedBank: 'Bank statement',
     unlistedCard: 'Card statement',
-    period: '{{start}} – {{end}}',
     rowCount: '{{number}} rows',
     rowCount_one: '1 row',
     newRows: 'New',

@@ -16,7 +16,7 @@ export const linking = defineMessages({
     partner: '提携銀行',
     linked: '連携済み',
     popular: 'よく使われる{{kind}}',
-    others: 'そのほか',
+    others: 'その他',
     directorySize: '{{size}}の金融機関・サービスを掲載',
     noMatchTitle: '見つかりませんでした',
     noMatchMessage: '一覧にない口座は、手入力で管理できます。',

@@ -2,6 +2,8 @@ import { defineMessages } from '../define-messages';
 
 export const merges = defineMessages({
   ja: {
+    suggested: '重複の可能性が{{count}}件あります',
+    review: '確認する',
     title: '同じ取引ですか？',
     message: 'まとめると1件になり、入力したカテゴリとメモを引き継ぎます。',
     sources: { manual: '手入力', receipt: 'レシート', statement: '明細' },
@@ -13,6 +15,9 @@ export const merges = defineMessages({
     errors: { merge_not_suggested: '明細が変更されました。内容を確認してください。' },
   },
   en: {
+    suggested: '{{count}} entries may be duplicates',
+    suggested_one: '1 entry may be a duplicate',
+    review: 'Review',
     title: 'Is this the same transaction?',
     message: 'Merging counts it once and keeps the category and memo that you entered.',
     sources: { manual: 'Typed', receipt: 'Receipt', statement: 'Statement' },

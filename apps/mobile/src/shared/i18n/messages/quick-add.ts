@@ -8,7 +8,6 @@ export const quickAdd = defineMessages({
     toAccountRequired: '振替先の口座を選んでください。',
     needsSecondAccount: '振替には口座が2つ必要です。',
     addAccount: '口座を追加',
-    saved: '{{amount}} を記録しました',
     keys: { '÷': 'わる', '×': 'かける', '−': 'ひく', '+': 'たす', backspace: '1文字消す' },
   },
   en: {
@@ -18,7 +17,6 @@ export const quickAdd = defineMessages({
     toAccountRequired: 'Choose the account that receives the money.',
     needsSecondAccount: 'A transfer needs two accounts.',
     addAccount: 'Add one',
-    saved: 'Saved {{amount}}',
     keys: { '÷': 'Divide', '×': 'Multiply', '−': 'Subtract', '+': 'Add', backspace: 'Backspace' },
   },
 });

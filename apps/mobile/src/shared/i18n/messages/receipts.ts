@@ -39,7 +39,6 @@ export const receipts = defineMessages({
     totalRequired: '合計を入力してください。',
     dateRequired: '日付を選んでください。',
     outsideHistory: '1年より前の明細の表示にはプレミアムが必要です。',
-    saved: '{{date}}に{{amount}}を記録しました',
     errors: {
       receipt_image_invalid: 'この写真は読み込めません。別の写真でお試しください。',
       receipt_image_too_large: '写真のサイズが大きすぎます。別の写真でお試しください。',
@@ -84,7 +83,6 @@ export const receipts = defineMessages({
     totalRequired: 'Enter the total.',
     dateRequired: 'Choose a date.',
     outsideHistory: 'Entries over a year old show only with Premium.',
-    saved: 'Saved {{amount}} on {{date}}',
     errors: {
       receipt_image_invalid: 'This photo can’t be opened. Try another one.',
       receipt_image_too_large: 'This photo is too large. Try another one.',
