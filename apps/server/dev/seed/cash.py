@@ -12,8 +12,9 @@ from dev.stand_ins.household import (
 from dev.stand_ins.household_spending import Purchase, RandomExpense, draw_purchases
 from tsuzuri.accounts.models import Account
 from tsuzuri.clock import get_today
+from tsuzuri.merges.service import dismiss_merge
 from tsuzuri.transactions.ingestion import IncomingRow, ingest_rows
-from tsuzuri.transactions.models import TransactionKind, TransactionSource
+from tsuzuri.transactions.models import Transaction, TransactionKind, TransactionSource
 from tsuzuri.users.models import User
 
 OPENING_BALANCE_JPY = 12_000
@@ -68,3 +69,13 @@ def seed_cash_entries(session: Session, user: User) -> None:
         for index, (day, purchase) in enumerate(generate_cash_purchases(today))
     ]
     ingest_rows(session, user, rows, source=TransactionSource.MANUAL)
+
+
+def dismiss_merge_suggestions(session: Session, user: User) -> None:
+    """Keep both rows wherever a cash entry has the amount of a statement row by chance."""
+    query = select(Transaction.id, Transaction.merge_candidate_id).where(
+        Transaction.user_id == user.id, Transaction.merge_candidate_id.is_not(None)
+    )
+    # A dismissal can pair either row with another one, so the query runs again each time.
+    while pair := session.execute(query.limit(1)).first():
+        dismiss_merge(session, user, transaction_id=pair.id, entry_id=pair.merge_candidate_id)

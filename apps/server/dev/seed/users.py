@@ -3,7 +3,7 @@ from datetime import datetime, time, timedelta
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from dev.seed.cash import seed_cash_entries
+from dev.seed.cash import dismiss_merge_suggestions, seed_cash_entries
 from dev.seed.offers import seed_offers
 from dev.seed.planning import seed_budgets, seed_goals, seed_group
 from dev.stand_ins.household import get_statement_start_date
@@ -56,6 +56,7 @@ def seed_database(context: AppContext) -> None:
     with context.session_factory.begin() as session:
         for user_id in (free_user.id, premium_user.id):
             user = begin_revision(session, user_id=user_id)
+            dismiss_merge_suggestions(session, user)
             seed_budgets(session, user)
             seed_goals(session, user)
             seed_group(session, user)

@@ -27,6 +27,13 @@ def test_seed_covers_over_a_year_until_today(context):
     assert (max(dates) - min(dates)).days > 365
 
 
+def test_seed_leaves_no_merge_suggestion(context):
+    seed_database(context)
+
+    with context.session_factory() as session:
+        assert session.scalar(select(func.count(Transaction.merge_candidate_id))) == 0
+
+
 def test_seed_leaves_a_used_database_unchanged(context, user):
     seed_database(context)
 
