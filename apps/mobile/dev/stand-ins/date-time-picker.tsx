@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/button';
 import { Sheet } from '@/shared/components/sheet';
 import type { DateTimePickerProps } from '@/shared/gateways/date-time-picker';
+import { useTheme } from '@/shared/theme/theme';
 
 export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
   const [value, setValue] = useState(props.value);
   const confirmValue = () => {
     props.onClose();
@@ -25,7 +27,14 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
         min={props.minimumDate}
         max={props.maximumDate}
         onChange={(event) => setValue(event.target.value)}
-        style={{ fontSize: 18, padding: 16, borderRadius: 20 }}
+        style={{
+          fontSize: 18,
+          padding: 16,
+          borderRadius: 20,
+          background: colors.muted,
+          color: colors.text,
+          colorScheme: scheme,
+        }}
       />
     </Sheet>
   );

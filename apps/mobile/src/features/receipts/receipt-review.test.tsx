@@ -123,7 +123,7 @@ describe('preview', () => {
 
     await app.press('撮り直す');
 
-    expect(screen.getByText('入力した内容を破棄しますか？')).toBeVisible();
+    expect(screen.getByText('入力を破棄しますか？')).toBeVisible();
   });
 });
 

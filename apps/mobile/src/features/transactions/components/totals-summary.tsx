@@ -25,7 +25,7 @@ export function TotalsSummary({ totals }: { totals: Totals }) {
           key={label}
           accessible
           aria-label={`${label} ${text}`}
-          className="min-w-[28%] items-center"
+          className="min-w-[20%] items-center"
         >
           <AppText variant="meta" tone="secondary">
             {label}

@@ -5,13 +5,15 @@ import { useAppSelector } from '@/ledger/hooks';
 import { isManualEntry } from '@/ledger/row-kinds';
 import type { Transaction } from '@/ledger/types';
 import { SwitchRow } from '@/shared/components/switch-row';
-import { showSuccessToast } from '@/shared/components/toast';
 
 import { countTransferableRows, selectPayeeRows } from '../lib/payee-rows';
 import { useTransactionEditor } from '../lib/use-transaction-editor';
 import { PayeeOffer } from './payee-offer';
 
-/** Marking a statement row teaches the payee's rule, and offers it for the payee's other rows. */
+/**
+ * Marking a statement row offers to mark the payee's other rows. No message announces a rule,
+ * because the server learns none for a purchase at a known shop.
+ */
 export function TransferField({ row }: { row: Transaction }) {
   const { t } = useTranslation();
   const saveChanges = useTransactionEditor(row.id);
@@ -21,9 +23,7 @@ export function TransferField({ row }: { row: Transaction }) {
   async function changeKind(isTransfer: boolean): Promise<void> {
     const countedKind = row.amountJpy < 0 ? 'expense' : 'income';
     const isSaved = await saveChanges({ kind: isTransfer ? 'transfer' : countedKind });
-    const isRuleLearned = isSaved && isTransfer && !isManualEntry(row) && row.payee !== '';
-    setIsOfferVisible(isRuleLearned);
-    if (isRuleLearned) showSuccessToast(t('transactions.transferLearned'));
+    setIsOfferVisible(isSaved && isTransfer && !isManualEntry(row));
   }
 
   return (

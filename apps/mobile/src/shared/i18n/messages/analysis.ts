@@ -33,7 +33,7 @@ export const analysis = defineMessages({
     noSpending: 'この月の支出はありません',
     tryAnotherMonth: '上の矢印で月を切り替えられます。',
     addExpense: '支出を記録する',
-    linkPrompt: '口座をつなぐと、資産の推移がわかります。',
+    linkPrompt: '口座をつないで、推移を見ましょう。',
     linkAccount: '連携する',
     historyFailed: '資産の推移を読み込めませんでした',
     totalAssetsSummary: '総資産の推移。{{startDate}}は{{startAmount}}、今日は{{endAmount}}',
