@@ -1,3 +1,5 @@
+import pytest
+
 from tests.helpers.ledger import add_row, get_spending_by_category, get_totals
 
 RAKUTEN_CARD = "ラクテンカ－ト゛サ－ヒ゛ス"
@@ -43,3 +45,17 @@ def test_instalments_without_a_settlement_are_repaid_month_by_month(user, card):
     add_row(user, card, "2026-02-12", -60000, "ﾖﾄﾞﾊﾞｼｶﾒﾗ", is_instalment=True)
 
     assert user.get_balance(card) == -30000
+
+
+@pytest.mark.parametrize("bonus_amounts", [[90000], [9000], [60000, 30000]])
+def test_bonus_purchase_counts_once_without_the_settlements_before_its_own(
+    user, bank, card, bonus_amounts
+):
+    for amount_jpy in bonus_amounts:
+        add_row(user, card, "2025-08-09", -amount_jpy, "ﾖﾄﾞﾊﾞｼｶﾒﾗ", is_instalment=True)
+    add_row(user, card, "2025-12-20", -500, "ﾛｰｿﾝ")
+    bill_jpy = sum(bonus_amounts) + 500
+
+    add_row(user, bank, "2026-01-27", -bill_jpy, "ラクテンカード")
+
+    assert (get_totals(user), user.get_balance(card)) == ((bill_jpy, 0), 0)

@@ -159,6 +159,16 @@ def test_purchases_of_an_earlier_bill_do_not_cover_a_settlement(user, bank, card
     assert get_spending_by_category(user)["card_payment"] == 25000
 
 
+@pytest.mark.parametrize("purchase_date", ["2026-06-05", "2026-06-15"])
+def test_early_payment_of_one_purchase_counts_once(user, bank, card, purchase_date):
+    add_row(user, card, "2026-06-02", -1590, "ﾛｰｿﾝ")
+    add_row(user, card, purchase_date, -5000, "ﾕﾆｸﾛ")
+
+    add_row(user, bank, "2026-06-15", -5000, RAKUTEN_CARD)
+
+    assert (get_totals(user), user.get_balance(card)) == ((6590, 0), -1590)
+
+
 def test_refund_in_a_partly_imported_period_counts_once(user, bank, card):
     add_row(user, card, "2026-04-12", 3000, "ﾕﾆｸﾛ")
 

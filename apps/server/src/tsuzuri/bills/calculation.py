@@ -77,6 +77,24 @@ class BillCalculator:
             instalment_jpy=bill.instalment_jpy + instalment_jpy,
         )
 
+    def get_dated_debt(self) -> int:
+        """Return the debt at the end of `account.balance_date`.
+
+        An entered balance is stored as that day's balance plus the next day's adjustment.
+        """
+        entry_date = self.account.balance_date + datetime.timedelta(days=1)
+        return self.charges.adjustments.amounts_by_date[entry_date] - self.account.dated_balance_jpy
+
+    def limit_assumed_payment(self, bill: Bill) -> int:
+        """Return `bill.correction_jpy` less the part that a dated balance shows as already paid."""
+        balance_date = self.account.balance_date
+        if not self.last_bill.closing_date <= balance_date < bill.date:
+            return bill.correction_jpy
+        total = self.charges.total
+        # Negative if the period closes before `balance_date`.
+        new_debt_jpy = total.sum_until(bill.closing_date) - total.sum_until(balance_date)
+        return min(bill.correction_jpy, max(self.get_dated_debt() + new_debt_jpy, 0))
+
     def assume_next_payment(
         self, *, max_closing_date: datetime.date, max_date: datetime.date
     ) -> None:
@@ -88,13 +106,14 @@ class BillCalculator:
             max(bill.instalment_jpy // ASSUMED_INSTALMENT_COUNT, MIN_ASSUMED_INSTALMENT_JPY),
         )
         due_date = get_due_date(closing_date, closing_day=closing_day)
-        self.last_bill = bill._replace(
+        paid_bill = bill._replace(
             date=max(bill.date, min(due_date, max_date)),
             is_assumed=True,
             carried_jpy=0,
             instalment_jpy=bill.instalment_jpy - repaid_jpy,
             correction_jpy=bill.carried_jpy + repaid_jpy,
         )
+        self.last_bill = paid_bill._replace(correction_jpy=self.limit_assumed_payment(paid_bill))
         if bill.charged_jpy or bill.carried_jpy or repaid_jpy:
             self.bills.append(self.last_bill)
 
@@ -127,13 +146,15 @@ class BillCalculator:
         A balance that is dated after the closing date includes the purchases that have no row.
         """
         if payment.period.closing_date <= self.account.balance_date < payment.row.date:
-            return max(paid_jpy, min(payment.amount_jpy, -self.account.dated_balance_jpy))
+            return max(paid_jpy, min(payment.amount_jpy, self.get_dated_debt()))
         return paid_jpy
 
     def get_remainder(self, payment: Payment, *, paid_jpy: int) -> int:
         """Return the part of `payment` that no row explains and that counts as spending."""
         remainder_jpy = max(payment.amount_jpy - paid_jpy - max(payment.funded_jpy, 0), 0)
-        is_explained = paid_jpy > 0 and self.is_late_posting(remainder_jpy)
+        is_explained = payment.includes_bonus_purchases or (
+            paid_jpy > 0 and self.is_late_posting(remainder_jpy)
+        )
         return remainder_jpy if payment.is_detected and not is_explained else 0
 
     def apply_payment(self, payment: Payment) -> int:

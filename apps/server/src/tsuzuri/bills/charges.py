@@ -34,9 +34,14 @@ class DailyAmounts:
         sums.update(amounts_by_date)
         return DailyAmounts(sums)
 
+    def sum_until(self, end_date: datetime.date) -> int:
+        return self.running_totals[bisect_right(self.dates, end_date)]
+
     def sum_period(self, period: Period) -> int:
-        start_index, end_index = (bisect_right(self.dates, date) for date in period)
-        return self.running_totals[end_index] - self.running_totals[start_index]
+        return self.sum_until(period.closing_date) - self.sum_until(period.previous_closing_date)
+
+    def has_daily_amount(self, period: Period, amount_jpy: int) -> bool:
+        return any(self.amounts_by_date[date] == amount_jpy for date in period.list_dates())
 
     def find_exact_period(self, payment_date: datetime.date, amount_jpy: int) -> Period | None:
         """Return a period that a payment on `payment_date` can settle and that sums to it."""
@@ -49,39 +54,46 @@ class Charges:
     total: DailyAmounts = field(default_factory=DailyAmounts)
     # The part of `total` that is paid in instalments.
     instalments: DailyAmounts = field(default_factory=DailyAmounts)
+    # The debt that balance adjustments added. It is not part of `total`.
+    adjustments: DailyAmounts = field(default_factory=DailyAmounts)
 
 
 ChargesByAccount = Mapping[str, Charges]
+AmountsByAccount = defaultdict[str, Counter[datetime.date]]
 
 
 def load_charges(
     session: Session, user: User, *, account_ids: Collection[str], start_date: datetime.date
 ) -> ChargesByAccount:
     """Return the charges from `start_date` on. An account outside `account_ids` has none."""
-    keys = (Transaction.account_id, Transaction.date)
-    is_instalment = Transaction.movement == Movement.INSTALMENT
-    sums = (
-        func.sum(Transaction.amount_jpy),
-        func.sum(func.if_(is_instalment, Transaction.amount_jpy, 0)),
+    keys = (
+        Transaction.account_id,
+        Transaction.date,
+        (Transaction.kind == TransactionKind.ADJUSTMENT).label("is_adjustment"),
+        (Transaction.movement == Movement.INSTALMENT).label("is_instalment"),
     )
     query = (
-        select_date_range(user, *keys, *sums, start_date=start_date)
+        select_date_range(user, *keys, func.sum(Transaction.amount_jpy), start_date=start_date)
         .where(
             Transaction.account_id.in_(account_ids),
-            Transaction.kind != TransactionKind.ADJUSTMENT,
             Transaction.source != TransactionSource.DERIVED,
             ~IS_PAYMENT_RECEIVED,
         )
         .group_by(*keys)
     )
-    totals: defaultdict[str, dict[datetime.date, int]] = defaultdict(dict)
-    instalments: defaultdict[str, dict[datetime.date, int]] = defaultdict(dict)
-    for account_id, date, total_jpy, instalment_jpy in session.execute(query):
-        totals[account_id][date] = -int(total_jpy)
-        if instalment_jpy:
-            instalments[account_id][date] = -int(instalment_jpy)
+    totals: AmountsByAccount = defaultdict(Counter)
+    instalments: AmountsByAccount = defaultdict(Counter)
+    adjustments: AmountsByAccount = defaultdict(Counter)
+    for account_id, date, is_adjustment, is_instalment, amount_jpy in session.execute(query):
+        (adjustments if is_adjustment else totals)[account_id][date] -= int(amount_jpy)
+        if is_instalment:
+            instalments[account_id][date] -= int(amount_jpy)
     charges = {
-        account_id: Charges(DailyAmounts(amounts), DailyAmounts(instalments[account_id]))
-        for account_id, amounts in totals.items()
+        account_id: Charges(
+            total=DailyAmounts(totals[account_id]),
+            instalments=DailyAmounts(instalments[account_id]),
+            adjustments=DailyAmounts(adjustments[account_id]),
+        )
+        for account_id in account_ids
     }
     return defaultdict(Charges, charges)

@@ -10,14 +10,15 @@ from tsuzuri.bills.models import CardBill
 from tsuzuri.clock import get_today
 from tsuzuri.context import AppContext
 from tsuzuri.job import Job
-from tsuzuri.sync.revisions import begin_revision
+from tsuzuri.sync.revisions import increment_revision
 from tsuzuri.transactions.recalculation import recalculate_ledger
 from tsuzuri.users.batches import process_users
 from tsuzuri.users.models import User
 
 
 def update_user_balances(session: Session, user: User) -> None:
-    update_balances(session, begin_revision(session, user_id=user.id), start_date=get_today())
+    increment_revision(session, user)
+    update_balances(session, user, start_date=get_today())
 
 
 def apply_bills_due_today(context: AppContext) -> None:
@@ -36,7 +37,7 @@ def apply_bills_due_today(context: AppContext) -> None:
 
 
 def recalculate_user_ledger(session: Session, user: User) -> None:
-    user = begin_revision(session, user_id=user.id)
+    increment_revision(session, user)
     user.needs_recalculation = False
     recalculate_ledger(session, user, start_date=MIN_DATE, end_date=MAX_DATE)
 

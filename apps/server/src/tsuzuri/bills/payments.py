@@ -1,11 +1,10 @@
 """Collects the rows that pay a card's bill."""
 
-import datetime
 from collections import Counter, defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
 
-from tsuzuri.bills.charges import Charges, ChargesByAccount
+from tsuzuri.bills.charges import AmountsByAccount, Charges, ChargesByAccount
 from tsuzuri.bills.periods import Period, estimate_period
 from tsuzuri.payees.movement import SETTLEMENT_MOVEMENTS, Movement
 from tsuzuri.transactions.classification import has_debit_wording
@@ -30,6 +29,8 @@ class Payment:
     is_detected: bool
     # The e-money rows of `period` that the card funded and that its own rows lack.
     funded_jpy: int = 0
+    # Purchases of earlier periods explain `difference_jpy`, even if they were assumed repaid.
+    includes_bonus_purchases: bool = False
 
 
 def get_billed_card_id(row: Candidate, transfer: Transfer, card_ids: set[str]) -> str | None:
@@ -48,7 +49,7 @@ def add_transferred_charges(
 ) -> ChargesByAccount:
     """Add the transfers that move a card's balance without a row on it and that pay no bill."""
     card_ids = list_card_ids(accounts)
-    amounts_by_card: defaultdict[str, Counter[datetime.date]] = defaultdict(Counter)
+    amounts_by_card: AmountsByAccount = defaultdict(Counter)
     for row in rows:
         transfer = transfers[row.id]
         if transfer is None or transfer.peer_id or transfer.account_id not in card_ids:
@@ -64,13 +65,23 @@ def add_transferred_charges(
     return defaultdict(Charges, card_charges)
 
 
+def is_early_payment(row: Candidate, *, amount_jpy: int, period: Period, charges: Charges) -> bool:
+    """Tell whether `row` also pays the purchases after `period`, which are not billed yet.
+
+    The user can type any such payment. A statement's row must equal one day's purchases.
+    """
+    if amount_jpy <= max(charges.total.sum_period(period), 0):
+        return False
+    open_period = Period(period.closing_date, row.date)
+    return row.source in ENTRY_SOURCES or charges.total.has_daily_amount(open_period, amount_jpy)
+
+
 def build_payment(
     row: Candidate, *, card_id: str | None, charges: Charges, is_detected: bool
 ) -> Payment:
     amount_jpy = row.amount_jpy if row.account_id == card_id else -row.amount_jpy
     period = charges.total.find_exact_period(row.date, amount_jpy) or estimate_period(row.date)
-    if row.source in ENTRY_SOURCES and amount_jpy > charges.total.sum_period(period):
-        # The user can pay purchases before they are billed.
+    if is_early_payment(row, amount_jpy=amount_jpy, period=period, charges=charges):
         period = period._replace(closing_date=row.date)
     difference_jpy = amount_jpy - charges.total.sum_period(period)
     return Payment(row, card_id, amount_jpy, period, difference_jpy, is_detected)

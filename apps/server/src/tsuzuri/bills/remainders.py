@@ -82,8 +82,7 @@ def replace_remainders(
         if key in amounts and amounts[key] != row.amount_jpy
     }
     update_transactions(session, user, values_by_id)
-    if new_remainders := [
-        remainder for remainder in remainders if remainder.key not in stored_rows
-    ]:
+    new_remainders = [remainder for remainder in remainders if remainder.key not in stored_rows]
+    if new_remainders:
         insert_remainders(session, user, new_remainders)
     return [row.date for row in obsolete_rows]

@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 
 from sqlalchemy.orm import Session
 
+from tsuzuri.bills.bonus_payments import mark_bonus_payments
 from tsuzuri.bills.calculation import Bill, BillCalculator, create_opening_bill
 from tsuzuri.bills.charges import Charges
 from tsuzuri.bills.funding import assign_funded_rows
@@ -69,6 +70,7 @@ def calculate_bills(
     payments = list_payments(window.rows, transfers, window.accounts, charges)
     assign_funded_rows(payments, window.rows, transfers)
     payments = [payment for payment in payments if payment.row.date >= window.start_date]
+    mark_bonus_payments(session, user, payments)
     last_bills = load_last_bills(session, user, before=window.start_date)
 
     result = BillingResult()
