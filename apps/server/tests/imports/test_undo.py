@@ -141,6 +141,16 @@ def test_undo_of_a_history_keeps_the_rows_of_the_banks_own_file(user):
     assert list_amounts(user) == [-8400, -600]
 
 
+def test_undo_of_a_history_keeps_the_rows_of_a_bank_file_that_added_nothing(user):
+    line = "1,2025/02/27,東京ガス,-4100,三菱UFJ銀行,水道・光熱費,ガス・灯油代,,0,a"
+    result = import_file(user, build_money_forward_file(line))
+    import_file(user, FEBRUARY_FILE)
+
+    undo_import(user, result)
+
+    assert list_amounts(user) == [-4100]
+
+
 def test_undo_of_both_overlapping_imports_leaves_no_row(user):
     results = [import_file(user, MARCH_FILE), import_file(user, OVERLAPPING_FILE)]
 

@@ -28,8 +28,8 @@ ROWS_CODEC = BlobCodec(list[IncomingRow])
 def record_overlap(
     statement_import: StatementImport, rows: list[IncomingRow], comparison: Comparison
 ) -> None:
-    """An import that adds nothing repeats an earlier one, and must not block its undo."""
-    if comparison.new_rows and comparison.duplicate_rows:
+    """A file whose ids are all stored repeats an earlier import, and must not block its undo."""
+    if comparison.matches or (comparison.new_rows and comparison.duplicate_rows):
         keys = [get_row_key(row) for row in comparison.duplicate_rows]
         statement_import.duplicate_keys = KEYS_CODEC.encode(keys)
         statement_import.file_rows = ROWS_CODEC.encode(rows) if comparison.matches else None
