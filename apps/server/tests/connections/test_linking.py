@@ -74,6 +74,18 @@ def test_relink_sets_status_back_to_syncing(user):
     assert relink(user, connection_id).json()["status"] == "syncing"
 
 
+def test_relink_marks_only_its_own_login_error_read(user):
+    connection_id = link_institution(user, "0005", password="incorrect")
+    link_institution(user, "0009", password="incorrect")
+
+    relink(user, connection_id).raise_for_status()
+
+    notifications = user.get_snapshot()["notifications"]
+    assert [each["title"] for each in notifications if each["readAt"] is None] == [
+        "三井住友銀行にログインできません"
+    ]
+
+
 def test_relink_syncs_with_the_new_credentials(user, context):
     connection_id = link_institution(user, password="wrong")
 

@@ -12,6 +12,7 @@ from tsuzuri.context import AppContext
 from tsuzuri.database.ownership import get_owned
 from tsuzuri.institutions.directory import is_linkable
 from tsuzuri.institutions.institution import Institution
+from tsuzuri.notifications.inbox import mark_login_errors_read
 from tsuzuri.plans.limits import PlanLimitError, enforce_connection_limit
 from tsuzuri.users.models import User
 from tsuzuri.vault import service as vault
@@ -125,6 +126,7 @@ def relink_connection(
         session, context.settings, user_id=user.id, credentials=credentials
     )
     connection.is_login_rejected = False
+    mark_login_errors_read(session, user, connection_id=connection.id)
     request_sync(connection)
 
 

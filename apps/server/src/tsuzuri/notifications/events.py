@@ -54,7 +54,7 @@ def notify_login_error(session: Session, user: User, *, connection: Connection) 
         session,
         user,
         kind=NotificationKind.LOGIN_ERROR,
-        parameters={"institution": connection.institution_name},
+        parameters={"institution": connection.institution_name, "connection_id": connection.id},
     )
 
 

@@ -53,3 +53,16 @@ def mark_inbox_read(session: Session, user: User, *, newest_id: str) -> None:
         )
         .values(read_at=get_now())
     )
+
+
+def mark_login_errors_read(session: Session, user: User, *, connection_id: str) -> None:
+    session.execute(
+        update(Notification)
+        .where(
+            Notification.user_id == user.id,
+            Notification.kind == NotificationKind.LOGIN_ERROR,
+            Notification.parameters["connection_id"].as_string() == connection_id,
+            Notification.read_at.is_(None),
+        )
+        .values(read_at=get_now(), is_push_pending=False)
+    )
