@@ -1,38 +1,19 @@
-import uuid
-
 import pytest
-from alembic import command
-from sqlalchemy import make_url, select, text
+from sqlalchemy import select, text
 
-from dev.database import execute_on_server
-from dev.settings import get_database_url
 from tests.helpers.ledger import add_row
+from tests.helpers.migrations import create_database_at_revision, upgrade_database
 from tsuzuri.bills.jobs import recalculate_migrated_ledgers
-from tsuzuri.database.engine import create_database_engine
-from tsuzuri.database.migration import create_alembic_config
 from tsuzuri.transactions.models import Transaction
 from tsuzuri.users.models import User
-
-
-def upgrade_database(connection, revision):
-    config = create_alembic_config()
-    config.attributes["connection"] = connection
-    command.upgrade(config, revision)
 
 
 @pytest.fixture
 def connection():
     """A connection to a database at revision 0001 that accepts rows with omitted columns."""
-    url = make_url(get_database_url()).set(database=f"tsuzuri_test_{uuid.uuid4().hex[:12]}")
-    database_url = url.render_as_string(hide_password=False)
-    execute_on_server(database_url, "CREATE DATABASE {database}")
-    engine = create_database_engine(database_url)
-    with engine.begin() as connection:
-        upgrade_database(connection, "0001")
+    with create_database_at_revision("0001") as engine, engine.begin() as connection:
         connection.execute(text("SET sql_mode = ''"))
         yield connection
-    engine.dispose()
-    execute_on_server(database_url, "DROP DATABASE {database}")
 
 
 def insert_bank_rows(connection, payees):

@@ -30,12 +30,14 @@ class ApiUser(TestClient):
         super().__init__(app)
         self.context = app.state.context
         body = build_signup_body(**signup_overrides)
-        token = self.post("/auth/signup", json=body).raise_for_status().json()["token"]
-        self.headers["Authorization"] = f"Bearer {token}"
+        self.headers["Authorization"] = f"Bearer {self.fetch_token(body)}"
         snapshot = self.get_snapshot()
         self.email = body["email"]
         self.id = snapshot["user"]["id"]
         self.wallet_id = snapshot["accounts"][0]["id"]
+
+    def fetch_token(self, signup_body):
+        return self.post("/auth/signup", json=signup_body).raise_for_status().json()["token"]
 
     def sync(self, since=None):
         params = {"since": since} if since else {}
