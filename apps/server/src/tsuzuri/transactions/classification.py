@@ -2,6 +2,7 @@
 
 from collections.abc import Container
 from dataclasses import dataclass
+from functools import lru_cache
 
 from tsuzuri.accounts.models import AccountType
 from tsuzuri.categories.built_in import FEES, UNCATEGORIZED
@@ -34,6 +35,7 @@ class Classification:
     transfer_rule: Rule | None
 
 
+@lru_cache(maxsize=16_384)
 def has_debit_wording(payee: str) -> bool:
     return DEBIT_PATTERN.search(fold_characters(payee)) is not None
 

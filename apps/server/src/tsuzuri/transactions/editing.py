@@ -62,6 +62,11 @@ def learn_rules(
         learn_category_rule(session, user, transaction)
 
 
+def is_payee_transfer_update(transaction: Transaction, update: TransactionUpdate) -> bool:
+    sets_transfer = bool(update.kind or update.transfer_account_id)
+    return update.apply_to_payee and sets_transfer and transaction.kind == TransactionKind.TRANSFER
+
+
 def update_payee_rows(
     session: Session, user: User, transaction: Transaction, update: TransactionUpdate
 ) -> None:
@@ -74,9 +79,8 @@ def update_payee_rows(
             is_inflow=transaction.amount_jpy > 0,
             category=get_category(session, user, category_id=update.category_id),
         )
-    if transaction.kind == TransactionKind.TRANSFER and (update.kind or update.transfer_account_id):
+    if is_payee_transfer_update(transaction, update):
         mark_payee_as_transfer(session, user, transaction)
-        recalculate_ledger(session, user, start_date=MIN_DATE, end_date=MAX_DATE)
 
 
 def update_transaction(
@@ -94,7 +98,7 @@ def update_transaction(
     )
 
     previous_date = transaction.date
-    affected_transfers = affects_transfers(session, transaction)
+    previously_affected_transfers = affects_transfers(session, transaction)
     for field, value in changes.items():
         setattr(transaction, field, value)
     if update.payee is not None:
@@ -115,7 +119,9 @@ def update_transaction(
         update_payee_rows(session, user, transaction, update)
     if changes.keys() - DESCRIPTIVE_FIELDS:
         start_date, end_date = sorted([previous_date, transaction.date])
-        if affected_transfers or affects_transfers(session, transaction):
+        if is_payee_transfer_update(transaction, update):
+            start_date, end_date = MIN_DATE, MAX_DATE
+        if previously_affected_transfers or affects_transfers(session, transaction):
             recalculate_ledger(session, user, start_date=start_date, end_date=end_date)
         else:
             update_derived_values(session, user, start_date=start_date, end_date=end_date)

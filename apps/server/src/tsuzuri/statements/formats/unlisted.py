@@ -27,10 +27,8 @@ def find_date_columns(columns: Sequence[str]) -> tuple[str, ...]:
 
 
 def find_amount_columns(columns: Sequence[str]) -> tuple[AmountColumns, AccountType]:
-    withdrawal, deposit = (
-        find_column(columns, names.WITHDRAWAL),
-        find_column(columns, names.DEPOSIT),
-    )
+    withdrawal = find_column(columns, names.WITHDRAWAL)
+    deposit = find_column(columns, names.DEPOSIT)
     if withdrawal and deposit:
         return {withdrawal: Sign.WITHDRAWAL, deposit: Sign.AS_WRITTEN}, AccountType.DEPOSIT
     amount, usage = find_column(columns, names.AMOUNT), find_column(columns, names.USAGE_AMOUNT)
