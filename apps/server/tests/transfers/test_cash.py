@@ -24,6 +24,12 @@ def test_withdrawal_before_the_wallet_started_puts_no_cash_in_it(user, bank):
     assert user.get_balance(user.wallet_id) == 0
 
 
+def test_deposit_before_the_wallet_started_is_neither_income_nor_spending(user, bank):
+    add_row(user, bank, "2025-06-02", 200000, "ＡＴＭ　セブン銀行")
+
+    assert (get_totals(user), user.get_balance(user.wallet_id)) == ((0, 0), 0)
+
+
 def test_deposit_at_an_atm_takes_cash_from_the_wallet(user, bank):
     add_row(user, bank, get_today(), 3000, "ＡＴＭ　ゆうちょ銀行")
 

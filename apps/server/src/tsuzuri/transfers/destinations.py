@@ -75,7 +75,8 @@ def find_one_sided_transfer(
     match row.movement:
         case Movement.ATM:
             account_id = find_wallet_id(row, accounts)
-            is_transfer = is_funding
+            # A cash deposit from before the wallet's start is neither income nor a refund.
+            is_transfer = is_inflow
         case Movement.SWEEP | Movement.OWN_ACCOUNT:
             account_id = find_named_account_id(row, accounts, charges)
             is_transfer = True
