@@ -12,9 +12,10 @@ from dev.stand_ins.household import (
 from dev.stand_ins.household_spending import Purchase, RandomExpense, draw_purchases
 from tsuzuri.accounts.models import Account
 from tsuzuri.clock import get_today
-from tsuzuri.merges.service import dismiss_merge
+from tsuzuri.merges.models import MergeDismissal
 from tsuzuri.transactions.ingestion import IncomingRow, ingest_rows
 from tsuzuri.transactions.models import Transaction, TransactionKind, TransactionSource
+from tsuzuri.transactions.recalculation import recalculate_ledger
 from tsuzuri.users.models import User
 
 OPENING_BALANCE_JPY = 12_000
@@ -76,6 +77,14 @@ def dismiss_merge_suggestions(session: Session, user: User) -> None:
     query = select(Transaction.id, Transaction.merge_candidate_id).where(
         Transaction.user_id == user.id, Transaction.merge_candidate_id.is_not(None)
     )
-    # A dismissal can pair either row with another one, so the query runs again each time.
-    while pair := session.execute(query.limit(1)).first():
-        dismiss_merge(session, user, transaction_id=pair.id, entry_id=pair.merge_candidate_id)
+    today = get_today()
+    # `dismiss_merge` would refuse the rows that a free user cannot view. A dismissal can pair
+    # either row with another one, so the query runs again until it finds none.
+    while pairs := session.execute(query).all():
+        session.add_all(
+            MergeDismissal(transaction_id=transaction_id, entry_id=entry_id)
+            for transaction_id, entry_id in pairs
+        )
+        recalculate_ledger(
+            session, user, start_date=get_statement_start_date(today), end_date=today
+        )

@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import func, select
 
 from dev.seed.users import PASSWORD, PREMIUM_EMAIL, seed_database
@@ -27,7 +28,11 @@ def test_seed_covers_over_a_year_until_today(context):
     assert (max(dates) - min(dates)).days > 365
 
 
-def test_seed_leaves_no_merge_suggestion(context):
+# On the second date, a suggestion lies in the history that the free user cannot view.
+@pytest.mark.parametrize("start_time", ["2026-06-15T03:00:00+00:00", "2027-01-11T03:00:00+00:00"])
+def test_seed_leaves_no_merge_suggestion(context, time_machine, start_time):
+    time_machine.move_to(start_time)
+
     seed_database(context)
 
     with context.session_factory() as session:
