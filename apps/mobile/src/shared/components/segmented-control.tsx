@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string | number>(
         >
           <View
             className={clsx(
-              'grow items-center justify-center rounded-chip border px-1.5',
+              'grow items-center justify-center rounded-chip border px-1',
               value === props.value ? 'border-divider bg-raised' : 'border-transparent',
             )}
           >

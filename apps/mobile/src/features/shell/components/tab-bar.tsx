@@ -94,7 +94,7 @@ export function TabBar(props: TabBarProps) {
     <>
       <BottomFade height={props.insets.bottom + TAB_BAR_CLEARANCE + FADE_OVERHANG} />
       <View
-        className="absolute inset-x-5 flex-row items-center rounded-full border border-divider bg-surface px-2"
+        className="absolute inset-x-5 flex-row items-center rounded-full border border-divider bg-surface px-1.5"
         style={{
           height: BAR_HEIGHT,
           bottom: props.insets.bottom + BAR_MARGIN,
@@ -108,7 +108,7 @@ export function TabBar(props: TabBarProps) {
         <Touchable
           aria-label={t('shell.quickAdd')}
           onPress={openQuickAdd}
-          className="mx-1.5 h-[50px] w-[50px] items-center justify-center rounded-full bg-primary"
+          className="mx-0.5 h-[50px] w-[50px] items-center justify-center rounded-full bg-primary"
         >
           <Plus size={26} color={colors.onPrimary} />
         </Touchable>
