@@ -17,11 +17,7 @@ export async function createExtremeUser(): Promise<ApiUser> {
   await user.addBankTransaction(connectionId, { amountJpy: 9_999_999_999, payee: LONG_PAYEE });
   await http.post(`/dev/connections/${connectionId}/login-error`);
 
-  const form = new FormData();
-  const statement = `日付,摘要,入金,出金\n${getToday()},${LONG_PAYEE},,99999999`;
-  form.append('file', new File([statement], 'statement.csv'));
-  const { data: preview } = await http.post<{ id: string }>('/imports', form);
-  await http.post(`/imports/${preview.id}/start`);
+  await user.importStatement(['日付,摘要,入金,出金', `${getToday()},${LONG_PAYEE},,99999999`]);
 
   const account = { name: LONG_NAME, type: 'card', balanceJpy: -9_999_999_999 };
   const { data } = await http.post<{ id: string }>('/accounts', account);

@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import axios, { type AxiosInstance } from 'axios';
 
 import type {
+  ImportResponse,
   Snapshot,
   SyncResponse,
   TokenResponse,
@@ -90,6 +91,17 @@ export class ApiUser {
   async addBankTransaction(connectionId: string, row: { amountJpy: number; payee: string }) {
     await this.http.post(`/dev/connections/${connectionId}/transactions`, row);
     await this.waitForConnections();
+  }
+
+  /** Imports a CSV file of `lines` into the suggested accounts, and waits until it completes. */
+  async importStatement(lines: string[]): Promise<void> {
+    const form = new FormData();
+    form.append('file', new File([lines.join('\r\n')], 'statement.csv'));
+    const { data: preview } = await this.http.post<ImportResponse>('/imports', form);
+    await this.http.post(`/imports/${preview.id}/start`);
+    const getStatus = async () =>
+      (await this.http.get<ImportResponse>(`/imports/${preview.id}`)).data.status;
+    await expect.poll(getStatus).toBe('completed');
   }
 
   async setBillingStatus(status: 'active' | 'grace' | 'expired'): Promise<void> {

@@ -1,4 +1,8 @@
+import { addMonths, getCalendarMonth } from '@/shared/lib/dates';
+
+import { getToday } from '../../support/api-user';
 import { openApp } from '../../support/fixtures';
+import { BANK_LINES, CARD_LINES } from '../../support/statements';
 import { logInSeedUser } from '../users';
 import { test } from './fixtures';
 
@@ -63,6 +67,18 @@ test('transaction detail', async ({ page, context, user, t, tapControl, captureS
   await tapControl(t('ledger.category'));
   await tapControl(/^(日用品|Daily goods)$/i, 'radio');
   await captureStep('transactions-id-rule');
+});
+
+test('partly imported card bill', async ({ page, user, t, tapControl, captureStep }) => {
+  const getMonth = (offset: number) => addMonths(getCalendarMonth(getToday()), offset);
+  const purchase = `${getMonth(-2)}-20,ユニクロ,本人,1回払い,3990,0,3990`;
+  await user.importStatement([...CARD_LINES.slice(0, 1), purchase]);
+  await user.importStatement(BANK_LINES);
+  await openApp(page, user, `/transactions?month=${getMonth(-1)}`);
+  await page.getByText(t('ledger.missingPurchases')).waitFor();
+  await captureStep('transactions-derived');
+  await tapControl(t('ledger.missingPurchases'));
+  await captureStep('transactions-id-derived');
 });
 
 test('analysis', async ({ page, t, tapControl, captureStep }) => {
