@@ -40,11 +40,13 @@ export function QuickAddScreen() {
       isScrollable={false}
       left={<CloseButton />}
       title={
-        <SegmentedControl
-          options={KINDS.map((kind) => ({ value: kind, label: t(`ledger.kinds.${kind}`) }))}
-          value={values.kind}
-          onChange={form.changeKind}
-        />
+        <View className="w-52">
+          <SegmentedControl
+            options={KINDS.map((kind) => ({ value: kind, label: t(`ledger.kinds.${kind}`) }))}
+            value={values.kind}
+            onChange={form.changeKind}
+          />
+        </View>
       }
       right={
         <IconButton
