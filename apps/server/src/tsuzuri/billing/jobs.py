@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tsuzuri.billing.models import Subscription, SubscriptionStatus
@@ -15,7 +14,7 @@ from tsuzuri.billing.verifier import (
 )
 from tsuzuri.clock import get_now
 from tsuzuri.context import AppContext
-from tsuzuri.job import Job
+from tsuzuri.job import Job, claim_due_row
 from tsuzuri.plans.service import refresh_plan
 from tsuzuri.sync.revisions import begin_revision, increment_revision
 from tsuzuri.users.batches import process_users
@@ -25,17 +24,12 @@ logger = structlog.get_logger()
 
 
 def claim_due_subscription(context: AppContext) -> Subscription | None:
-    """Postpone one due subscription, which schedules its retry and frees the row lock."""
-    with context.session_factory.begin() as session:
-        subscription = session.scalar(
-            select(Subscription)
-            .where(Subscription.next_verification_at <= get_now())
-            .limit(1)
-            .with_for_update(skip_locked=True)
-        )
-        if subscription:
-            subscription.next_verification_at = get_now() + MIN_VERIFICATION_INTERVAL
-        return subscription
+    return claim_due_row(
+        context,
+        Subscription,
+        due_at=Subscription.next_verification_at,
+        delay=MIN_VERIFICATION_INTERVAL,
+    )
 
 
 def fetch_current_purchase(

@@ -7,7 +7,7 @@ from tsuzuri.budgets.models import PeerCohort
 from tsuzuri.budgets.peers import update_cohort
 from tsuzuri.clock import get_now
 from tsuzuri.context import AppContext
-from tsuzuri.job import Job
+from tsuzuri.job import Job, claim_due_row
 from tsuzuri.users.models import User
 
 COHORT_UPDATE_INTERVAL = timedelta(days=1)
@@ -28,17 +28,9 @@ def create_missing_cohorts(session: Session) -> None:
 
 
 def claim_due_cohort(context: AppContext) -> PeerCohort | None:
-    """Postpone one due cohort before its update, so that a failing cohort blocks no other."""
-    with context.session_factory.begin() as session:
-        cohort = session.scalar(
-            select(PeerCohort)
-            .where(PeerCohort.next_update_at <= get_now())
-            .limit(1)
-            .with_for_update(skip_locked=True)
-        )
-        if cohort:
-            cohort.next_update_at = get_now() + COHORT_UPDATE_INTERVAL
-        return cohort
+    return claim_due_row(
+        context, PeerCohort, due_at=PeerCohort.next_update_at, delay=COHORT_UPDATE_INTERVAL
+    )
 
 
 def update_peer_medians(context: AppContext) -> None:
