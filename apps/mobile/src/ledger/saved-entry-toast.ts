@@ -1,6 +1,7 @@
 import { showSuccessToast } from '@/shared/components/toast';
 import { formatDate } from '@/shared/i18n/date-format';
 import { i18n } from '@/shared/i18n/i18n';
+import { isSameYear } from '@/shared/lib/dates';
 import { formatYen } from '@/shared/lib/money';
 
 import { selectActiveGroup } from './selectors/snapshot';
@@ -12,7 +13,7 @@ import type { Transaction } from './types';
 function formatSavedMessage({ amountJpy, date }: Transaction, today: string): string {
   const amount = formatYen(Math.abs(amountJpy));
   if (date === today) return i18n.t('ledger.saved', { amount });
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = isSameYear(date, today);
   const dateText = formatDate(date, isThisYear ? 'shortDay' : 'date');
   return i18n.t('ledger.savedOnDate', { amount, date: dateText });
 }

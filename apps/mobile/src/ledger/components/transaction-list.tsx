@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/app-text';
-import { SCREEN_PADDING, useBottomPadding } from '@/shared/components/screen';
+import { useListContentStyle } from '@/shared/components/screen';
 import { formatDate } from '@/shared/i18n/date-format';
+import { isSameYear } from '@/shared/lib/dates';
 import { formatSignedYen } from '@/shared/lib/money';
 
 import { groupRowsByDay, LIST_PAGE_SIZE, type ListItem } from '../day-groups';
@@ -18,7 +19,7 @@ import { useRefreshControl } from './use-refresh-control';
 function DayHeader({ date, netJpy }: { date: string; netJpy: number }) {
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
-  const label = formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'fullDay');
+  const label = formatDate(date, isSameYear(date, today) ? 'day' : 'fullDay');
   return (
     <View className="flex-row justify-between gap-3 pb-0.5 pt-4">
       <AppText role="heading" variant="metaStrong" tone="secondary">
@@ -70,10 +71,7 @@ export function TransactionList(props: TransactionListProps) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={{
-        paddingHorizontal: SCREEN_PADDING,
-        paddingBottom: useBottomPadding(),
-      }}
+      contentContainerStyle={useListContentStyle()}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
-import { type RefreshControlProps, View } from 'react-native';
+import { type RefreshControlProps, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,8 +16,13 @@ export const ScreenNoticeContext = createContext<ReactNode>(null);
 export const FloatingBarHeightContext = createContext(0);
 
 /** The bottom padding that keeps scrolled content clear of the home bar and the tab bar. */
-export function useBottomPadding(): number {
+function useBottomPadding(): number {
   return useSafeAreaInsets().bottom + useContext(FloatingBarHeightContext) + 24;
+}
+
+/** The `contentContainerStyle` of a list that fills a `Screen` with `isScrollable={false}`. */
+export function useListContentStyle(): ViewStyle {
+  return { paddingHorizontal: SCREEN_PADDING, paddingBottom: useBottomPadding() };
 }
 
 interface ScreenProps extends HeaderProps {

@@ -15,6 +15,10 @@ export function getCalendarMonth(date: string): string {
   return date.slice(0, 7);
 }
 
+export function isSameYear(date: string, otherDate: string): boolean {
+  return date.slice(0, 4) === otherDate.slice(0, 4);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return toDateString(addDaysToDate(parseDate(date), dayCount));
 }

@@ -12,6 +12,7 @@ import { AppText } from '@/shared/components/app-text';
 import { Card } from '@/shared/components/card';
 import { toCountOptions } from '@/shared/i18n/count-options';
 import { formatDate } from '@/shared/i18n/date-format';
+import { isSameYear } from '@/shared/lib/dates';
 import { formatSignedYen } from '@/shared/lib/money';
 
 import type { PayeeGroup } from '../lib/payee-groups';
@@ -23,7 +24,7 @@ const COMPACT_HEIGHT = 760;
 function SampleRow({ row, hasAmount }: { row: Transaction; hasAmount: boolean }) {
   const { t } = useTranslation();
   const account = useAppSelector((state) => selectAccount(state, row.accountId));
-  const isThisYear = useAppSelector(selectToday).slice(0, 4) === row.date.slice(0, 4);
+  const isThisYear = isSameYear(row.date, useAppSelector(selectToday));
   const details = [
     formatDate(row.date, isThisYear ? 'shortDay' : 'date'),
     getAccountLabel(account),

@@ -10,7 +10,7 @@ import { selectIsOffline } from '@/ledger/status-slice';
 import type { RuleResponse } from '@/shared/api/generated';
 import { AppText } from '@/shared/components/app-text';
 import { EmptyState } from '@/shared/components/empty-state';
-import { SCREEN_PADDING, useBottomPadding } from '@/shared/components/screen';
+import { useListContentStyle } from '@/shared/components/screen';
 import { SearchField } from '@/shared/components/search-field';
 import { foldSearchText } from '@/shared/lib/search-text';
 
@@ -56,10 +56,7 @@ export function RuleList({ rules }: { rules: RuleResponse[] }) {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{
-          paddingHorizontal: SCREEN_PADDING,
-          paddingBottom: useBottomPadding(),
-        }}
+        contentContainerStyle={useListContentStyle()}
       />
       {editedRule && <RuleSheet rule={editedRule} onClose={() => setEditedRule(null)} />}
     </>

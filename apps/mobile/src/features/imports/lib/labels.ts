@@ -1,6 +1,7 @@
 import type { ImportResponse } from '@/shared/api/generated';
 import { formatDate } from '@/shared/i18n/date-format';
 import { i18n } from '@/shared/i18n/i18n';
+import { isSameYear } from '@/shared/lib/dates';
 
 const LEDGER_APP_FORMAT_IDS = ['money_forward', 'zaim'];
 
@@ -17,7 +18,7 @@ export function getFormatLabel({ formatName, accounts }: ImportResponse): string
 export function formatPeriod({ startDate, endDate }: ImportResponse): string {
   if (!startDate || !endDate) return '';
   if (startDate === endDate) return formatDate(startDate, 'date');
-  const isOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const isOneYear = isSameYear(startDate, endDate);
   return i18n.t('common.dateRange', {
     start: formatDate(startDate, 'date'),
     end: formatDate(endDate, isOneYear && i18n.language === 'ja' ? 'shortDay' : 'date'),

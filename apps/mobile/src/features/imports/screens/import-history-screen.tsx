@@ -8,7 +8,7 @@ import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { EmptyState } from '@/shared/components/empty-state';
 import { IconButton } from '@/shared/components/icon-button';
 import { QueryFallback } from '@/shared/components/query-fallback';
-import { Screen, SCREEN_PADDING, useBottomPadding } from '@/shared/components/screen';
+import { Screen, useListContentStyle } from '@/shared/components/screen';
 
 import { HistoryRow } from '../components/history-row';
 import { useImportHistory } from '../lib/use-import-history';
@@ -21,7 +21,7 @@ export function ImportHistoryScreen() {
   const { t } = useTranslation();
   const { data: records, error, refetch } = useImportHistory();
   const refreshControl = useRefreshControl(refetch);
-  const paddingBottom = useBottomPadding();
+  const contentStyle = useListContentStyle();
   const header = {
     title: t('imports.historyTitle'),
     right: <IconButton icon={Plus} label={t('imports.title')} onPress={openNewImport} />,
@@ -54,7 +54,7 @@ export function ImportHistoryScreen() {
           <HistoryRow record={item} isLast={index === records.length - 1} />
         )}
         refreshControl={refreshControl}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
+        contentContainerStyle={contentStyle}
       />
     </Screen>
   );

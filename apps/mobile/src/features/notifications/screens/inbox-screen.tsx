@@ -9,7 +9,7 @@ import { useRefreshControl } from '@/ledger/components/use-refresh-control';
 import { useAppSelector } from '@/ledger/hooks';
 import { EmptyState } from '@/shared/components/empty-state';
 import { IconButton } from '@/shared/components/icon-button';
-import { Screen, SCREEN_PADDING, useBottomPadding } from '@/shared/components/screen';
+import { Screen, useListContentStyle } from '@/shared/components/screen';
 
 import { NotificationRow } from '../components/notification-row';
 import { selectNotifications } from '../lib/selectors';
@@ -25,7 +25,7 @@ export function InboxScreen() {
     () => new Set(notifications.filter(({ readAt }) => readAt !== null).map(({ id }) => id)),
   );
   const refreshControl = useRefreshControl();
-  const bottomPadding = useBottomPadding();
+  const contentStyle = useListContentStyle();
   useMarkRead();
 
   const settingsLabel = t('notifications.settings.title');
@@ -60,7 +60,7 @@ export function InboxScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomPadding }}
+        contentContainerStyle={contentStyle}
       />
     </Screen>
   );
